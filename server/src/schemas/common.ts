@@ -1,0 +1,17 @@
+import { z } from "zod";
+
+/** Lower case only: ids are authenticated data, and PostgreSQL returns UUIDs in lower case. */
+export const idSchema = z
+  .string()
+  .regex(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, "Expected a lower-case UUID")
+  .meta({ format: "uuid" });
+
+export const timestampSchema = z.int().min(0).meta({ description: "Epoch milliseconds" });
+
+export const ciphertextSchema = z.base64().min(1);
+
+export const cursorSchema = z.string().max(100).meta({ description: "Opaque" });
+
+export const idParamsSchema = z.object({ id: idSchema });
+
+export const healthSchema = z.object({ status: z.literal("ok") }).meta({ id: "Health" });
