@@ -1,0 +1,12 @@
+export const NONCE_BYTE_COUNT = 12;
+export const TAG_BYTE_COUNT = 16;
+
+/** AES-256-GCM under one key. A ciphertext is a random nonce, the encrypted bytes and the tag. */
+export interface Cipher {
+  encrypt(plaintext: Uint8Array, additionalData: Uint8Array): Promise<Uint8Array>;
+  /** Rejects when the key, `ciphertext` or `additionalData` does not match. */
+  decrypt(ciphertext: Uint8Array, additionalData: Uint8Array): Promise<Uint8Array>;
+}
+
+/** Imports a 32-byte key. Keep the result: importing costs more than encrypting a record. */
+export type CreateCipher = (key: Uint8Array) => Promise<Cipher>;
