@@ -1,0 +1,26 @@
+import { configure } from "@testing-library/react-native";
+import { setUpTests } from "react-native-reanimated";
+
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual<object>("react-native-keyboard-controller/jest"),
+);
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual<{ default: object }>("react-native-safe-area-context/jest/mock").default,
+);
+
+// Jest has no layout, so FlashList is given sizes. Its own jestSetup.js cannot be used: in 2.0.2 it
+// replaces FlashList with an export that does not exist.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const viewport = { x: 0, y: 0, width: 390, height: 2000 };
+  return {
+    ...jest.requireActual<object>("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: () => viewport,
+    measureFirstChildLayout: () => viewport,
+    measureItemLayout: () => ({ ...viewport, height: 60 }),
+  };
+});
+
+setUpTests();
+configure({ asyncUtilTimeout: 15_000 });
