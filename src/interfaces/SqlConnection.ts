@@ -1,0 +1,13 @@
+export type SqlValue = string | number | null;
+
+export interface SqlReader {
+  query<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
+}
+
+/** One SQLite connection. Calls must not overlap; `Notebook` serializes them. */
+export interface SqlConnection extends SqlReader {
+  /** Runs one statement that returns no rows. */
+  run(sql: string, parameters?: SqlValue[]): Promise<void>;
+  /** Runs a script of statements without parameters. */
+  execute(sql: string): Promise<void>;
+}

@@ -1,0 +1,23 @@
+import { z } from "zod";
+
+import { gradeSchema, idSchema, textSchema } from "./fields";
+import { deriveId } from "./ids";
+
+/** The teacher's final grade for a term: in one group, or in individual classes if `groupId` is null. */
+export const termGradeSchema = z.object({
+  id: idSchema,
+  courseId: idSchema,
+  studentId: idSchema,
+  termId: idSchema,
+  groupId: idSchema.nullable(),
+  grade: gradeSchema,
+  comment: textSchema,
+});
+export type TermGrade = z.infer<typeof termGradeSchema>;
+
+export function buildTermGrade(
+  fields: Pick<TermGrade, "courseId" | "studentId" | "termId" | "groupId">,
+): TermGrade {
+  const id = deriveId("termGrade", fields.studentId, fields.termId, fields.groupId ?? "");
+  return { ...fields, id, grade: null, comment: "" };
+}
