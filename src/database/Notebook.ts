@@ -1,0 +1,65 @@
+import { Mutex } from "async-mutex";
+
+import type { SqlConnection, SqlReader } from "../interfaces/SqlConnection";
+import { ENTITY_TYPES } from "../models/entities";
+
+/** What a query can depend on: an entity type, or data that stays on this device. */
+export const CHANGE_TOPICS = [...ENTITY_TYPES, "deviceSettings", "syncQueue"] as const;
+export type ChangeTopic = (typeof CHANGE_TOPICS)[number];
+
+export type ChangeListener = (topics: ReadonlySet<ChangeTopic>) => void;
+
+export interface Transaction extends SqlConnection {
+  /** Listeners receive `topic` once the transaction has committed. */
+  markChanged(topic: ChangeTopic): void;
+}
+
+/**
+ * Serializes access to the SQLite connection and reports committed changes. Calling `read` or
+ * `write` from inside an operation deadlocks: pass the reader or transaction down instead.
+ */
+export class Notebook {
+  private readonly mutex = new Mutex();
+  private readonly listeners = new Set<ChangeListener>();
+
+  constructor(private readonly connection: SqlConnection) {}
+
+  /** No write runs between the queries of one `operation`. */
+  read<Result>(operation: (reader: SqlReader) => Promise<Result>): Promise<Result> {
+    return this.mutex.runExclusive(() => operation(this.connection));
+  }
+
+  /** Runs `operation` in one transaction, which rolls back if it throws. */
+  async write<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+    const { connection } = this;
+    const topics = new Set<ChangeTopic>();
+    const transaction: Transaction = {
+      query: (sql, parameters) => connection.query(sql, parameters),
+      run: (sql, parameters) => connection.run(sql, parameters),
+      execute: (sql) => connection.execute(sql),
+      markChanged: (topic) => topics.add(topic),
+    };
+
+    const result = await this.mutex.runExclusive(async () => {
+      await connection.execute("BEGIN IMMEDIATE");
+      try {
+        const operationResult = await operation(transaction);
+        await connection.execute("COMMIT");
+        return operationResult;
+      } catch (error) {
+        // After a full disk SQLite has already rolled back, and ROLLBACK's error would hide the cause.
+        await connection.execute("ROLLBACK").catch(() => undefined);
+        throw error;
+      }
+    });
+
+    if (topics.size > 0) this.listeners.forEach((listener) => listener(topics));
+    return result;
+  }
+
+  /** Returns the function that unsubscribes. */
+  subscribe(listener: ChangeListener): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+}

@@ -1,0 +1,101 @@
+import { difference, sortBy, uniq } from "es-toolkit";
+
+import type { SqlReader } from "../interfaces/SqlConnection";
+import type { Activity } from "../models/activity";
+import { type DateRange, joinDateTime } from "../models/dates";
+import { type AgendaItem, listOccurrences } from "../models/occurrences";
+import { getReferencedId, getTargetId, type Target } from "../models/target";
+import { selectRecord, selectRecordsWhere } from "./selectRecords";
+import { selectTargets, selectTimetableTargets } from "./targets";
+
+export const AGENDA_TOPICS = ["course", "student", "group", "activity"] as const;
+
+export interface AgendaQuery extends DateRange {
+  courseId: string;
+  /** Limits the agenda to these students and groups. */
+  targetIds?: string[];
+}
+
+/** Identifies an agenda item. An occurrence is not stored, so it is found through its date. */
+export interface AgendaItemQuery {
+  courseId: string;
+  activityId: string;
+  date: string;
+}
+
+/** Returns the stored activities, cancelled ones included, and the free occurrences, by start. */
+export async function selectAgenda(reader: SqlReader, query: AgendaQuery): Promise<AgendaItem[]> {
+  const course = await selectRecord(reader, "course", query.courseId);
+  if (!course) return [];
+  const targets = query.targetIds
+    ? await selectTargets(reader, query.targetIds)
+    : await selectTimetableTargets(reader, course.id);
+
+  const occurrences = await omitReplacedOccurrences(
+    reader,
+    listOccurrences(course, targets, query),
+  );
+  const storedItems = await attachTargets(reader, await selectActivities(reader, query), targets);
+  return sortBy(
+    [...storedItems, ...occurrences],
+    [(item) => item.activity.start, (item) => item.activity.id],
+  );
+}
+
+export async function selectAgendaItem(
+  reader: SqlReader,
+  { courseId, activityId, date }: AgendaItemQuery,
+): Promise<AgendaItem | null> {
+  const activity = await selectRecord(reader, "activity", activityId);
+  const items = activity
+    ? await attachTargets(reader, [activity])
+    : await selectAgenda(reader, { courseId, startDate: date, endDate: date });
+  return items.find((item) => item.activity.id === activityId) ?? null;
+}
+
+/** Skips an activity whose student or group is missing: synced records arrive in any order. */
+export async function attachTargets(
+  reader: SqlReader,
+  activities: Activity[],
+  loadedTargets: Target[] = [],
+): Promise<AgendaItem[]> {
+  const missingIds = difference(
+    uniq(activities.map(getReferencedId)),
+    loadedTargets.map(getTargetId),
+  );
+  const targets = [...loadedTargets, ...(await selectTargets(reader, missingIds))];
+  const targetsById = new Map(targets.map((target) => [getTargetId(target), target]));
+  return activities.flatMap((activity) => {
+    const target = targetsById.get(getReferencedId(activity));
+    return target ? [{ activity, target, isStored: true }] : [];
+  });
+}
+
+function selectActivities(reader: SqlReader, query: AgendaQuery): Promise<Activity[]> {
+  const clause = "course_id = ? AND start BETWEEN ? AND ?";
+  const parameters = [
+    query.courseId,
+    joinDateTime(query.startDate, "00:00"),
+    joinDateTime(query.endDate, "23:59"),
+  ];
+  if (!query.targetIds) return selectRecordsWhere(reader, "activity", clause, parameters);
+  return selectRecordsWhere(
+    reader,
+    "activity",
+    `${clause} AND coalesce(student_id, group_id) IN (SELECT value FROM json_each(?))`,
+    [...parameters, JSON.stringify(query.targetIds)],
+  );
+}
+
+/** A stored activity replaces its week's occurrence even after it is moved or deleted. */
+async function omitReplacedOccurrences(
+  reader: SqlReader,
+  occurrences: AgendaItem[],
+): Promise<AgendaItem[]> {
+  const rows = await reader.query<{ id: string }>(
+    "SELECT id FROM records WHERE id IN (SELECT value FROM json_each(?))",
+    [JSON.stringify(occurrences.map((item) => item.activity.id))],
+  );
+  const replacedIds = new Set(rows.map((row) => row.id));
+  return occurrences.filter((item) => !replacedIds.has(item.activity.id));
+}

@@ -1,0 +1,44 @@
+import { sortBy, uniq } from "es-toolkit";
+
+import type { SqlReader } from "../interfaces/SqlConnection";
+import { type DateRange, isDateInRange } from "../models/dates";
+import { isEnrolledOn, type Student } from "../models/student";
+import { selectRecordsByIds, selectRecordsWhere } from "./selectRecords";
+
+export const ASSESSMENT_TOPICS = ["subjectRecord", "student"] as const;
+
+/** A dated assessment in one of a student's other subjects. */
+export interface SubjectAssessment {
+  id: string;
+  date: string;
+  subjectRecordId: string;
+  subject: string;
+  student: Student;
+}
+
+export async function selectSubjectAssessments(
+  reader: SqlReader,
+  query: DateRange & { courseId: string },
+): Promise<SubjectAssessment[]> {
+  const subjectRecords = await selectRecordsWhere(
+    reader,
+    "subjectRecord",
+    `course_id = ? AND EXISTS (
+       SELECT 1 FROM json_each(data, '$.assessments') WHERE value ->> 'date' BETWEEN ? AND ?
+     )`,
+    [query.courseId, query.startDate, query.endDate],
+  );
+  const studentIds = uniq(subjectRecords.map((record) => record.studentId));
+  const students = await selectRecordsByIds(reader, "student", studentIds);
+  const studentsById = new Map(students.map((student) => [student.id, student]));
+
+  const assessments = subjectRecords.flatMap((record) => {
+    const student = studentsById.get(record.studentId);
+    return record.assessments.flatMap(({ id, date }) =>
+      student && date !== null && isDateInRange(date, query) && isEnrolledOn(student, date)
+        ? [{ id, date, subjectRecordId: record.id, subject: record.subject, student }]
+        : [],
+    );
+  });
+  return sortBy(assessments, ["date", "id"]);
+}

@@ -1,0 +1,68 @@
+import type { SqlReader, SqlValue } from "../interfaces/SqlConnection";
+import type { Entity, EntityType } from "../models/entities";
+
+const FILTER_COLUMNS = {
+  courseId: "course_id",
+  studentId: "student_id",
+  groupId: "group_id",
+  activityId: "activity_id",
+  pieceId: "piece_id",
+};
+
+export type RecordFilter = Partial<Record<keyof typeof FILTER_COLUMNS, string>>;
+
+/** `clause` is SQL over the columns of `live_records`; values go in `parameters`. */
+export async function selectRecordsWhere<Type extends EntityType>(
+  reader: SqlReader,
+  type: Type,
+  clause: string,
+  parameters: SqlValue[] = [],
+): Promise<Entity<Type>[]> {
+  const rows = await reader.query<{ data: string }>(
+    `SELECT data FROM live_records WHERE type = ? AND ${clause}`,
+    [type, ...parameters],
+  );
+  // Records are validated when they are written.
+  return rows.map((row) => JSON.parse(row.data) as Entity<Type>);
+}
+
+/** Returns the records of `type` that match every id in `filter`, in no particular order. */
+export function selectRecords<Type extends EntityType>(
+  reader: SqlReader,
+  type: Type,
+  filter: RecordFilter = {},
+): Promise<Entity<Type>[]> {
+  const fields = Object.keys(filter) as (keyof RecordFilter)[];
+  const clause = fields.map((field) => `${FILTER_COLUMNS[field]} = ?`).join(" AND ") || "TRUE";
+  return selectRecordsWhere(
+    reader,
+    type,
+    clause,
+    fields.map((field) => filter[field] ?? null),
+  );
+}
+
+/** Returns the records in the order of `ids`, skipping missing and deleted ones. */
+export async function selectRecordsByIds<Type extends EntityType>(
+  reader: SqlReader,
+  type: Type,
+  ids: string[],
+): Promise<Entity<Type>[]> {
+  // CROSS JOIN fixes the join order, so each id is one primary key lookup.
+  const rows = await reader.query<{ data: string }>(
+    `SELECT record.data FROM json_each(?) AS requested
+     CROSS JOIN live_records AS record ON record.id = requested.value
+     WHERE record.type = ? ORDER BY requested.key`,
+    [JSON.stringify(ids), type],
+  );
+  return rows.map((row) => JSON.parse(row.data) as Entity<Type>);
+}
+
+export async function selectRecord<Type extends EntityType>(
+  reader: SqlReader,
+  type: Type,
+  id: string,
+): Promise<Entity<Type> | null> {
+  const [record] = await selectRecordsByIds(reader, type, [id]);
+  return record ?? null;
+}
