@@ -1,0 +1,36 @@
+import { RESULT_TOPICS, selectResultSummaries } from "../database/results";
+import { selectRecord, selectRecords } from "../database/selectRecords";
+import { defineQuery, notebookApi } from "./notebookApi";
+
+/** The reads of students and groups that several features share. */
+export const rosterApi = notebookApi.injectEndpoints({
+  endpoints: (build) => ({
+    getStudents: build.query(
+      defineQuery(
+        (reader, courseId: string) => selectRecords(reader, "student", { courseId }),
+        ["student"],
+      ),
+    ),
+    getStudent: build.query(
+      defineQuery((reader, id: string) => selectRecord(reader, "student", id), ["student"]),
+    ),
+    getGroups: build.query(
+      defineQuery(
+        (reader, courseId: string) => selectRecords(reader, "group", { courseId }),
+        ["group"],
+      ),
+    ),
+    getGroup: build.query(
+      defineQuery((reader, id: string) => selectRecord(reader, "group", id), ["group"]),
+    ),
+    getResultSummaries: build.query(defineQuery(selectResultSummaries, RESULT_TOPICS)),
+  }),
+});
+
+export const {
+  useGetStudentsQuery,
+  useGetStudentQuery,
+  useGetGroupsQuery,
+  useGetGroupQuery,
+  useGetResultSummariesQuery,
+} = rosterApi;
