@@ -1,5 +1,7 @@
 import type { FilePath } from "./FileStore";
 
+export const MAX_PDF_ZOOM = 4;
+
 export type PdfError = "missing" | "damaged" | "password";
 
 /** Fills its parent and pages horizontally. A PDF link is downloaded to a file first. */

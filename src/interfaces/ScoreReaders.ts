@@ -8,6 +8,6 @@ export interface ScoreReader {
 
 export interface ScoreReaders {
   listInstalled(): Promise<ScoreReader[]>;
-  /** iPadOS cannot preselect an app, so there this opens the share sheet. */
+  /** Opens the share sheet, through which readers import files. It cannot preselect `reader`. */
   openScore(reader: ScoreReader, file: SharedFile): Promise<void>;
 }
