@@ -1,11 +1,13 @@
+import { once } from "es-toolkit";
+
 import { FakeBiometrics } from "../../dev/standIns/FakeBiometrics";
 import type { Services } from "../../src/interfaces/Services";
 import { createSystemDialogs } from "../../src/platform/common/createSystemDialogs";
 import { createFakePdfView } from "./createFakePdfView";
 import { createNodeCipher } from "./createNodeCipher";
 import { createNodeFileTransfer } from "./createNodeFileTransfer";
+import { createSqliteConnection } from "./createSqliteConnection";
 import { FakeConnectivity } from "./FakeConnectivity";
-import { FakeDatabaseFile } from "./FakeDatabaseFile";
 import { FakeDateTimeInput } from "./FakeDateTimeInput";
 import { FakeDevice } from "./FakeDevice";
 import { FakeDocumentPicker } from "./FakeDocumentPicker";
@@ -16,7 +18,6 @@ import { FakeSharing } from "./FakeSharing";
 
 function createDefaultFakes() {
   const files = new FakeFileStore();
-  const databaseFile = new FakeDatabaseFile();
   const documentPicker = new FakeDocumentPicker(files);
 
   const services = {
@@ -29,7 +30,7 @@ function createDefaultFakes() {
       languageTags: ["en-GB"],
       regionCode: "GB",
     },
-    openDatabase: databaseFile.open,
+    openDatabase: once(async () => createSqliteConnection()),
     createCipher: createNodeCipher,
     secrets: new FakeSecretStore(),
     biometrics: new FakeBiometrics(),
@@ -46,7 +47,7 @@ function createDefaultFakes() {
     PdfView: createFakePdfView(files),
   } satisfies Services;
 
-  return { ...services, databaseFile, documentPicker };
+  return { ...services, documentPicker };
 }
 
 type DefaultFakes = ReturnType<typeof createDefaultFakes>;

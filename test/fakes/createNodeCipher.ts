@@ -12,7 +12,9 @@ export async function createNodeCipher(key: Uint8Array): Promise<Cipher> {
     },
     async decrypt(ciphertext, additionalData) {
       const nonce = ciphertext.subarray(0, NONCE_BYTE_COUNT);
-      const decipher = createDecipheriv("aes-256-gcm", key, nonce, { authTagLength: TAG_BYTE_COUNT })
+      const decipher = createDecipheriv("aes-256-gcm", key, nonce, {
+        authTagLength: TAG_BYTE_COUNT,
+      })
         .setAAD(additionalData)
         .setAuthTag(ciphertext.subarray(-TAG_BYTE_COUNT));
       const body = decipher.update(ciphertext.subarray(NONCE_BYTE_COUNT, -TAG_BYTE_COUNT));

@@ -1,16 +1,16 @@
-import { openDatabaseAsync, type SQLiteBindValue } from "expo-sqlite";
+import { openDatabaseAsync } from "expo-sqlite";
 
-import type { SqlConnection } from "../../interfaces/SqlConnection";
+import type { SqlConnection, SqlValue } from "../../interfaces/SqlConnection";
 
 const DATABASE_NAME = "ledgerline.db";
 
 export async function openSqliteConnection(): Promise<SqlConnection> {
   const database = await openDatabaseAsync(DATABASE_NAME);
 
-  async function query<Row>(sql: string, parameters: readonly SQLiteBindValue[] = []) {
+  async function query<Row>(sql: string, parameters: SqlValue[] = []) {
     const statement = await database.prepareAsync(sql);
     try {
-      const result = await statement.executeAsync<Row>([...parameters]);
+      const result = await statement.executeAsync<Row>(parameters);
       return await result.getAllAsync();
     } finally {
       // Finalizing a failed statement rejects too, and in a browser without SQLite's message.

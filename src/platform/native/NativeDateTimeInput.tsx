@@ -52,7 +52,9 @@ export function NativeDateTimeInput(props: DateTimeInputProps) {
         className="min-h-11 justify-center active:opacity-60"
         onPress={handlePress}
       >
-        <Text className={value === null ? "text-textMuted" : "text-text"}>{displayText}</Text>
+        <Text className="text-text">
+          {displayText}
+        </Text>
       </Pressable>
       {isExpanded && (
         <DateTimePicker

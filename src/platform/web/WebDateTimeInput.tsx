@@ -15,7 +15,7 @@ export function WebDateTimeInput({ mode, value, onChange, label, locale }: DateT
       lang={locale}
       value={value ?? ""}
       onChange={(event) => onChange(event.target.value || null)}
-      className="min-h-11 w-full min-w-0 border-0 bg-transparent p-0 text-text"
+      className="min-h-11 w-full min-w-0 border-0 bg-transparent p-0 font-regular text-[16px] text-text"
     />
   );
 }

@@ -10,7 +10,10 @@ export function wrapCryptoKey(key: CryptoKey): Cipher {
     async encrypt(plaintext: Bytes, additionalData: Bytes) {
       const iv = crypto.getRandomValues(new Uint8Array(NONCE_BYTE_COUNT));
       const algorithm = { name: "AES-GCM", iv, additionalData };
-      return concatBytes(iv, new Uint8Array(await crypto.subtle.encrypt(algorithm, key, plaintext)));
+      return concatBytes(
+        iv,
+        new Uint8Array(await crypto.subtle.encrypt(algorithm, key, plaintext)),
+      );
     },
     async decrypt(ciphertext: Bytes, additionalData: Bytes) {
       const iv = ciphertext.subarray(0, NONCE_BYTE_COUNT);

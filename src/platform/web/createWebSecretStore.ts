@@ -16,10 +16,11 @@ export function createWebSecretStore(): SecretStore {
     if (storedKey) return wrapCryptoKey(storedKey);
 
     const isExtractable = false;
-    const newKey = await crypto.subtle.generateKey({ name: "AES-GCM", length: 256 }, isExtractable, [
-      "encrypt",
-      "decrypt",
-    ]);
+    const newKey = await crypto.subtle.generateKey(
+      { name: "AES-GCM", length: 256 },
+      isExtractable,
+      ["encrypt", "decrypt"],
+    );
     // Of two concurrent first calls, the key that was stored first stays.
     await update<CryptoKey>(WRAPPING_KEY_ID, (currentKey) => currentKey ?? newKey, store);
     return loadCipher();
