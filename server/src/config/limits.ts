@@ -21,6 +21,13 @@ export const MAX_MEDIA_BYTES = 50 * MIB + 64 * KIB;
 export const SIGN_IN_CODE_TTL_SECONDS = 10 * MINUTE_SECONDS;
 export const MAX_SIGN_IN_ATTEMPTS = 5;
 export const ACCOUNT_DELETION_DELAY_SECONDS = 7 * DAY_SECONDS;
+export const SESSION_IDLE_TTL_SECONDS = 180 * DAY_SECONDS;
+export const PUSH_RECEIPT_TTL_SECONDS = 180 * DAY_SECONDS;
+export const MAX_REQUEST_SECONDS = HOUR_SECONDS;
+
+export const DEFAULT_STORAGE_QUOTA_BYTES = 2048 * MIB;
+/** Charged per stored row, so that many tiny rows cannot bypass the quota. */
+export const ROW_OVERHEAD_BYTES = 200;
 
 export interface RateLimit {
   maxRequests: number;

@@ -43,5 +43,11 @@ export function openEnvelope(context: EnvelopeContext, envelope: Buffer): unknow
   decipher.setAAD(buildAuthenticatedData(context));
   decipher.setAuthTag(envelope.subarray(-TAG_BYTES));
   const body = envelope.subarray(HEADER_BYTES, -TAG_BYTES);
-  return JSON.parse(Buffer.concat([decipher.update(body), decipher.final()]).toString());
+  const plaintext = Buffer.concat([decipher.update(body), decipher.final()]).toString();
+  try {
+    return JSON.parse(plaintext);
+  } catch {
+    // The SyntaxError quotes the plaintext, which must not reach the log.
+    throw new Error(`The ${context.purpose} envelope of ${context.inboxItemId} does not hold JSON`);
+  }
 }

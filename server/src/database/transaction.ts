@@ -1,0 +1,20 @@
+import type { Pool, PoolClient } from "pg";
+
+export async function runInTransaction<Result>(
+  pool: Pool,
+  operation: (client: PoolClient) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  let isConnectionBroken = false;
+  try {
+    await client.query("BEGIN");
+    const result = await operation(client);
+    await client.query("COMMIT");
+    return result;
+  } catch (error) {
+    await client.query("ROLLBACK").catch(() => (isConnectionBroken = true));
+    throw error;
+  } finally {
+    client.release(isConnectionBroken);
+  }
+}

@@ -1,0 +1,115 @@
+import { MAX_PULL_BYTES, ROW_OVERHEAD_BYTES } from "../config/limits";
+import { getFirstRow } from "../database/rows";
+import { runWithAccountLock, type AccountLock, type Database } from "./accountLock";
+import { assertCursorAtHead, assertSameHistory } from "./cursor";
+import type { Push, PushReceipt, RecordModel } from "./types";
+
+interface RecordRow {
+  id: string;
+  updatedAt: number;
+  sequence: number;
+  ciphertext: Buffer;
+}
+
+const SELECT_PAGE = `
+  SELECT id, updated_at AS "updatedAt", sequence, ciphertext
+  FROM (
+    SELECT id, updated_at, sequence, ciphertext,
+           sum(octet_length(ciphertext)) OVER (ORDER BY sequence ROWS UNBOUNDED PRECEDING) AS page_bytes
+    FROM records WHERE account_id = $1 AND sequence > $2 ORDER BY sequence LIMIT $3
+  ) page
+  WHERE page_bytes <= $4 ORDER BY sequence`;
+
+// The account's lock excludes other writers, so "incoming" can decide what is stale.
+const WRITE_PUSH = `
+  WITH incoming AS (
+    SELECT pushed.id, pushed.updated_at, $3::bigint + pushed.position AS sequence,
+           decode(pushed.base64, 'base64') AS ciphertext,
+           stored.byte_length AS stored_bytes,
+           coalesce(stored.updated_at >= pushed.updated_at, false) AS is_stale
+    FROM unnest($4::uuid[], $5::bigint[], string_to_array($6, ','))
+         WITH ORDINALITY AS pushed (id, updated_at, base64, position)
+    LEFT JOIN LATERAL (
+      SELECT updated_at, octet_length(ciphertext) AS byte_length
+      FROM records WHERE account_id = $1 AND id = pushed.id LIMIT 1
+    ) stored ON true
+  ), written AS (
+    INSERT INTO records (account_id, id, updated_at, sequence, ciphertext)
+    SELECT $1, id, updated_at, sequence, ciphertext FROM incoming WHERE NOT is_stale
+    ON CONFLICT (account_id, id) DO UPDATE
+    SET updated_at = excluded.updated_at, sequence = excluded.sequence, ciphertext = excluded.ciphertext
+  ), totals AS (
+    SELECT coalesce(max(sequence) FILTER (WHERE NOT is_stale), $3) AS sequence,
+           coalesce(array_agg(id) FILTER (WHERE is_stale), '{}') AS stale_ids,
+           count(*) FILTER (WHERE stored_bytes IS NULL) AS added_count,
+           coalesce(sum(octet_length(ciphertext) - coalesce(stored_bytes, 0))
+                    FILTER (WHERE NOT is_stale), 0) AS added_bytes
+    FROM incoming
+  ), account AS (
+    UPDATE accounts SET record_sequence = totals.sequence, record_count = record_count + added_count
+    FROM totals WHERE id = $1
+  ), receipt AS (
+    INSERT INTO push_receipts (account_id, push_id, sequence, stale_ids)
+    SELECT $1, $2, sequence, stale_ids FROM totals
+  )
+  SELECT sequence, stale_ids AS "staleIds", added_count AS "addedCount", added_bytes AS "addedBytes"
+  FROM totals`;
+
+async function findReceipt({ client }: AccountLock, accountId: string, pushId: string) {
+  const { rows } = await client.query<PushReceipt>(
+    `SELECT sequence, stale_ids AS "staleIds" FROM push_receipts
+     WHERE account_id = $1 AND push_id = $2`,
+    [accountId, pushId],
+  );
+  return rows[0];
+}
+
+async function writePush(lock: AccountLock, accountId: string, { pushId, records }: Push) {
+  const result = await lock.client.query<PushReceipt & { addedCount: number; addedBytes: number }>(
+    WRITE_PUSH,
+    [
+      accountId,
+      pushId,
+      lock.recordSequence,
+      records.map((record) => record.id),
+      records.map((record) => record.updatedAt),
+      // Base64 has no commas. Joining skips the escaping and parsing of an array literal.
+      records.map((record) => record.ciphertext).join(","),
+    ],
+  );
+  const { sequence, staleIds, addedCount, addedBytes } = getFirstRow(result);
+  await lock.chargeStorage(addedBytes + addedCount * ROW_OVERHEAD_BYTES);
+  return { sequence, staleIds };
+}
+
+export function createRecordModel(database: Database): RecordModel {
+  return {
+    async listRecords(accountId, afterSequence, limit) {
+      const { rows } = await database.pool.query<RecordRow>(SELECT_PAGE, [
+        accountId,
+        afterSequence,
+        limit,
+        MAX_PULL_BYTES,
+      ]);
+      return {
+        entries: rows.map(({ id, updatedAt, ciphertext }) => ({
+          id,
+          updatedAt,
+          ciphertext: ciphertext.toString("base64"),
+        })),
+        lastSequence: rows.at(-1)?.sequence,
+      };
+    },
+
+    applyPush(accountId, push) {
+      return runWithAccountLock(database, accountId, async (lock) => {
+        const head = { epoch: lock.epoch, sequence: lock.recordSequence };
+        assertSameHistory(push.cursor, head);
+        const receipt = await findReceipt(lock, accountId, push.pushId);
+        if (receipt) return receipt;
+        assertCursorAtHead(push.cursor, head);
+        return writePush(lock, accountId, push);
+      });
+    },
+  };
+}
