@@ -1,0 +1,24 @@
+import { clamp } from "es-toolkit";
+import { View } from "react-native";
+import { Bar } from "react-native-progress";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { useThemeColors } from "../../hooks/useThemeColors";
+
+interface ProgressBarProps {
+  /** The accessible name. */
+  label: string;
+  /** From 0 to 1; omit while the total is unknown. */
+  progress?: number;
+}
+
+export function ProgressBar({ label, progress }: ProgressBarProps) {
+  const colors = useThemeColors();
+  const isMotionReduced = useReducedMotion();
+  const percent = progress === undefined ? undefined : Math.round(clamp(progress, 0, 1) * 100);
+  return (
+    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} className="self-stretch">
+      <Bar progress={progress} indeterminate={progress === undefined} animated={!isMotionReduced} width={null} height={6} borderWidth={0} color={colors.action} unfilledColor={colors.surfaceMuted} />
+    </View>
+  );
+}

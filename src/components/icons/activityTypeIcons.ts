@@ -1,0 +1,10 @@
+import type { IconName } from "./Icon";
+
+/** The tone of an activity type has the type's name. */
+export const ACTIVITY_TYPE_ICONS = {
+  class: "music-note",
+  recital: "piano",
+  exam: "school",
+  concert: "theater-comedy",
+  tutoring: "forum",
+} as const satisfies Record<string, IconName>;

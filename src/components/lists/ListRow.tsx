@@ -1,0 +1,61 @@
+import { clsx } from "clsx";
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+
+import { Icon } from "../icons/Icon";
+import { AppText, type TextColor } from "../text/AppText";
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  titleColor?: TextColor;
+  leading?: ReactNode;
+  /** Muted text at the end of the row. */
+  value?: string;
+  /** Static content at the end of the row, part of its touch target. */
+  trailing?: ReactNode;
+  /** Controls at the end of the row, outside its touch target. */
+  actions?: ReactNode;
+  onPress?: () => void;
+  onLongPress?: () => void;
+  hasChevron?: boolean;
+  /** Marks the row whose detail is open beside the list. */
+  isHighlighted?: boolean;
+  isDisabled?: boolean;
+  role?: "button" | "link" | "radio" | "checkbox" | "switch";
+  "aria-checked"?: boolean;
+  "aria-label"?: string;
+}
+
+const ROW_CLASS_NAME = "min-h-[53px] flex-row items-center gap-3 px-3.5 py-2.5";
+
+export function ListRow({ title, subtitle, titleColor, leading, value, trailing, actions, onPress, onLongPress, hasChevron = false, isHighlighted = false, isDisabled = false, role = "button", ...accessibilityProps }: ListRowProps) {
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1 gap-px">
+        <AppText variant="rowTitle" color={titleColor}>{title}</AppText>
+        {subtitle ? <AppText variant="caption" numberOfLines={3}>{subtitle}</AppText> : null}
+      </View>
+      {value ? <AppText color="textMuted" className="max-w-[45%] text-right">{value}</AppText> : null}
+      {trailing}
+      {hasChevron && <Icon name="chevron-right" />}
+    </>
+  );
+  const className = clsx(ROW_CLASS_NAME, actions && "flex-1", isDisabled && "opacity-40", isHighlighted && "bg-action-muted");
+  const row = onPress ? (
+    <Pressable role={role} disabled={isDisabled} onPress={() => onPress()} onLongPress={onLongPress} className={clsx(className, "active:bg-surface-muted web:-outline-offset-2")} {...accessibilityProps}>
+      {content}
+    </Pressable>
+  ) : (
+    <View className={className}>{content}</View>
+  );
+
+  if (!actions) return row;
+  return (
+    <View className="flex-row items-center">
+      {row}
+      <View className="flex-row items-center gap-3 py-2.5 pr-3.5">{actions}</View>
+    </View>
+  );
+}

@@ -1,0 +1,76 @@
+import { FlashList } from "@shopify/flash-list";
+import { clsx } from "clsx";
+import { useMemo, type ReactElement } from "react";
+import { View } from "react-native";
+
+import { Divider } from "./Divider";
+import { SectionHeader } from "./SectionHeader";
+
+export interface CardSection<Item> {
+  key: string;
+  /** A section without a title has no header. */
+  title?: string;
+  caption?: string;
+  items: readonly Item[];
+}
+
+type ListEntry<Item> =
+  | { type: "header"; key: string; title: string; caption?: string }
+  | { type: "row"; key: string; item: Item; isFirst: boolean; isLast: boolean };
+
+interface SectionedCardListProps<Item> {
+  sections: readonly CardSection<Item>[];
+  getItemKey: (item: Item) => string;
+  /** Rows are recycled: keep no state in them that belongs to one item. */
+  renderItem: (item: Item) => ReactElement;
+  header?: ReactElement;
+  footer?: ReactElement;
+  emptyState?: ReactElement;
+}
+
+const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 16 };
+// After a search or a sort the list must not follow the row that was on top.
+const UNANCHORED_SCROLLING = { disabled: true };
+
+function flattenSections<Item>(sections: readonly CardSection<Item>[], getItemKey: (item: Item) => string): ListEntry<Item>[] {
+  return sections.flatMap(({ key, title, caption, items }) => {
+    const rows = items.map((item, index): ListEntry<Item> => ({
+      type: "row",
+      key: `${key}/${getItemKey(item)}`,
+      item,
+      isFirst: index === 0,
+      isLast: index === items.length - 1,
+    }));
+    return title && rows.length > 0 ? [{ type: "header", key, title, caption }, ...rows] : rows;
+  });
+}
+
+/** A virtualized list that draws each section as a card. It scrolls and pads itself. */
+export function SectionedCardList<Item>({ sections, getItemKey, renderItem, header, footer, emptyState }: SectionedCardListProps<Item>) {
+  const entries = useMemo(() => flattenSections(sections, getItemKey), [sections, getItemKey]);
+
+  function renderEntry({ item: entry }: { item: ListEntry<Item> }) {
+    if (entry.type === "header") return <SectionHeader title={entry.title} caption={entry.caption} />;
+    return (
+      <View className={clsx("overflow-hidden bg-surface", entry.isFirst && "rounded-t-card", entry.isLast && "mb-2 rounded-b-card")}>
+        {!entry.isFirst && <Divider />}
+        {renderItem(entry.item)}
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      data={entries}
+      renderItem={renderEntry}
+      keyExtractor={(entry) => entry.key}
+      getItemType={(entry) => entry.type}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={emptyState}
+      contentContainerStyle={CONTENT_STYLE}
+      maintainVisibleContentPosition={UNANCHORED_SCROLLING}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
