@@ -9,7 +9,10 @@ const tokenColors = Object.fromEntries(
 
 /** @type {import("tailwindcss").Config} */
 module.exports = {
-  content: { relative: true, files: ["./src/**/*.{ts,tsx}", "./dev/**/*.tsx", "!./dev/node_modules"] },
+  content: {
+    relative: true,
+    files: ["./src/**/*.{ts,tsx}", "./dev/**/*.tsx", "!./dev/node_modules"],
+  },
   presets: [require("nativewind/preset")],
   darkMode: "class",
   // Each weight is its own font file, so `font-semibold` selects a family.

@@ -1,6 +1,9 @@
 import { use, type Context } from "react";
 
-export function useRequiredContext<Value>(context: Context<Value | null>, providerName: string): Value {
+export function useRequiredContext<Value>(
+  context: Context<Value | null>,
+  providerName: string,
+): Value {
   const value = use(context);
   if (value === null) throw new Error(`No value was provided by an enclosing ${providerName}`);
   return value;

@@ -3,7 +3,12 @@ import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 
-export const FONT_SOURCES = { Fraunces_600SemiBold, Inter_400Regular, Inter_500Medium, Inter_600SemiBold };
+export const FONT_SOURCES = {
+  Fraunces_600SemiBold,
+  Inter_400Regular,
+  Inter_500Medium,
+  Inter_600SemiBold,
+};
 
 /** For SVG and navigation, which take no class names. */
 export const FONT_FAMILIES = {

@@ -9,15 +9,39 @@ interface ToneStyle {
 /** A tone is a foreground colour and its tinted background. Each activity type is a tone. */
 export const TONES = {
   class: { foreground: "class", mutedClassName: "bg-class-muted", solidClassName: "bg-class" },
-  recital: { foreground: "recital", mutedClassName: "bg-recital-muted", solidClassName: "bg-recital" },
+  recital: {
+    foreground: "recital",
+    mutedClassName: "bg-recital-muted",
+    solidClassName: "bg-recital",
+  },
   exam: { foreground: "exam", mutedClassName: "bg-exam-muted", solidClassName: "bg-exam" },
-  concert: { foreground: "concert", mutedClassName: "bg-concert-muted", solidClassName: "bg-concert" },
-  tutoring: { foreground: "tutoring", mutedClassName: "bg-tutoring-muted", solidClassName: "bg-tutoring" },
-  success: { foreground: "success", mutedClassName: "bg-success-muted", solidClassName: "bg-success" },
-  warning: { foreground: "warning", mutedClassName: "bg-warning-muted", solidClassName: "bg-warning" },
+  concert: {
+    foreground: "concert",
+    mutedClassName: "bg-concert-muted",
+    solidClassName: "bg-concert",
+  },
+  tutoring: {
+    foreground: "tutoring",
+    mutedClassName: "bg-tutoring-muted",
+    solidClassName: "bg-tutoring",
+  },
+  success: {
+    foreground: "success",
+    mutedClassName: "bg-success-muted",
+    solidClassName: "bg-success",
+  },
+  warning: {
+    foreground: "warning",
+    mutedClassName: "bg-warning-muted",
+    solidClassName: "bg-warning",
+  },
   danger: { foreground: "danger", mutedClassName: "bg-danger-muted", solidClassName: "bg-danger" },
   action: { foreground: "action", mutedClassName: "bg-action-muted", solidClassName: "bg-action" },
-  neutral: { foreground: "textMuted", mutedClassName: "bg-surface-muted", solidClassName: "bg-text-muted" },
+  neutral: {
+    foreground: "textMuted",
+    mutedClassName: "bg-surface-muted",
+    solidClassName: "bg-text-muted",
+  },
 } as const satisfies Record<string, ToneStyle>;
 
 export type Tone = keyof typeof TONES;

@@ -25,7 +25,16 @@ export interface ButtonProps {
   "aria-label"?: string;
 }
 
-export function Button({ label, onPress, variant = "filled", icon, isDisabled = false, isLoading = false, className, "aria-label": accessibleName = label }: ButtonProps) {
+export function Button({
+  label,
+  onPress,
+  variant = "filled",
+  icon,
+  isDisabled = false,
+  isLoading = false,
+  className,
+  "aria-label": accessibleName = label,
+}: ButtonProps) {
   const colors = useThemeColors();
   const { color, className: variantClassName } = VARIANTS[variant];
   return (
@@ -42,7 +51,11 @@ export function Button({ label, onPress, variant = "filled", icon, isDisabled = 
         className,
       )}
     >
-      {isLoading ? <ActivityIndicator aria-hidden color={colors[color]} /> : icon && <Icon name={icon} color={color} />}
+      {isLoading ? (
+        <ActivityIndicator aria-hidden color={colors[color]} />
+      ) : (
+        icon && <Icon name={icon} color={color} />
+      )}
       <AppText variant="rowTitle" color={color} className="shrink text-center">
         {label}
       </AppText>

@@ -22,14 +22,26 @@ interface IconButtonProps {
   isDisabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, variant = "plain", color = VARIANTS[variant].color, iconSize = 22, isDisabled = false }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = "plain",
+  color = VARIANTS[variant].color,
+  iconSize = 22,
+  isDisabled = false,
+}: IconButtonProps) {
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={clsx("h-11 w-11 items-center justify-center rounded-full active:opacity-60", VARIANTS[variant].className, isDisabled && "opacity-40")}
+      className={clsx(
+        "h-11 w-11 items-center justify-center rounded-full active:opacity-60",
+        VARIANTS[variant].className,
+        isDisabled && "opacity-40",
+      )}
     >
       <Icon name={icon} size={iconSize} color={color} />
     </Pressable>

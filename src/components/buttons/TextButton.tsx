@@ -12,16 +12,30 @@ interface TextButtonProps {
 }
 
 /** An unpadded action for a header bar or a section title. */
-export function TextButton({ label, onPress, size = "regular", isDisabled = false, "aria-label": accessibleName = label }: TextButtonProps) {
+export function TextButton({
+  label,
+  onPress,
+  size = "regular",
+  isDisabled = false,
+  "aria-label": accessibleName = label,
+}: TextButtonProps) {
   return (
     <Pressable
       role="button"
       aria-label={accessibleName}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={clsx("min-h-11 min-w-11 shrink items-center justify-center active:opacity-60", isDisabled && "opacity-40")}
+      className={clsx(
+        "min-h-11 min-w-11 shrink items-center justify-center active:opacity-60",
+        isDisabled && "opacity-40",
+      )}
     >
-      <AppText variant={size === "small" ? "label" : "rowTitle"} weight="semibold" color="action" maxFontSizeMultiplier={1.5}>
+      <AppText
+        variant={size === "small" ? "label" : "rowTitle"}
+        weight="semibold"
+        color="action"
+        maxFontSizeMultiplier={1.5}
+      >
         {label}
       </AppText>
     </Pressable>

@@ -16,7 +16,15 @@ interface ChipProps {
   "aria-label"?: string;
 }
 
-export function Chip({ label, onPress, isSelected = false, trailingIcon, role = "button", isOnSurface = false, "aria-label": accessibleName = label }: ChipProps) {
+export function Chip({
+  label,
+  onPress,
+  isSelected = false,
+  trailingIcon,
+  role = "button",
+  isOnSurface = false,
+  "aria-label": accessibleName = label,
+}: ChipProps) {
   const color = isSelected ? "surface" : "text";
   const unselectedClassName = isOnSurface ? "bg-background" : "bg-surface";
   return (
@@ -28,7 +36,12 @@ export function Chip({ label, onPress, isSelected = false, trailingIcon, role = 
       onPress={() => onPress()}
       className="min-h-11 min-w-11 justify-center active:opacity-70"
     >
-      <View className={clsx("min-h-[34px] flex-row items-center justify-center gap-0.5 rounded-full px-3 py-1", isSelected ? "bg-text" : unselectedClassName)}>
+      <View
+        className={clsx(
+          "min-h-[34px] flex-row items-center justify-center gap-0.5 rounded-full px-3 py-1",
+          isSelected ? "bg-text" : unselectedClassName,
+        )}
+      >
         <AppText variant="label" color={color} numberOfLines={1}>
           {label}
         </AppText>

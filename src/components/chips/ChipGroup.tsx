@@ -12,11 +12,23 @@ interface ChipGroupProps<Value> {
 }
 
 /** A row of chips of which exactly one is selected. */
-export function ChipGroup<Value>({ label, options, value, onChange, role = "radio" }: ChipGroupProps<Value>) {
+export function ChipGroup<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  role = "radio",
+}: ChipGroupProps<Value>) {
   return (
     <ChipRow role={role === "tab" ? "tablist" : "radiogroup"} aria-label={label}>
       {options.map((option) => (
-        <Chip key={String(option.value)} role={role} label={option.label} isSelected={option.value === value} onPress={() => onChange(option.value)} />
+        <Chip
+          key={String(option.value)}
+          role={role}
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
       ))}
     </ChipRow>
   );

@@ -11,7 +11,11 @@ interface ChipRowProps {
 export function ChipRow({ children, ...groupProps }: ChipRowProps) {
   return (
     <View className="-mx-4 -my-1">
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
         <View className="flex-row gap-2 px-4" {...groupProps}>
           {children}
         </View>

@@ -19,12 +19,28 @@ export function FilterChip<Value>({ label, options, value, onChange }: FilterChi
 
   if (value !== null) {
     const valueLabel = options.find((option) => option.value === value)?.label ?? label;
-    return <Chip isSelected label={valueLabel} trailingIcon="close" aria-label={t("common.removeFilter", { name: valueLabel })} onPress={() => onChange(null)} />;
+    return (
+      <Chip
+        isSelected
+        label={valueLabel}
+        trailingIcon="close"
+        aria-label={t("common.removeFilter", { name: valueLabel })}
+        onPress={() => onChange(null)}
+      />
+    );
   }
   return (
     <>
       <Chip label={label} trailingIcon="expand-more" onPress={() => setIsOpen(true)} />
-      {isOpen && <SelectSheet title={label} options={options} value={null} onSelect={onChange} onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <SelectSheet
+          title={label}
+          options={options}
+          value={null}
+          onSelect={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 }

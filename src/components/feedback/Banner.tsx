@@ -13,13 +13,20 @@ interface BannerProps {
   action?: { label: string; onPress: () => void };
 }
 
-export function Banner({ message, tone = "warning", icon = tone === "danger" ? "error-outline" : "info-outline", action }: BannerProps) {
+export function Banner({
+  message,
+  tone = "warning",
+  icon = tone === "danger" ? "error-outline" : "info-outline",
+  action,
+}: BannerProps) {
   const { foreground, mutedClassName } = TONES[tone];
   return (
     <View className={clsx("flex-row gap-2.5 rounded-control px-3.5 py-3", mutedClassName)}>
       <Icon name={icon} size={20} color={foreground} />
       <View className={clsx("flex-1 items-start", action && "-mb-3")}>
-        <AppText role="alert" variant="label" color={foreground}>{message}</AppText>
+        <AppText role="alert" variant="label" color={foreground}>
+          {message}
+        </AppText>
         {action && <TextButton size="small" {...action} />}
       </View>
     </View>

@@ -17,8 +17,25 @@ export function ProgressBar({ label, progress }: ProgressBarProps) {
   const isMotionReduced = useReducedMotion();
   const percent = progress === undefined ? undefined : Math.round(clamp(progress, 0, 1) * 100);
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} className="self-stretch">
-      <Bar progress={progress} indeterminate={progress === undefined} animated={!isMotionReduced} width={null} height={6} borderWidth={0} color={colors.action} unfilledColor={colors.surfaceMuted} />
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      className="self-stretch"
+    >
+      <Bar
+        progress={progress}
+        indeterminate={progress === undefined}
+        animated={!isMotionReduced}
+        width={null}
+        height={6}
+        borderWidth={0}
+        color={colors.action}
+        unfilledColor={colors.surfaceMuted}
+      />
     </View>
   );
 }

@@ -14,5 +14,11 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + TAB_BAR_CLEARANCE} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={insets.bottom + TAB_BAR_CLEARANCE}
+    />
+  );
 }

@@ -8,8 +8,13 @@ import type { ToastAction } from "./showToast";
 export function ToastMessage({ message, action }: { message?: string; action?: ToastAction }) {
   return (
     <View className="w-full max-w-lg px-4">
-      <View className="min-h-12 flex-row items-center rounded-button bg-text" style={FLOATING_SHADOW}>
-        <AppText role="status" color="surface" weight="medium" className="flex-1 px-4 py-3">{message}</AppText>
+      <View
+        className="min-h-12 flex-row items-center rounded-button bg-text"
+        style={FLOATING_SHADOW}
+      >
+        <AppText role="status" color="surface" weight="medium" className="flex-1 px-4 py-3">
+          {message}
+        </AppText>
         {action && (
           <Pressable
             role="button"
@@ -19,7 +24,9 @@ export function ToastMessage({ message, action }: { message?: string; action?: T
               action.onPress();
             }}
           >
-            <AppText color="surface" weight="semibold">{action.label}</AppText>
+            <AppText color="surface" weight="semibold">
+              {action.label}
+            </AppText>
           </Pressable>
         )}
       </View>

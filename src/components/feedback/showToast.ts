@@ -11,5 +11,10 @@ const ACTION_DURATION_MS = 7000;
 
 export function showToast(message: string, action?: ToastAction): void {
   AccessibilityInfo.announceForAccessibility(message);
-  Toast.show({ type: "message", text1: message, props: { action }, visibilityTime: action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS });
+  Toast.show({
+    type: "message",
+    text1: message,
+    props: { action },
+    visibilityTime: action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
+  });
 }

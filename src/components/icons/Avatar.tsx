@@ -25,9 +25,17 @@ export function Avatar({ id, initials, icon = "groups", size = "medium" }: Avata
   const { foreground, mutedClassName } = TONES[getToneForId(id)];
   const { className, textVariant, iconSize } = SIZES[size];
   return (
-    <View aria-hidden className={clsx("items-center justify-center rounded-full", className, mutedClassName)}>
+    <View
+      aria-hidden
+      className={clsx("items-center justify-center rounded-full", className, mutedClassName)}
+    >
       {initials ? (
-        <AppText variant={textVariant} weight="semibold" color={foreground} allowFontScaling={false}>
+        <AppText
+          variant={textVariant}
+          weight="semibold"
+          color={foreground}
+          allowFontScaling={false}
+        >
           {initials}
         </AppText>
       ) : (

@@ -1,4 +1,7 @@
-import { MaterialIcons, type MaterialIconsIconName } from "@react-native-vector-icons/material-icons";
+import {
+  MaterialIcons,
+  type MaterialIconsIconName,
+} from "@react-native-vector-icons/material-icons";
 
 import { useThemeColors } from "../../hooks/useThemeColors";
 import type { ColorToken } from "../../theme/colors";

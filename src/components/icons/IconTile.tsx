@@ -18,7 +18,13 @@ interface IconTileProps {
 
 export function IconTile({ icon, tone, size = "small" }: IconTileProps) {
   return (
-    <View className={clsx("items-center justify-center", SIZE_CLASS_NAMES[size], TONES[tone].mutedClassName)}>
+    <View
+      className={clsx(
+        "items-center justify-center",
+        SIZE_CLASS_NAMES[size],
+        TONES[tone].mutedClassName,
+      )}
+    >
       <Icon name={icon} size={size === "large" ? 32 : 19} color={TONES[tone].foreground} />
     </View>
   );

@@ -16,7 +16,10 @@ export function AppTextInput({ className, ...inputProps }: AppTextInputProps) {
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.action}
       maxFontSizeMultiplier={2}
-      className={clsx("min-w-0 px-0 font-regular text-[16px] text-text web:outline-none", className)}
+      className={clsx(
+        "min-w-0 px-0 font-regular text-[16px] text-text web:outline-none",
+        className,
+      )}
       {...inputProps}
     />
   );

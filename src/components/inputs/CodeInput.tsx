@@ -16,7 +16,14 @@ interface CodeInputProps {
 }
 
 /** One transparent input lies over the boxes, so paste and one-time-code autofill work. */
-export function CodeInput({ label, value, onChangeText, onComplete, digitCount = 6, error }: CodeInputProps) {
+export function CodeInput({
+  label,
+  value,
+  onChangeText,
+  onComplete,
+  digitCount = 6,
+  error,
+}: CodeInputProps) {
   const [isFocused, setIsFocused] = useState(false);
 
   function handleChange(text: string) {
@@ -27,7 +34,9 @@ export function CodeInput({ label, value, onChangeText, onComplete, digitCount =
 
   function getBorderClassName(index: number) {
     if (error) return "border-danger";
-    return isFocused && index === Math.min(value.length, digitCount - 1) ? "border-action" : "border-border";
+    return isFocused && index === Math.min(value.length, digitCount - 1)
+      ? "border-action"
+      : "border-border";
   }
 
   return (
@@ -35,7 +44,13 @@ export function CodeInput({ label, value, onChangeText, onComplete, digitCount =
       <View>
         <View aria-hidden className="flex-row gap-2">
           {range(digitCount).map((index) => (
-            <View key={index} className={clsx("min-h-14 flex-1 items-center justify-center rounded-control border-2 bg-surface", getBorderClassName(index))}>
+            <View
+              key={index}
+              className={clsx(
+                "min-h-14 flex-1 items-center justify-center rounded-control border-2 bg-surface",
+                getBorderClassName(index),
+              )}
+            >
               <AppText variant="figure">{value[index]}</AppText>
             </View>
           ))}

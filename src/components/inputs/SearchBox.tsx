@@ -18,7 +18,12 @@ export function SearchBox({ value, onChangeText, placeholder }: SearchBoxProps) 
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <View className={clsx("flex-row items-center gap-2 rounded-control border bg-surface pl-3", isFocused ? "border-text-muted" : "border-surface")}>
+    <View
+      className={clsx(
+        "flex-row items-center gap-2 rounded-control border bg-surface pl-3",
+        isFocused ? "border-text-muted" : "border-surface",
+      )}
+    >
       <Icon name="search" />
       <AppTextInput
         role="searchbox"
@@ -33,7 +38,15 @@ export function SearchBox({ value, onChangeText, placeholder }: SearchBoxProps) 
         enterKeyHint="search"
         className="min-h-11 flex-1"
       />
-      {value !== "" && <IconButton icon="cancel" iconSize={18} color="textMuted" label={t("common.clearSearch")} onPress={() => onChangeText("")} />}
+      {value !== "" && (
+        <IconButton
+          icon="cancel"
+          iconSize={18}
+          color="textMuted"
+          label={t("common.clearSearch")}
+          onPress={() => onChangeText("")}
+        />
+      )}
     </View>
   );
 }

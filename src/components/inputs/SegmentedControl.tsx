@@ -13,7 +13,12 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export function SegmentedControl<Value>({ label, options, value, onChange }: SegmentedControlProps<Value>) {
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
   return (
     <View role="radiogroup" aria-label={label} className="-my-[3px] flex-row px-[3px]">
       {/* The track is 38 points high; the touch targets above it are 44. */}
@@ -21,9 +26,28 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Seg
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Pressable key={String(option.value)} role="radio" aria-label={option.label} aria-checked={isSelected} onPress={() => onChange(option.value)} className="min-h-11 flex-1 py-1.5 active:opacity-70">
-            <View className={clsx("grow items-center justify-center rounded-[9px] px-1", isSelected && "bg-surface")} style={isSelected ? RAISED_SHADOW : undefined}>
-              <AppText variant="label" weight={isSelected ? "semibold" : "medium"} color={isSelected ? "text" : "textMuted"} maxFontSizeMultiplier={1.4} className="text-center">
+          <Pressable
+            key={String(option.value)}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            className="min-h-11 flex-1 py-1.5 active:opacity-70"
+          >
+            <View
+              className={clsx(
+                "grow items-center justify-center rounded-[9px] px-1",
+                isSelected && "bg-surface",
+              )}
+              style={isSelected ? RAISED_SHADOW : undefined}
+            >
+              <AppText
+                variant="label"
+                weight={isSelected ? "semibold" : "medium"}
+                color={isSelected ? "text" : "textMuted"}
+                maxFontSizeMultiplier={1.4}
+                className="text-center"
+              >
                 {option.label}
               </AppText>
             </View>

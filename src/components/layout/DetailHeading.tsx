@@ -17,7 +17,9 @@ export function DetailHeading({ title, subtitle, leading, badges }: DetailHeadin
       {leading}
       <View className="flex-1">
         {badges && <View className="mb-1.5 flex-row flex-wrap gap-1.5">{badges}</View>}
-        <AppText role="heading" variant="title">{title}</AppText>
+        <AppText role="heading" variant="title">
+          {title}
+        </AppText>
         {subtitle ? <AppText variant="subtitle">{subtitle}</AppText> : null}
       </View>
     </View>

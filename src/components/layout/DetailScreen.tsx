@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { IconButton } from "../buttons/IconButton";
+import { BackButton } from "../buttons/BackButton";
 import { TextButton } from "../buttons/TextButton";
 import { OfflineBanner } from "../feedback/OfflineBanner";
 import { HeaderBar } from "./HeaderBar";
@@ -27,7 +27,16 @@ interface DetailScreenProps {
   children: ReactNode;
 }
 
-export function DetailScreen({ title, onEdit, actions, toolbar, footer, isScrollable = true, isNarrow, children }: DetailScreenProps) {
+export function DetailScreen({
+  title,
+  onEdit,
+  actions,
+  toolbar,
+  footer,
+  isScrollable = true,
+  isNarrow,
+  children,
+}: DetailScreenProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -35,15 +44,20 @@ export function DetailScreen({ title, onEdit, actions, toolbar, footer, isScroll
       <OfflineBanner />
       <HeaderBar
         title={title}
-        leading={
-          <View className="-ml-3">
-            <IconButton icon="arrow-back-ios-new" iconSize={20} label={t("common.back")} onPress={navigation.goBack} />
-          </View>
+        leading={<BackButton onPress={navigation.goBack} />}
+        trailing={
+          <>
+            {actions}
+            {onEdit && <TextButton label={t("common.edit")} onPress={onEdit} />}
+          </>
         }
-        trailing={<>{actions}{onEdit && <TextButton label={t("common.edit")} onPress={onEdit} />}</>}
       />
       {toolbar && <View className="gap-2.5 px-4 pb-2">{toolbar}</View>}
-      {isScrollable ? <ScrollContent isNarrow={isNarrow}>{children}</ScrollContent> : <View className="flex-1">{children}</View>}
+      {isScrollable ? (
+        <ScrollContent isNarrow={isNarrow}>{children}</ScrollContent>
+      ) : (
+        <View className="flex-1">{children}</View>
+      )}
       {footer && <View className="w-full max-w-form gap-2 self-center px-4 py-3">{footer}</View>}
     </Screen>
   );

@@ -23,7 +23,14 @@ interface FormScreenProps<Values extends FieldValues, Output, Result> {
   children: ReactNode;
 }
 
-export function FormScreen<Values extends FieldValues, Output, Result>({ title, form, onSubmit, onSaved, saveLabel, children }: FormScreenProps<Values, Output, Result>) {
+export function FormScreen<Values extends FieldValues, Output, Result>({
+  title,
+  form,
+  onSubmit,
+  onSaved,
+  saveLabel,
+  children,
+}: FormScreenProps<Values, Output, Result>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -70,7 +77,13 @@ export function FormScreen<Values extends FieldValues, Output, Result>({ title, 
         <HeaderBar
           title={title}
           leading={<TextButton label={t("common.cancel")} onPress={navigation.goBack} />}
-          trailing={<TextButton label={saveLabel ?? t("common.save")} isDisabled={isSubmitting} onPress={() => form.handleSubmit(saveValues)()} />}
+          trailing={
+            <TextButton
+              label={saveLabel ?? t("common.save")}
+              isDisabled={isSubmitting}
+              onPress={() => form.handleSubmit(saveValues)()}
+            />
+          }
         />
         {bannerMessage && (
           <View className="px-4 pb-2">

@@ -12,7 +12,15 @@ interface ScreenProps {
 export function Screen({ children, isInTabs = false }: ScreenProps) {
   const insets = useSafeAreaInsets();
   return (
-    <View className="flex-1 bg-background" style={{ paddingTop: insets.top, paddingBottom: isInTabs ? 0 : insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}>
+    <View
+      className="flex-1 bg-background"
+      style={{
+        paddingTop: insets.top,
+        paddingBottom: isInTabs ? 0 : insets.bottom,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+      }}
+    >
       {children}
     </View>
   );

@@ -17,8 +17,16 @@ interface ScrollContentProps {
 /** A screen's scrolling body: pads the edges, spaces its children and avoids the keyboard. */
 export function ScrollContent({ children, isNarrow = false }: ScrollContentProps) {
   return (
-    <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <View className={clsx("w-full grow gap-3 self-center px-4 pb-6 pt-1", isNarrow && "max-w-form")}>{children}</View>
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      <View
+        className={clsx("w-full grow gap-3 self-center px-4 pb-6 pt-1", isNarrow && "max-w-form")}
+      >
+        {children}
+      </View>
     </KeyboardAwareScrollView>
   );
 }

@@ -18,19 +18,32 @@ interface TabScreenProps {
   children: ReactNode;
 }
 
-export function TabScreen({ title, eyebrow, action, toolbar, isScrollable = true, children }: TabScreenProps) {
+export function TabScreen({
+  title,
+  eyebrow,
+  action,
+  toolbar,
+  isScrollable = true,
+  children,
+}: TabScreenProps) {
   return (
     <Screen isInTabs>
       <OfflineBanner />
       <View className="flex-row items-center gap-2 pb-2 pl-5 pr-5 pt-2">
         <View className="flex-1">
           {eyebrow ? <AppText variant="caption">{eyebrow}</AppText> : null}
-          <AppText role="heading" variant="screenTitle">{title}</AppText>
+          <AppText role="heading" variant="screenTitle">
+            {title}
+          </AppText>
         </View>
         {action}
       </View>
       {toolbar && <View className="gap-2.5 px-4 pb-2 pt-0.5">{toolbar}</View>}
-      {isScrollable ? <ScrollContent>{children}</ScrollContent> : <View className="flex-1">{children}</View>}
+      {isScrollable ? (
+        <ScrollContent>{children}</ScrollContent>
+      ) : (
+        <View className="flex-1">{children}</View>
+      )}
     </Screen>
   );
 }

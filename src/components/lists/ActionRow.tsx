@@ -11,5 +11,12 @@ interface ActionRowProps {
 /** A command inside a card list, such as "Add guardian" or "Delete student". */
 export function ActionRow({ label, onPress, icon = "add", isDestructive = false }: ActionRowProps) {
   const color = isDestructive ? "danger" : "action";
-  return <ListRow title={label} titleColor={color} leading={<Icon name={icon} color={color} />} onPress={onPress} />;
+  return (
+    <ListRow
+      title={label}
+      titleColor={color}
+      leading={<Icon name={icon} color={color} />}
+      onPress={onPress}
+    />
+  );
 }

@@ -13,5 +13,12 @@ interface ChoiceRowProps extends Omit<ListRowProps, "trailing" | "role"> {
 
 export function ChoiceRow({ isSelected, role = "radio", ...rowProps }: ChoiceRowProps) {
   const icon = INDICATOR_ICONS[role][isSelected ? "checked" : "unchecked"];
-  return <ListRow role={role} aria-checked={isSelected} trailing={<Icon name={icon} size={24} color={isSelected ? "action" : "textMuted"} />} {...rowProps} />;
+  return (
+    <ListRow
+      role={role}
+      aria-checked={isSelected}
+      trailing={<Icon name={icon} size={24} color={isSelected ? "action" : "textMuted"} />}
+      {...rowProps}
+    />
+  );
 }

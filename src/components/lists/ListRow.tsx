@@ -29,22 +29,59 @@ export interface ListRowProps {
 
 const ROW_CLASS_NAME = "min-h-[53px] flex-row items-center gap-3 px-3.5 py-2.5";
 
-export function ListRow({ title, subtitle, titleColor, leading, value, trailing, actions, onPress, onLongPress, hasChevron = false, isHighlighted = false, isDisabled = false, role = "button", ...accessibilityProps }: ListRowProps) {
+export function ListRow({
+  title,
+  subtitle,
+  titleColor,
+  leading,
+  value,
+  trailing,
+  actions,
+  onPress,
+  onLongPress,
+  hasChevron = false,
+  isHighlighted = false,
+  isDisabled = false,
+  role = "button",
+  ...accessibilityProps
+}: ListRowProps) {
   const content = (
     <>
       {leading}
       <View className="flex-1 gap-px">
-        <AppText variant="rowTitle" color={titleColor}>{title}</AppText>
-        {subtitle ? <AppText variant="caption" numberOfLines={3}>{subtitle}</AppText> : null}
+        <AppText variant="rowTitle" color={titleColor}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" numberOfLines={3}>
+            {subtitle}
+          </AppText>
+        ) : null}
       </View>
-      {value ? <AppText color="textMuted" className="max-w-[45%] text-right">{value}</AppText> : null}
+      {value ? (
+        <AppText color="textMuted" className="max-w-[45%] text-right">
+          {value}
+        </AppText>
+      ) : null}
       {trailing}
       {hasChevron && <Icon name="chevron-right" />}
     </>
   );
-  const className = clsx(ROW_CLASS_NAME, actions && "flex-1", isDisabled && "opacity-40", isHighlighted && "bg-action-muted");
+  const className = clsx(
+    ROW_CLASS_NAME,
+    actions && "flex-1",
+    isDisabled && "opacity-40",
+    isHighlighted && "bg-action-muted",
+  );
   const row = onPress ? (
-    <Pressable role={role} disabled={isDisabled} onPress={() => onPress()} onLongPress={onLongPress} className={clsx(className, "active:bg-surface-muted web:-outline-offset-2")} {...accessibilityProps}>
+    <Pressable
+      role={role}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      onLongPress={onLongPress}
+      className={clsx(className, "active:bg-surface-muted web:-outline-offset-2")}
+      {...accessibilityProps}
+    >
       {content}
     </Pressable>
   ) : (

@@ -16,7 +16,11 @@ export function Section({ children, footnote, ...headerProps }: SectionProps) {
       <SectionHeader {...headerProps} />
       <View className="-mt-0.5 gap-2.5">
         {children}
-        {footnote ? <AppText variant="caption" className="px-1">{footnote}</AppText> : null}
+        {footnote ? (
+          <AppText variant="caption" className="px-1">
+            {footnote}
+          </AppText>
+        ) : null}
       </View>
     </View>
   );

@@ -12,7 +12,9 @@ export interface SectionHeaderProps {
 export function SectionHeader({ title, caption, action }: SectionHeaderProps) {
   return (
     <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3 px-1">
-      <AppText role="heading" variant="sectionTitle" className="shrink">{title}</AppText>
+      <AppText role="heading" variant="sectionTitle" className="shrink">
+        {title}
+      </AppText>
       {caption ? <AppText variant="caption">{caption}</AppText> : null}
       {action && <TextButton size="small" {...action} />}
     </View>

@@ -32,7 +32,10 @@ const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 16 };
 // After a search or a sort the list must not follow the row that was on top.
 const UNANCHORED_SCROLLING = { disabled: true };
 
-function flattenSections<Item>(sections: readonly CardSection<Item>[], getItemKey: (item: Item) => string): ListEntry<Item>[] {
+function flattenSections<Item>(
+  sections: readonly CardSection<Item>[],
+  getItemKey: (item: Item) => string,
+): ListEntry<Item>[] {
   return sections.flatMap(({ key, title, caption, items }) => {
     const rows = items.map((item, index): ListEntry<Item> => ({
       type: "row",
@@ -46,13 +49,27 @@ function flattenSections<Item>(sections: readonly CardSection<Item>[], getItemKe
 }
 
 /** A virtualized list that draws each section as a card. It scrolls and pads itself. */
-export function SectionedCardList<Item>({ sections, getItemKey, renderItem, header, footer, emptyState }: SectionedCardListProps<Item>) {
+export function SectionedCardList<Item>({
+  sections,
+  getItemKey,
+  renderItem,
+  header,
+  footer,
+  emptyState,
+}: SectionedCardListProps<Item>) {
   const entries = useMemo(() => flattenSections(sections, getItemKey), [sections, getItemKey]);
 
   function renderEntry({ item: entry }: { item: ListEntry<Item> }) {
-    if (entry.type === "header") return <SectionHeader title={entry.title} caption={entry.caption} />;
+    if (entry.type === "header")
+      return <SectionHeader title={entry.title} caption={entry.caption} />;
     return (
-      <View className={clsx("overflow-hidden bg-surface", entry.isFirst && "rounded-t-card", entry.isLast && "mb-2 rounded-b-card")}>
+      <View
+        className={clsx(
+          "overflow-hidden bg-surface",
+          entry.isFirst && "rounded-t-card",
+          entry.isLast && "mb-2 rounded-b-card",
+        )}
+      >
         {!entry.isFirst && <Divider />}
         {renderItem(entry.item)}
       </View>

@@ -15,11 +15,22 @@ export interface ConfirmationProps {
   onAnswer: (isConfirmed: boolean) => void;
 }
 
-export function Confirmation({ message, confirmLabel, cancelLabel, isDestructive = false, alternative, onAnswer }: ConfirmationProps) {
+export function Confirmation({
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  alternative,
+  onAnswer,
+}: ConfirmationProps) {
   const { t } = useTranslation();
   return (
     <View className="gap-2">
-      {message ? <AppText color="textMuted" className="px-1 pb-3">{message}</AppText> : null}
+      {message ? (
+        <AppText color="textMuted" className="px-1 pb-3">
+          {message}
+        </AppText>
+      ) : null}
       {alternative && (
         <Button
           variant={isDestructive ? "filled" : "tonal"}
@@ -30,8 +41,16 @@ export function Confirmation({ message, confirmLabel, cancelLabel, isDestructive
           }}
         />
       )}
-      <Button variant={isDestructive ? "danger" : "filled"} label={confirmLabel} onPress={() => onAnswer(true)} />
-      <Button variant="neutral" label={cancelLabel ?? t("common.cancel")} onPress={() => onAnswer(false)} />
+      <Button
+        variant={isDestructive ? "danger" : "filled"}
+        label={confirmLabel}
+        onPress={() => onAnswer(true)}
+      />
+      <Button
+        variant="neutral"
+        label={cancelLabel ?? t("common.cancel")}
+        onPress={() => onAnswer(false)}
+      />
     </View>
   );
 }

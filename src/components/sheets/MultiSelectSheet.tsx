@@ -22,28 +22,61 @@ interface MultiSelectSheetProps<Value> {
   footer?: ReactNode;
 }
 
-export function MultiSelectSheet<Value>({ title, options, values, onChange, onClose, footer }: MultiSelectSheetProps<Value>) {
+export function MultiSelectSheet<Value>({
+  title,
+  options,
+  values,
+  onChange,
+  onClose,
+  footer,
+}: MultiSelectSheetProps<Value>) {
   const { t } = useTranslation();
   const { searchText, setSearchText, matchingOptions } = useOptionSearch(options);
   const selectedValues = new Set(values);
   const matchingValues = matchingOptions.map((option) => option.value);
-  const areAllSelected = matchingValues.length > 0 && matchingValues.every((value) => selectedValues.has(value));
+  const areAllSelected =
+    matchingValues.length > 0 && matchingValues.every((value) => selectedValues.has(value));
 
   return (
-    <Sheet hasList title={title} onClose={onClose} footer={<>{footer}<Button label={t("common.done")} onPress={onClose} /></>}>
+    <Sheet
+      hasList
+      title={title}
+      onClose={onClose}
+      footer={
+        <>
+          {footer}
+          <Button label={t("common.done")} onPress={onClose} />
+        </>
+      }
+    >
       <View className="px-4">
-        <SearchBox placeholder={t("common.search")} value={searchText} onChangeText={setSearchText} />
+        <SearchBox
+          placeholder={t("common.search")}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
         <View className="flex-row items-center justify-between gap-3 px-1">
-          <AppText variant="caption" aria-live="polite">{t("common.selectedCount", { count: values.length })}</AppText>
+          <AppText variant="caption" aria-live="polite">
+            {t("common.selectedCount", { count: values.length })}
+          </AppText>
           <TextButton
             size="small"
             label={t(areAllSelected ? "common.deselectAll" : "common.selectAll")}
             isDisabled={matchingValues.length === 0}
-            onPress={() => onChange(areAllSelected ? difference(values, matchingValues) : union(values, matchingValues))}
+            onPress={() =>
+              onChange(
+                areAllSelected ? difference(values, matchingValues) : union(values, matchingValues),
+              )
+            }
           />
         </View>
       </View>
-      <OptionList role="checkbox" options={matchingOptions} isSelected={(value) => selectedValues.has(value)} onPress={(value) => onChange(xor(values, [value]))} />
+      <OptionList
+        role="checkbox"
+        options={matchingOptions}
+        isSelected={(value) => selectedValues.has(value)}
+        onPress={(value) => onChange(xor(values, [value]))}
+      />
     </Sheet>
   );
 }

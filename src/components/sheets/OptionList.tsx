@@ -20,7 +20,15 @@ export function OptionList<Value>({ options, role, isSelected, onPress }: Option
       getItemKey={(option) => String(option.value)}
       emptyState={<EmptyState icon="search-off" title={t("common.noResults")} />}
       renderItem={(option) => (
-        <ChoiceRow role={role} title={option.label} subtitle={option.description} leading={option.leading} value={option.count?.toString()} isSelected={isSelected(option.value)} onPress={() => onPress(option.value)} />
+        <ChoiceRow
+          role={role}
+          title={option.label}
+          subtitle={option.description}
+          leading={option.leading}
+          value={option.count?.toString()}
+          isSelected={isSelected(option.value)}
+          onPress={() => onPress(option.value)}
+        />
       )}
     />
   );

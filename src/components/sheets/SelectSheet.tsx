@@ -22,7 +22,14 @@ interface SelectSheetProps<Value> {
   footer?: ReactNode;
 }
 
-export function SelectSheet<Value>({ title, options, value, onSelect, onClose, footer }: SelectSheetProps<Value>) {
+export function SelectSheet<Value>({
+  title,
+  options,
+  value,
+  onSelect,
+  onClose,
+  footer,
+}: SelectSheetProps<Value>) {
   const { t } = useTranslation();
   const { searchText, setSearchText, matchingOptions } = useOptionSearch(options);
 
@@ -36,7 +43,15 @@ export function SelectSheet<Value>({ title, options, value, onSelect, onClose, f
       <Sheet title={title} onClose={onClose} footer={footer}>
         <CardList>
           {options.map((option) => (
-            <ChoiceRow key={String(option.value)} title={option.label} subtitle={option.description} leading={option.leading} value={option.count?.toString()} isSelected={option.value === value} onPress={() => selectValue(option.value)} />
+            <ChoiceRow
+              key={String(option.value)}
+              title={option.label}
+              subtitle={option.description}
+              leading={option.leading}
+              value={option.count?.toString()}
+              isSelected={option.value === value}
+              onPress={() => selectValue(option.value)}
+            />
           ))}
         </CardList>
       </Sheet>
@@ -45,9 +60,18 @@ export function SelectSheet<Value>({ title, options, value, onSelect, onClose, f
   return (
     <Sheet hasList title={title} onClose={onClose} footer={footer}>
       <View className="px-4 pb-3">
-        <SearchBox placeholder={t("common.search")} value={searchText} onChangeText={setSearchText} />
+        <SearchBox
+          placeholder={t("common.search")}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
       </View>
-      <OptionList role="radio" options={matchingOptions} isSelected={(optionValue) => optionValue === value} onPress={selectValue} />
+      <OptionList
+        role="radio"
+        options={matchingOptions}
+        isSelected={(optionValue) => optionValue === value}
+        onPress={selectValue}
+      />
     </Sheet>
   );
 }

@@ -31,24 +31,56 @@ export function Sheet({ title, onClose, children, footer, hasList = false }: She
   const isMotionReduced = useReducedMotion();
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} animationType={isMotionReduced ? "none" : "fade"} supportedOrientations={["portrait", "landscape"]} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={isMotionReduced ? "none" : "fade"}
+      supportedOrientations={["portrait", "landscape"]}
+      onRequestClose={onClose}
+    >
       <ThemeScope>
         <KeyboardAvoidingView behavior="padding" style={styles.container}>
-          <View className={clsx("flex-1 items-center", isWide ? "justify-center pb-6" : "justify-end")} style={{ paddingTop: insets.top + 24 }}>
-            <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0 bg-scrim" />
+          <View
+            className={clsx("flex-1 items-center", isWide ? "justify-center pb-6" : "justify-end")}
+            style={{ paddingTop: insets.top + 24 }}
+          >
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={onClose}
+              className="absolute inset-0 bg-scrim"
+            />
             <View
               onAccessibilityEscape={onClose}
-              className={clsx("max-h-full w-full bg-background", isWide ? "max-w-lg rounded-3xl" : "rounded-t-3xl", hasList && "h-[680px]")}
+              className={clsx(
+                "max-h-full w-full bg-background",
+                isWide ? "max-w-lg rounded-3xl" : "rounded-t-3xl",
+                hasList && "h-[680px]",
+              )}
               style={{ paddingBottom: isWide ? 0 : insets.bottom }}
             >
               <View className="flex-row items-center gap-2 pb-2 pl-5 pr-2 pt-3">
-                <AppText role="heading" variant="name" className="flex-1">{title}</AppText>
-                <IconButton icon="close" color="textMuted" label={t("common.close")} onPress={onClose} />
+                <AppText role="heading" variant="name" className="flex-1">
+                  {title}
+                </AppText>
+                <IconButton
+                  icon="close"
+                  color="textMuted"
+                  label={t("common.close")}
+                  onPress={onClose}
+                />
               </View>
               {hasList ? (
                 <View className="flex-1">{children}</View>
               ) : (
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-4 pb-4">{children}</ScrollView>
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerClassName="gap-3 px-4 pb-4"
+                >
+                  {children}
+                </ScrollView>
               )}
               {footer && <View className="gap-2 px-4 pb-4 pt-2">{footer}</View>}
             </View>

@@ -19,8 +19,14 @@ export function EmptyState({ title, message, icon, action, secondaryAction }: Em
   return (
     <View className="grow items-center justify-center px-6 pb-16 pt-8">
       {icon ? <IconTile icon={icon} tone="neutral" size="large" /> : <StaffDrawing />}
-      <AppText role="heading" variant="figure" className="mt-5 text-center">{title}</AppText>
-      {message ? <AppText color="textMuted" className="mt-2 max-w-[300px] text-center">{message}</AppText> : null}
+      <AppText role="heading" variant="figure" className="mt-5 text-center">
+        {title}
+      </AppText>
+      {message ? (
+        <AppText color="textMuted" className="mt-2 max-w-[300px] text-center">
+          {message}
+        </AppText>
+      ) : null}
       <View className="mt-5 min-w-[220px] max-w-full gap-1.5">
         {action && <Button {...action} />}
         {secondaryAction && <Button variant="text" {...secondaryAction} />}

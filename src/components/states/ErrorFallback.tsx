@@ -8,7 +8,12 @@ export function ErrorFallback({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
   return (
     <Screen>
-      <EmptyState icon="error-outline" title={t("common.errorTitle")} message={t("common.crashMessage")} action={{ label: t("common.backToHome"), onPress: resetErrorBoundary }} />
+      <EmptyState
+        icon="error-outline"
+        title={t("common.errorTitle")}
+        message={t("common.crashMessage")}
+        action={{ label: t("common.backToHome"), onPress: resetErrorBoundary }}
+      />
     </Screen>
   );
 }

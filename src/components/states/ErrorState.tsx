@@ -10,5 +10,12 @@ interface ErrorStateProps {
 
 export function ErrorState({ onRetry, title, message }: ErrorStateProps) {
   const { t } = useTranslation();
-  return <EmptyState icon="error-outline" title={title ?? t("common.errorTitle")} message={message ?? t("common.loadFailed")} action={{ label: t("common.retry"), onPress: onRetry }} />;
+  return (
+    <EmptyState
+      icon="error-outline"
+      title={title ?? t("common.errorTitle")}
+      message={message ?? t("common.loadFailed")}
+      action={{ label: t("common.retry"), onPress: onRetry }}
+    />
+  );
 }

@@ -4,5 +4,12 @@ import { EmptyState } from "./EmptyState";
 
 export function NoResultsState({ onClear }: { onClear?: () => void }) {
   const { t } = useTranslation();
-  return <EmptyState icon="search-off" title={t("common.noResults")} message={t("common.noResultsHint")} action={onClear && { label: t("common.showAll"), variant: "tonal", onPress: onClear }} />;
+  return (
+    <EmptyState
+      icon="search-off"
+      title={t("common.noResults")}
+      message={t("common.noResultsHint")}
+      action={onClear && { label: t("common.showAll"), variant: "tonal", onPress: onClear }}
+    />
+  );
 }

@@ -15,6 +15,13 @@ export function QueryContent<Data>({ query, children }: QueryContentProps<Data>)
   const { t } = useTranslation();
   if (query.isError) return <ErrorState onRetry={query.refetch} />;
   if (query.data === undefined) return <LoadingState />;
-  if (query.data === null) return <EmptyState icon="search-off" title={t("common.notFound")} message={t("common.notFoundHint")} />;
+  if (query.data === null)
+    return (
+      <EmptyState
+        icon="search-off"
+        title={t("common.notFound")}
+        message={t("common.notFoundHint")}
+      />
+    );
   return children(query.data);
 }

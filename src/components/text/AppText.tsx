@@ -68,7 +68,12 @@ export function AppText({
     <Text
       // Display type is already large; at 200% one German word would exceed the screen width.
       maxFontSizeMultiplier={weight === "display" ? 1.4 : 2}
-      className={clsx(VARIANTS[variant].size, WEIGHT_CLASS_NAMES[weight], COLOR_CLASS_NAMES[color], className)}
+      className={clsx(
+        VARIANTS[variant].size,
+        WEIGHT_CLASS_NAMES[weight],
+        COLOR_CLASS_NAMES[color],
+        className,
+      )}
       style={isTabular ? [TABULAR_STYLE, style] : style}
       {...textProps}
     />

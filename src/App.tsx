@@ -1,0 +1,55 @@
+import "../global.css";
+
+import { preventAutoHideAsync } from "expo-splash-screen";
+import { ErrorBoundary } from "react-error-boundary";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { Provider as StoreProvider } from "react-redux";
+
+import { ToastHost } from "./components/feedback/ToastHost";
+import { ErrorFallback } from "./components/states/ErrorFallback";
+import { useStartup } from "./hooks/useStartup";
+import type { Services } from "./interfaces/Services";
+import { NotebookContext, ServicesContext } from "./provider/appContexts";
+import { DialogProvider } from "./provider/DialogProvider";
+import { SettingsProvider } from "./provider/SettingsProvider";
+import { ThemeProvider } from "./provider/ThemeProvider";
+import { RootNavigator } from "./routes/RootNavigator";
+import { StartupErrorScreen } from "./screens/startup/StartupErrorScreen";
+
+void preventAutoHideAsync();
+
+export function App({ services }: { services: Services }) {
+  const { startup, retryStartup } = useStartup(services);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <ServicesContext value={services}>
+            {startup.status === "failed" && (
+              <ThemeProvider theme="system">
+                <StartupErrorScreen error={startup.error} onRetry={retryStartup} />
+              </ThemeProvider>
+            )}
+            {startup.status === "ready" && (
+              <NotebookContext value={startup.runtime.notebook}>
+                <StoreProvider store={startup.runtime.store}>
+                  <SettingsProvider>
+                    <ErrorBoundary FallbackComponent={ErrorFallback}>
+                      <DialogProvider>
+                        <RootNavigator />
+                        <ToastHost />
+                      </DialogProvider>
+                    </ErrorBoundary>
+                  </SettingsProvider>
+                </StoreProvider>
+              </NotebookContext>
+            )}
+          </ServicesContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,9 @@
+import { createContext } from "react";
+
+import type { Notebook } from "../database/Notebook";
+import type { Services } from "../interfaces/Services";
+import type { Course } from "../models/course";
+
+export const ServicesContext = createContext<Services | null>(null);
+export const NotebookContext = createContext<Notebook | null>(null);
+export const CourseContext = createContext<Course | null>(null);

@@ -1,0 +1,94 @@
+import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
+import { createStackNavigator, type StackNavigationOptions } from "@react-navigation/stack";
+import { useMemo, type ComponentType } from "react";
+import { ErrorBoundary } from "react-error-boundary";
+import { useTranslation } from "react-i18next";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { ErrorFallback } from "../components/states/ErrorFallback";
+import { useThemeColors } from "../hooks/useThemeColors";
+import { CourseProvider } from "../provider/CourseProvider";
+import { OnboardingScreen } from "../screens/onboarding/OnboardingScreen";
+import { useGetActiveCourseQuery } from "../store/courseApi";
+import { LINKING } from "./linking";
+import { navigationRef } from "./navigationRef";
+import { FEATURE_ROUTES, type RootStackParamList } from "./rootRoutes";
+import { TabNavigator } from "./TabNavigator";
+
+const Stack = createStackNavigator<RootStackParamList>();
+
+// Without `flex: 1` a browser scrolls the whole page instead of the screen's list.
+const SCREEN_OPTIONS: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 } };
+const FORM_OPTIONS: StackNavigationOptions = {
+  animation: "slide_from_bottom",
+  gestureEnabled: false,
+};
+const REDUCED_MOTION_OPTIONS: StackNavigationOptions = { animation: "none" };
+
+export function RootNavigator() {
+  const { t } = useTranslation();
+  const colors = useThemeColors();
+  const isMotionReduced = useReducedMotion();
+  const { data: course = null } = useGetActiveCourseQuery();
+
+  const theme = useMemo<Theme>(
+    () => ({
+      ...DefaultTheme,
+      colors: {
+        primary: colors.action,
+        background: colors.background,
+        card: colors.surface,
+        text: colors.text,
+        border: colors.border,
+        notification: colors.action,
+      },
+    }),
+    [colors],
+  );
+  const firstRouteName = course ? "Tabs" : "Onboarding";
+
+  return (
+    <CourseProvider course={course}>
+      <NavigationContainer
+        ref={navigationRef}
+        theme={theme}
+        linking={LINKING}
+        documentTitle={{ formatter: () => t("common.appName") }}
+      >
+        <Stack.Navigator
+          screenOptions={SCREEN_OPTIONS}
+          screenLayout={({ children }) => (
+            <ErrorBoundary
+              FallbackComponent={ErrorFallback}
+              onReset={() => navigationRef.resetRoot({ routes: [{ name: firstRouteName }] })}
+            >
+              {children}
+            </ErrorBoundary>
+          )}
+        >
+          {course ? (
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+          ) : (
+            <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          )}
+          {Object.entries(FEATURE_ROUTES)
+            .filter(([, route]) => course || route.isAvailableWithoutCourse)
+            .map(([name, route]) => (
+              <Stack.Screen
+                key={name}
+                // FeatureRoutes has checked each component against its name; Object.entries drops that link.
+                name={name as keyof RootStackParamList}
+                component={route.component as ComponentType}
+                // Closes the screens opened from onboarding once there is a course.
+                navigationKey={firstRouteName}
+                options={{
+                  ...(route.isForm && FORM_OPTIONS),
+                  ...(isMotionReduced && REDUCED_MOTION_OPTIONS),
+                }}
+              />
+            ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </CourseProvider>
+  );
+}

@@ -1,0 +1,7 @@
+import type { FeatureRoutes } from "./featureRoutes";
+
+export type ArchiveParamList = {
+  Archive: undefined;
+};
+
+export const archiveRoutes: FeatureRoutes<ArchiveParamList> = {};

@@ -1,0 +1,7 @@
+import type { FeatureRoutes } from "./featureRoutes";
+
+export type ContactParamList = {
+  Contacts: undefined;
+};
+
+export const contactRoutes: FeatureRoutes<ContactParamList> = {};

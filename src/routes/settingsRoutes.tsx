@@ -1,0 +1,13 @@
+import { ExtraScreenHost } from "../screens/more/ExtraScreenHost";
+import { SettingsScreen } from "../screens/settings/SettingsScreen";
+import type { FeatureRoutes } from "./featureRoutes";
+
+export type SettingsParamList = {
+  Settings: undefined;
+  ExtraScreen: { title: string };
+};
+
+export const settingsRoutes: FeatureRoutes<SettingsParamList> = {
+  Settings: { component: SettingsScreen, path: "settings" },
+  ExtraScreen: { component: ExtraScreenHost, path: "more/:title" },
+};

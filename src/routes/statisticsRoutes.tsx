@@ -1,0 +1,7 @@
+import type { FeatureRoutes } from "./featureRoutes";
+
+export type StatisticsParamList = {
+  Statistics: undefined;
+};
+
+export const statisticsRoutes: FeatureRoutes<StatisticsParamList> = {};

@@ -1,0 +1,40 @@
+import { useTranslation } from "react-i18next";
+
+import { Button } from "../../components/buttons/Button";
+import { showSaveError } from "../../components/feedback/showSaveError";
+import { Logo } from "../../components/icons/Logo";
+import { CardList } from "../../components/lists/CardList";
+import { ChoiceRow } from "../../components/lists/ChoiceRow";
+import { useLanguage } from "../../hooks/useLanguage";
+import { useUpdateDeviceSettingsMutation } from "../../store/settingsApi";
+import { LANGUAGE_OPTIONS } from "../../translations/languages";
+import { OnboardingPage, type PagePosition } from "./OnboardingPage";
+
+export function LanguagePage({
+  onContinue,
+  ...position
+}: PagePosition & { onContinue: () => void }) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const [updateDeviceSettings] = useUpdateDeviceSettingsMutation();
+  return (
+    <OnboardingPage
+      {...position}
+      illustration={<Logo />}
+      title={t("onboarding.welcomeTitle")}
+      message={t("onboarding.welcomeMessage")}
+      actions={<Button label={t("common.continue")} onPress={onContinue} />}
+    >
+      <CardList>
+        {LANGUAGE_OPTIONS.map(({ value, label }) => (
+          <ChoiceRow
+            key={value}
+            title={label}
+            isSelected={value === language}
+            onPress={() => updateDeviceSettings({ language: value }).unwrap().catch(showSaveError)}
+          />
+        ))}
+      </CardList>
+    </OnboardingPage>
+  );
+}

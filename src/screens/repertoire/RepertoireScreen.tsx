@@ -1,0 +1,15 @@
+import { useTranslation } from "react-i18next";
+
+import { TabScreen } from "../../components/layout/TabScreen";
+import { EmptyState } from "../../components/states/EmptyState";
+import { useCourse } from "../../hooks/useCourse";
+
+export function RepertoireScreen() {
+  const { t } = useTranslation();
+  const course = useCourse();
+  return (
+    <TabScreen title={t("common.tabs.repertoire")} eyebrow={course.name}>
+      <EmptyState title={t("repertoire.emptyTitle")} />
+    </TabScreen>
+  );
+}
