@@ -1,0 +1,47 @@
+import type { SqlReader } from "../interfaces/SqlConnection";
+import { getToday } from "../models/dates";
+import { deleteRecord, type RecordEdit, saveRecord } from "../models/recordChange";
+import { applySlotValidity, listSlotMoves } from "../models/slotChanges";
+import { countRecordsByType, type RecordCounts, selectDependentRecords } from "./dependentRecords";
+import type { Transaction } from "./Notebook";
+import { selectActivityMoves } from "./slotMoves";
+import { diffStudentIds, updateStudentLinks } from "./studentLinks";
+import { writeChanges } from "./writeChanges";
+
+export interface GroupEdit extends RecordEdit<"group"> {
+  /** Whether planned future classes follow a slot whose day or time changed. */
+  shouldMoveActivities: boolean;
+}
+
+export async function saveGroup(
+  transaction: Transaction,
+  { original, edited, shouldMoveActivities }: GroupEdit,
+): Promise<void> {
+  const originalSlots = original?.slots ?? [];
+  const slots = applySlotValidity(originalSlots, edited.slots, getToday());
+  const slotMoves = shouldMoveActivities ? listSlotMoves(originalSlots, slots) : [];
+  const { studentIds } = original ?? edited;
+  await writeChanges(transaction, [
+    saveRecord("group", { original, edited: { ...edited, slots, studentIds } }),
+    ...(await selectActivityMoves(transaction, { courseId: edited.courseId, slotMoves })),
+  ]);
+  await updateStudentLinks(transaction, [
+    { type: "group", id: edited.id, ...diffStudentIds(studentIds, edited.studentIds) },
+  ]);
+}
+
+export async function countGroupDependents(
+  reader: SqlReader,
+  groupId: string,
+): Promise<RecordCounts> {
+  return countRecordsByType(await selectDependentRecords(reader, "group", [groupId]));
+}
+
+/** Deletes the group's activities, attendance, repertoire and term grades. Its students stay. */
+export async function deleteGroup(transaction: Transaction, groupId: string): Promise<void> {
+  const dependents = await selectDependentRecords(transaction, "group", [groupId]);
+  await writeChanges(transaction, [
+    ...dependents.map(({ type, id }) => deleteRecord(type, id)),
+    deleteRecord("group", groupId),
+  ]);
+}
