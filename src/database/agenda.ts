@@ -2,8 +2,9 @@ import { difference, sortBy, uniq } from "es-toolkit";
 
 import type { SqlReader } from "../interfaces/SqlConnection";
 import type { Activity } from "../models/activity";
-import { type DateRange, joinDateTime } from "../models/dates";
+import { type DateRange, getDatePart, joinDateTime } from "../models/dates";
 import { type AgendaItem, listOccurrences } from "../models/occurrences";
+import { isEnrolledOn } from "../models/student";
 import { getReferencedId, getTargetId, type Target } from "../models/target";
 import { selectRecord, selectRecordsWhere } from "./selectRecords";
 import { selectTargets, selectTimetableTargets } from "./targets";
@@ -37,7 +38,7 @@ export async function selectAgenda(reader: SqlReader, query: AgendaQuery): Promi
   );
   const storedItems = await attachTargets(reader, await selectActivities(reader, query), targets);
   return sortBy(
-    [...storedItems, ...occurrences],
+    [...storedItems.filter((item) => !isClassAfterWithdrawal(item)), ...occurrences],
     [(item) => item.activity.start, (item) => item.activity.id],
   );
 }
@@ -69,6 +70,16 @@ export async function attachTargets(
     const target = targetsById.get(getReferencedId(activity));
     return target ? [{ activity, target, isStored: true }] : [];
   });
+}
+
+/** Such a class stays stored, so reinstating the student brings its plan back. */
+function isClassAfterWithdrawal({ activity, target }: AgendaItem): boolean {
+  return (
+    activity.type === "class" &&
+    activity.status === "planned" &&
+    target.kind === "student" &&
+    !isEnrolledOn(target.student, getDatePart(activity.start))
+  );
 }
 
 function selectActivities(reader: SqlReader, query: AgendaQuery): Promise<Activity[]> {

@@ -28,7 +28,9 @@ export async function deleteContact(transaction: Transaction, contactId: string)
     [JSON.stringify(openCourseIds), contactId],
   );
   await writeChanges(transaction, [
-    ...subjectRecords.map(({ id }) => updateRecord("subjectRecord", id, { teacherContactId: null })),
+    ...subjectRecords.map(({ id }) =>
+      updateRecord("subjectRecord", id, { teacherContactId: null }),
+    ),
     deleteRecord("contact", contactId),
   ]);
 }

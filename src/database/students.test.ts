@@ -1,5 +1,16 @@
-import { applyTestChanges, createTestNotebook, type TestRecords } from "../../test/support/createTestNotebook";
-import { buildTestActivity, buildTestGroup, buildTestSlot, buildTestStudent, COURSE, TODAY } from "../../test/support/recordBuilders";
+import {
+  applyTestChanges,
+  createTestNotebook,
+  type TestRecords,
+} from "../../test/support/createTestNotebook";
+import {
+  buildTestActivity,
+  buildTestGroup,
+  buildTestSlot,
+  buildTestStudent,
+  COURSE,
+  TODAY,
+} from "../../test/support/recordBuilders";
 import type { Activity } from "../models/activity";
 import { buildAssignment } from "../models/assignment";
 import { buildContact } from "../models/contact";
@@ -16,7 +27,13 @@ import { deleteContact } from "./contacts";
 import { countGroupDependents, deleteGroup, saveGroup } from "./groups";
 import type { Notebook } from "./Notebook";
 import { selectRecord } from "./selectRecords";
-import { countStudentDependents, deleteStudents, reinstateStudents, saveStudent, withdrawStudents } from "./students";
+import {
+  countStudentDependents,
+  deleteStudents,
+  reinstateStudents,
+  saveStudent,
+  withdrawStudents,
+} from "./students";
 import { saveSubjectRecord } from "./subjectRecords";
 
 const courseId = COURSE.id;
@@ -27,9 +44,28 @@ const group = buildTestGroup({ studentIds: [student.id, classmate.id] });
 const contact = buildContact({ name: "Elena Ruiz", studentIds: [student.id, classmate.id] });
 const individualClass = buildTestActivity({ studentId: student.id, status: "completed" });
 const rehearsal = buildTestActivity({ groupId: group.id, status: "completed" });
-const shareCode: ShareCode = { id: createId(), personId: student.personId, code: "0123456789ABCDEF", createdAt: 0, revokedAt: null };
-const subjectRecord = { id: createId(), courseId, studentId: student.id, subject: "Harmony", teacherContactId: contact.id, slots: [], assessments: [] };
-const assignmentFields = { courseId, pieceId: createId(), startedAt: TODAY, status: "learning" } as const;
+const shareCode: ShareCode = {
+  id: createId(),
+  personId: student.personId,
+  code: "0123456789ABCDEF",
+  createdAt: 0,
+  revokedAt: null,
+};
+const subjectRecord = {
+  id: createId(),
+  courseId,
+  studentId: student.id,
+  subject: "Harmony",
+  teacherContactId: contact.id,
+  slots: [],
+  assessments: [],
+};
+const assignmentFields = {
+  courseId,
+  pieceId: createId(),
+  startedAt: TODAY,
+  status: "learning",
+} as const;
 
 const LINKED_RECORDS: TestRecords = {
   student: [student, classmate],
@@ -46,9 +82,20 @@ const LINKED_RECORDS: TestRecords = {
     buildAssignment({ ...assignmentFields, studentId: null, groupId: group.id }),
   ],
   subjectRecord: [subjectRecord],
-  termGrade: [buildTermGrade({ courseId, studentId: student.id, termId: createId(), groupId: group.id })],
+  termGrade: [
+    buildTermGrade({ courseId, studentId: student.id, termId: createId(), groupId: group.id }),
+  ],
   sharedItem: [
-    { id: createId(), courseId, studentId: student.id, kind: "study", receivedAt: 0, payload: { date: TODAY, minutes: 30, pieceTitle: "", text: "" }, reply: "", read: false },
+    {
+      id: createId(),
+      courseId,
+      studentId: student.id,
+      kind: "study",
+      receivedAt: 0,
+      payload: { date: TODAY, minutes: 30, pieceTitle: "", text: "" },
+      reply: "",
+      read: false,
+    },
   ],
   shareCode: [shareCode],
 };
@@ -59,7 +106,10 @@ afterEach(() => jest.useRealTimers());
 /** Returns the types of the live records that contain `id` anywhere. */
 async function selectReferringTypes(notebook: Notebook, id: string): Promise<string[]> {
   const rows = await notebook.read((reader) =>
-    reader.query<{ type: string }>("SELECT type FROM live_records WHERE instr(data, ?) ORDER BY type", [id]),
+    reader.query<{ type: string }>(
+      "SELECT type FROM live_records WHERE instr(data, ?) ORDER BY type",
+      [id],
+    ),
   );
   return rows.map((row) => row.type);
 }
@@ -74,7 +124,14 @@ async function selectJanuaryStarts(notebook: Notebook): Promise<string[]> {
 function buildStoredClass(start: string, fields: Partial<Activity> = {}): Activity {
   const isoWeek = getIsoWeek(getDatePart(start));
   const id = getOccurrenceId(slot.id, isoWeek);
-  return buildTestActivity({ id, studentId: student.id, start, slotId: slot.id, isoWeek, ...fields });
+  return buildTestActivity({
+    id,
+    studentId: student.id,
+    start,
+    slotId: slot.id,
+    isoWeek,
+    ...fields,
+  });
 }
 
 describe("deleting", () => {
@@ -88,13 +145,25 @@ describe("deleting", () => {
   test("deleting a student keeps the classmates' records", async () => {
     const notebook = await createTestNotebook(LINKED_RECORDS);
     await notebook.write((transaction) => deleteStudents(transaction, [student.id]));
-    expect(await selectReferringTypes(notebook, classmate.id)).toEqual(["contact", "group", "participation", "student"]);
+    expect(await selectReferringTypes(notebook, classmate.id)).toEqual([
+      "contact",
+      "group",
+      "participation",
+      "student",
+    ]);
   });
 
   test("the confirmation counts each of a student's records once", async () => {
     const notebook = await createTestNotebook(LINKED_RECORDS);
     expect(await notebook.read((reader) => countStudentDependents(reader, [student.id]))).toEqual({
-      activity: 1, participation: 2, assignment: 1, subjectRecord: 1, termGrade: 1, sharedItem: 1, group: 1, contact: 1,
+      activity: 1,
+      participation: 2,
+      assignment: 1,
+      subjectRecord: 1,
+      termGrade: 1,
+      sharedItem: 1,
+      group: 1,
+      contact: 1,
     });
   });
 
@@ -104,7 +173,9 @@ describe("deleting", () => {
   ])("%s a student revokes the share code", async (_name, write) => {
     const notebook = await createTestNotebook(LINKED_RECORDS);
     await notebook.write((transaction) => write(transaction, [student.id]));
-    const storedCode = await notebook.read((reader) => selectRecord(reader, "shareCode", shareCode.id));
+    const storedCode = await notebook.read((reader) =>
+      selectRecord(reader, "shareCode", shareCode.id),
+    );
     expect(storedCode?.revokedAt).toEqual(expect.any(Number));
   });
 
@@ -118,36 +189,52 @@ describe("deleting", () => {
   test("the confirmation counts a group's records", async () => {
     const notebook = await createTestNotebook(LINKED_RECORDS);
     expect(await notebook.read((reader) => countGroupDependents(reader, group.id))).toEqual({
-      activity: 1, participation: 2, assignment: 1, termGrade: 1,
+      activity: 1,
+      participation: 2,
+      assignment: 1,
+      termGrade: 1,
     });
   });
 
   test("a deleted contact's subjects stay without a teacher", async () => {
     const notebook = await createTestNotebook(LINKED_RECORDS);
     await notebook.write((transaction) => deleteContact(transaction, contact.id));
-    expect(await notebook.read((reader) => selectRecord(reader, "subjectRecord", subjectRecord.id))).toEqual({ ...subjectRecord, teacherContactId: null });
+    expect(
+      await notebook.read((reader) => selectRecord(reader, "subjectRecord", subjectRecord.id)),
+    ).toEqual({ ...subjectRecord, teacherContactId: null });
   });
 });
 
 describe("withdrawing", () => {
   test("a withdrawn student keeps past classes and has no further ones, planned or not", async () => {
-    const notebook = await createTestNotebook({ student: [student], activity: [buildStoredClass("2027-01-18T17:00")] });
+    const notebook = await createTestNotebook({
+      student: [student],
+      activity: [buildStoredClass("2027-01-18T17:00")],
+    });
     await notebook.write((transaction) => withdrawStudents(transaction, [student.id]));
     expect(await selectJanuaryStarts(notebook)).toEqual(["2027-01-04T17:00"]);
   });
 
   test("reinstating brings the classes back from today, without the weeks away", async () => {
-    const notebook = await createTestNotebook({ student: [{ ...student, withdrawnAt: "2026-12-01" }] });
+    const notebook = await createTestNotebook({
+      student: [{ ...student, withdrawnAt: "2026-12-01" }],
+    });
     await notebook.write((transaction) => reinstateStudents(transaction, [student.id]));
     expect(await selectJanuaryStarts(notebook)).toEqual(["2027-01-11T17:00", "2027-01-18T17:00"]);
   });
 });
 
 describe("editing a slot", () => {
-  async function editSlot(fields: Partial<Slot>, records: TestRecords = {}, shouldMoveActivities = true): Promise<string[]> {
+  async function editSlot(
+    fields: Partial<Slot>,
+    records: TestRecords = {},
+    shouldMoveActivities = true,
+  ): Promise<string[]> {
     const notebook = await createTestNotebook({ student: [student], ...records });
     const edited = { ...student, classSlots: [{ ...slot, ...fields }] };
-    await notebook.write((transaction) => saveStudent(transaction, { original: student, edited, shouldMoveActivities }));
+    await notebook.write((transaction) =>
+      saveStudent(transaction, { original: student, edited, shouldMoveActivities }),
+    );
     return selectJanuaryStarts(notebook);
   }
 
@@ -165,12 +252,19 @@ describe("editing a slot", () => {
 
   test("planned future classes follow the slot, and past ones stay", async () => {
     const activity = [buildStoredClass("2027-01-04T17:00"), buildStoredClass("2027-01-18T17:00")];
-    expect(await editSlot({ weekday: 3, startTime: "18:00" }, { activity })).toEqual(["2027-01-04T17:00", "2027-01-13T18:00", "2027-01-20T18:00"]);
+    expect(await editSlot({ weekday: 3, startTime: "18:00" }, { activity })).toEqual([
+      "2027-01-04T17:00",
+      "2027-01-13T18:00",
+      "2027-01-20T18:00",
+    ]);
   });
 
   test("a planned class that is not moved still replaces its week's class", async () => {
     const activity = [buildStoredClass("2027-01-18T17:00")];
-    expect(await editSlot({ weekday: 3 }, { activity }, false)).toEqual(["2027-01-13T17:00", "2027-01-18T17:00"]);
+    expect(await editSlot({ weekday: 3 }, { activity }, false)).toEqual([
+      "2027-01-13T17:00",
+      "2027-01-18T17:00",
+    ]);
   });
 
   test("a class that was moved on its own does not follow the slot", async () => {
@@ -184,8 +278,16 @@ describe("editing a slot", () => {
   });
 
   test("a class does not follow the slot into a holiday", async () => {
-    const holiday = { id: createId(), name: "Feast", startDate: "2027-01-20", endDate: "2027-01-20" };
-    const records = { course: [{ ...COURSE, holidays: [holiday] }], activity: [buildStoredClass("2027-01-18T17:00")] };
+    const holiday = {
+      id: createId(),
+      name: "Feast",
+      startDate: "2027-01-20",
+      endDate: "2027-01-20",
+    };
+    const records = {
+      course: [{ ...COURSE, holidays: [holiday] }],
+      activity: [buildStoredClass("2027-01-18T17:00")],
+    };
     expect(await editSlot({ weekday: 3 }, records)).toContain("2027-01-18T17:00");
   });
 });
@@ -194,17 +296,29 @@ describe("linking", () => {
   test("saving a group keeps a member who was added while its form was open", async () => {
     const notebook = await createTestNotebook(LINKED_RECORDS);
     const syncedId = createId();
-    await applyTestChanges(notebook, updateRecord("group", group.id, { studentIds: [...group.studentIds, syncedId] }));
+    await applyTestChanges(
+      notebook,
+      updateRecord("group", group.id, { studentIds: [...group.studentIds, syncedId] }),
+    );
     const edited = { ...group, studentIds: [student.id] };
-    await notebook.write((transaction) => saveGroup(transaction, { original: group, edited, shouldMoveActivities: false }));
+    await notebook.write((transaction) =>
+      saveGroup(transaction, { original: group, edited, shouldMoveActivities: false }),
+    );
     const storedGroup = await notebook.read((reader) => selectRecord(reader, "group", group.id));
     expect(storedGroup?.studentIds).toEqual([student.id, syncedId]);
   });
 
   test("choosing a subject's teacher links the contact to the student", async () => {
-    const notebook = await createTestNotebook({ student: [student], contact: [{ ...contact, studentIds: [] }] });
-    await notebook.write((transaction) => saveSubjectRecord(transaction, { original: null, edited: subjectRecord }));
-    const storedContact = await notebook.read((reader) => selectRecord(reader, "contact", contact.id));
+    const notebook = await createTestNotebook({
+      student: [student],
+      contact: [{ ...contact, studentIds: [] }],
+    });
+    await notebook.write((transaction) =>
+      saveSubjectRecord(transaction, { original: null, edited: subjectRecord }),
+    );
+    const storedContact = await notebook.read((reader) =>
+      selectRecord(reader, "contact", contact.id),
+    );
     expect(storedContact?.studentIds).toEqual([student.id]);
   });
 });

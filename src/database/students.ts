@@ -87,7 +87,10 @@ export async function countStudentDependents(
   };
 }
 
-export async function deleteStudents(transaction: Transaction, studentIds: string[]): Promise<void> {
+export async function deleteStudents(
+  transaction: Transaction,
+  studentIds: string[],
+): Promise<void> {
   const students = await selectRecordsByIds(transaction, "student", studentIds);
   const dependents = await selectDependentRecords(transaction, "student", studentIds);
   const changes = [

@@ -1,4 +1,9 @@
-import { buildTestGroup, buildTestSlot, buildTestStudent, TODAY } from "../../test/support/recordBuilders";
+import {
+  buildTestGroup,
+  buildTestSlot,
+  buildTestStudent,
+  TODAY,
+} from "../../test/support/recordBuilders";
 import type { Group } from "./group";
 import { buildGroupEntries, type GroupSort, sortGroupEntries } from "./groupList";
 
@@ -12,7 +17,12 @@ function sortGroupNames(sort: GroupSort, groups: Partial<Group>[]): string[] {
 }
 
 test("group names sort by value of their numbers and without regard to accents", () => {
-  const groups = [{ name: "Theory 10" }, { name: "Theory 2" }, { name: "Études" }, { name: "Flutes" }];
+  const groups = [
+    { name: "Theory 10" },
+    { name: "Theory 2" },
+    { name: "Études" },
+    { name: "Flutes" },
+  ];
   expect(sortGroupNames("name", groups)).toEqual(["Études", "Flutes", "Theory 2", "Theory 10"]);
 });
 
@@ -41,6 +51,8 @@ test("by schedule, ties go by name and groups without a schedule last", () => {
 
 test("withdrawn and missing students do not count as members", () => {
   const students = [buildTestStudent(), buildTestStudent({ withdrawnAt: TODAY })];
-  const group = buildTestGroup({ studentIds: [...students, buildTestStudent()].map(({ id }) => id) });
+  const group = buildTestGroup({
+    studentIds: [...students, buildTestStudent()].map(({ id }) => id),
+  });
   expect(buildGroupEntries([group], students, OPTIONS)[0]?.memberCount).toBe(1);
 });

@@ -1,7 +1,12 @@
 import { getTextComparator } from "./collation";
 import type { DeviceSettings } from "./deviceSettings";
 import type { Group } from "./group";
-import { type ListSection, sectionByInitial, sectionByText, sectionByWeekday } from "./listSections";
+import {
+  type ListSection,
+  sectionByInitial,
+  sectionByText,
+  sectionByWeekday,
+} from "./listSections";
 import { normalizeSearchText } from "./search";
 import type { Slot } from "./slot";
 import type { Student } from "./student";

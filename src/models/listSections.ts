@@ -9,8 +9,7 @@ const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7, null];
 
 /** Empty text and a null weekday head the items without a value. */
 export type SectionHeading =
-  | { kind: "text"; text: string }
-  | { kind: "weekday"; weekday: number | null };
+  { kind: "text"; text: string } | { kind: "weekday"; weekday: number | null };
 
 export interface ListSection<Item> {
   heading: SectionHeading;
@@ -48,12 +47,10 @@ export function sectionByWeekday<Item>(
     const [leftSlot, rightSlot] = [getSlot(left), getSlot(right)];
     return leftSlot && rightSlot ? compareSlots(leftSlot, rightSlot) : 0;
   };
-  return WEEKDAYS.map(
-    (weekday): ListSection<Item> => ({
-      heading: { kind: "weekday", weekday },
-      items: items.filter((item) => (getSlot(item)?.weekday ?? null) === weekday).sort(compareItems),
-    }),
-  ).filter((section) => section.items.length > 0);
+  return WEEKDAYS.map((weekday): ListSection<Item> => ({
+    heading: { kind: "weekday", weekday },
+    items: items.filter((item) => (getSlot(item)?.weekday ?? null) === weekday).sort(compareItems),
+  })).filter((section) => section.items.length > 0);
 }
 
 export function filterSections<Item>(

@@ -11,7 +11,9 @@ import { ValidationMessage } from "./validationMessage";
 /** Stricter than the stored record, which must stay valid on a device whose clock is behind. */
 export const studentFormSchema = z.object({
   ...studentSchema.shape,
-  birthDate: dateSchema.refine((date) => date <= getToday(), ValidationMessage.futureDate).nullable(),
+  birthDate: dateSchema
+    .refine((date) => date <= getToday(), ValidationMessage.futureDate)
+    .nullable(),
 });
 
 export function buildGuardian(): Guardian {

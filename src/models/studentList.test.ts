@@ -1,4 +1,9 @@
-import { buildTestGroup, buildTestSlot, buildTestStudent, TODAY } from "../../test/support/recordBuilders";
+import {
+  buildTestGroup,
+  buildTestSlot,
+  buildTestStudent,
+  TODAY,
+} from "../../test/support/recordBuilders";
 import type { Group } from "./group";
 import { filterSections, type ListSection } from "./listSections";
 import type { Student } from "./student";
@@ -22,7 +27,10 @@ function buildNamedStudent(lastName: string, fields: Partial<Student> = {}): Stu
 
 function buildSections(sort: StudentSort, students: Student[], options: Options = {}) {
   const collation: NameCollation = { language: "en", nameOrder: "lastName", ...options };
-  const entries = buildStudentEntries(students, options.groups ?? [], { ...collation, today: TODAY });
+  const entries = buildStudentEntries(students, options.groups ?? [], {
+    ...collation,
+    today: TODAY,
+  });
   return sortStudentEntries(entries, sort, collation);
 }
 
@@ -89,7 +97,11 @@ describe("level order", () => {
       buildNamedStudent("Baker", { level: "Grade 10" }),
       buildNamedStudent("Conti", { level: "Grade 2" }),
     ];
-    expect(sortStudents("level", students)).toEqual(["Grade 2: Conti", "Grade 10: Baker", ": Abel"]);
+    expect(sortStudents("level", students)).toEqual([
+      "Grade 2: Conti",
+      "Grade 10: Baker",
+      ": Abel",
+    ]);
   });
 
   test("levels that differ in case or accents share a section, ordered by name", () => {
@@ -117,7 +129,11 @@ describe("schedule order", () => {
       buildScheduledStudent("Conti", 1, "17:00"),
       buildScheduledStudent("Demir", 1, "09:30"),
     ];
-    expect(sortStudents("schedule", students)).toEqual(["1: Demir, Conti", "2: Baker", "null: Abel"]);
+    expect(sortStudents("schedule", students)).toEqual([
+      "1: Demir, Conti",
+      "2: Baker",
+      "null: Abel",
+    ]);
   });
 
   test("students with the same time are ordered by name, ignoring accents", () => {
@@ -138,7 +154,9 @@ describe("schedule order", () => {
       buildTestSlot({ weekday: 3 }),
       buildTestSlot({ weekday: 1, validUntil: "2026-12-21" }),
     ];
-    expect(sortStudents("schedule", [buildNamedStudent("Abel", { classSlots })])).toEqual(["3: Abel"]);
+    expect(sortStudents("schedule", [buildNamedStudent("Abel", { classSlots })])).toEqual([
+      "3: Abel",
+    ]);
   });
 });
 

@@ -1,6 +1,11 @@
 import type { DeviceSettings } from "./deviceSettings";
 import type { Group } from "./group";
-import { type ListSection, sectionByInitial, sectionByText, sectionByWeekday } from "./listSections";
+import {
+  type ListSection,
+  sectionByInitial,
+  sectionByText,
+  sectionByWeekday,
+} from "./listSections";
 import { createSearchMatcher, normalizeSearchText } from "./search";
 import type { Slot } from "./slot";
 import type { Student } from "./student";

@@ -7,9 +7,12 @@ function hasOverlap(fields: Partial<Slot>, otherFields: Partial<Slot> = {}): boo
   return findOverlaps(buildTestSlot(fields), buildTimetable({ groups }, TODAY)).length > 0;
 }
 
-test.each(["16:01", "17:00", "17:59"])("an hour from %s overlaps an hour from 17:00", (startTime) => {
-  expect(hasOverlap({ startTime })).toBe(true);
-});
+test.each(["16:01", "17:00", "17:59"])(
+  "an hour from %s overlaps an hour from 17:00",
+  (startTime) => {
+    expect(hasOverlap({ startTime })).toBe(true);
+  },
+);
 
 test.each(["16:00", "18:00"])("an hour from %s only touches an hour from 17:00", (startTime) => {
   expect(hasOverlap({ startTime })).toBe(false);
