@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useRef, useState } from "react";
+import { Platform } from "react-native";
 import Pdf, { type PdfRef } from "react-native-pdf";
 
 import { MAX_PDF_ZOOM, type PdfViewProps } from "../../interfaces/PdfView";
@@ -11,13 +12,15 @@ export function NativePdfView(props: PdfViewProps) {
   const { path, pageNumber, zoom = 1, onLoad, onPageChange, onError } = props;
   const file = useMemo(() => resolveFile(path), [path]);
   const pdfRef = useRef<PdfRef>(null);
-  // Android reloads the document when `page` changes, so a swipe must not come back as that prop.
+  // Android reloads the document when `page` changes, so it jumps through `setPage`. iOS needs the
+  // prop, since it returns to `page` whenever another prop changes.
+  const isAndroid = Platform.OS === "android";
   const [initialPageNumber] = useState(pageNumber);
   const visiblePageNumber = useRef(pageNumber);
 
   useEffect(() => {
-    if (pageNumber !== visiblePageNumber.current) pdfRef.current?.setPage(pageNumber);
-  }, [pageNumber]);
+    if (isAndroid && pageNumber !== visiblePageNumber.current) pdfRef.current?.setPage(pageNumber);
+  }, [isAndroid, pageNumber]);
 
   function handlePageChange(nextPageNumber: number) {
     visiblePageNumber.current = nextPageNumber;
@@ -33,7 +36,7 @@ export function NativePdfView(props: PdfViewProps) {
     <Pdf
       ref={pdfRef}
       source={{ uri: file.uri }}
-      page={initialPageNumber}
+      page={isAndroid ? initialPageNumber : pageNumber}
       scale={zoom}
       maxScale={MAX_PDF_ZOOM}
       fitPolicy={FIT_WHOLE_PAGE}

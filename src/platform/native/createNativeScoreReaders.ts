@@ -6,8 +6,8 @@ import type { ScoreReader, ScoreReaders } from "../../interfaces/ScoreReaders";
 import type { Sharing } from "../../interfaces/Sharing";
 
 // app.json must declare each id, or the system hides that app from this one.
-export const IOS_READERS: ScoreReader[] = [{ id: "forscore", name: "forScore" }];
-export const ANDROID_READERS: ScoreReader[] = [
+const IOS_READERS: ScoreReader[] = [{ id: "forscore", name: "forScore" }];
+const ANDROID_READERS: ScoreReader[] = [
   { id: "com.zubersoft.mobilesheetspro", name: "MobileSheets" },
   { id: "com.zubersoft.mobilesheetsfree", name: "MobileSheets Trial" },
 ];
