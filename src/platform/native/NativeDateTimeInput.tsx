@@ -1,7 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useState } from "react";
-import { Keyboard, Platform, Pressable, Text, View } from "react-native";
+import { Keyboard, Platform, Pressable, View } from "react-native";
 
+import { AppText } from "../../components/text/AppText";
 import type { DateTimeInputProps } from "../../interfaces/DateTimeInput";
 import {
   formatPickerValue,
@@ -52,9 +53,9 @@ export function NativeDateTimeInput(props: DateTimeInputProps) {
         className="min-h-11 justify-center active:opacity-60"
         onPress={handlePress}
       >
-        <Text className="text-text">
+        <AppText variant="input" color={value === null ? "textMuted" : "text"}>
           {displayText}
-        </Text>
+        </AppText>
       </Pressable>
       {isExpanded && (
         <DateTimePicker

@@ -72,7 +72,13 @@ export function WebPdfView(props: PdfViewProps) {
         aria-label="PDF"
         tabIndex={0}
         onKeyDown={handleKeyDown}
-        style={{ position: "absolute", inset: 0, display: "flex", overflow: "auto" }}
+        style={{
+          position: "absolute",
+          inset: 0,
+          display: "flex",
+          overflow: "auto",
+          outlineOffset: -2,
+        }}
       />
     </View>
   );

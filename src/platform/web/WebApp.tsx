@@ -1,0 +1,14 @@
+import { App } from "../../App";
+import type { Services } from "../../interfaces/Services";
+import { resolveLanguage } from "../../translations/languages";
+import { OtherTabScreen } from "./OtherTabScreen";
+import { useNotebookLock } from "./useNotebookLock";
+
+/** SQLite in a browser admits one tab, so the app starts only in the tab that holds the lock. */
+export function WebApp({ services }: { services: Services }) {
+  const lockStatus = useNotebookLock();
+  if (lockStatus === "pending") return null;
+  if (lockStatus === "held") return <App services={services} />;
+  // The language setting is in the database, which this tab cannot open.
+  return <OtherTabScreen language={resolveLanguage(services.appInfo.languageTags)} />;
+}
