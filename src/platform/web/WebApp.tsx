@@ -1,7 +1,7 @@
 import { App } from "../../App";
 import type { Services } from "../../interfaces/Services";
 import { resolveLanguage } from "../../translations/languages";
-import { OtherTabScreen } from "./OtherTabScreen";
+import { UnavailableScreen } from "./UnavailableScreen";
 import { useNotebookLock } from "./useNotebookLock";
 
 /** SQLite in a browser admits one tab, so the app starts only in the tab that holds the lock. */
@@ -10,5 +10,10 @@ export function WebApp({ services }: { services: Services }) {
   if (lockStatus === "pending") return null;
   if (lockStatus === "held") return <App services={services} />;
   // The language setting is in the database, which this tab cannot open.
-  return <OtherTabScreen language={resolveLanguage(services.appInfo.languageTags)} />;
+  return (
+    <UnavailableScreen
+      reason={lockStatus}
+      language={resolveLanguage(services.appInfo.languageTags)}
+    />
+  );
 }

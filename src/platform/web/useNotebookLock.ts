@@ -4,16 +4,18 @@ const LOCK_NAME = "ledgerline-notebook";
 // After a reload, the previous page releases the lock a moment later.
 const BLOCKED_DELAY_MS = 400;
 
-export type LockStatus = "pending" | "blocked" | "held";
+export type LockStatus = "pending" | "held" | "otherTab" | "insecureOrigin";
 
 /** Waits for the Web Lock that admits one tab to the database, and holds it while mounted. */
 export function useNotebookLock(): LockStatus {
-  const [status, setStatus] = useState<LockStatus>("pending");
+  const [status, setStatus] = useState<LockStatus>(isSecureContext ? "pending" : "insecureOrigin");
 
   useEffect(() => {
+    // Over plain HTTP a browser offers no locks, no file system and no WebCrypto.
+    if (!isSecureContext) return;
     const controller = new AbortController();
     const { signal } = controller;
-    const blockedTimer = setTimeout(() => setStatus("blocked"), BLOCKED_DELAY_MS);
+    const blockedTimer = setTimeout(() => setStatus("otherTab"), BLOCKED_DELAY_MS);
 
     navigator.locks
       .request(LOCK_NAME, { signal }, async () => {

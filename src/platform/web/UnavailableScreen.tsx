@@ -7,16 +7,21 @@ import { ThemeProvider } from "../../provider/ThemeProvider";
 import { FONT_SOURCES } from "../../theme/fonts";
 import { i18n } from "../../translations/i18n";
 
-export function OtherTabScreen({ language }: { language: Language }) {
+interface UnavailableScreenProps {
+  reason: "otherTab" | "insecureOrigin";
+  language: Language;
+}
+
+export function UnavailableScreen({ reason, language }: UnavailableScreenProps) {
   useFonts(FONT_SOURCES);
   const t = i18n.getFixedT(language);
   return (
     <ThemeProvider theme="system">
       <View role="main" className="flex-1 bg-background">
         <EmptyState
-          icon="tab"
-          title={t("desktop.otherTabTitle")}
-          message={t("desktop.otherTabMessage")}
+          icon={reason === "otherTab" ? "tab" : "lock-open"}
+          title={t(`desktop.${reason}Title`)}
+          message={t(`desktop.${reason}Message`)}
         />
       </View>
     </ThemeProvider>
