@@ -2,6 +2,7 @@ import type { ComponentType } from "react";
 
 import type { AppInfo } from "./AppInfo";
 import type { Biometrics } from "./Biometrics";
+import type { CalendarSync } from "./CalendarSync";
 import type { CreateCipher } from "./Cipher";
 import type { Connectivity } from "./Connectivity";
 import type { DateTimeInputProps } from "./DateTimeInput";
@@ -10,6 +11,7 @@ import type { PickDocument } from "./DocumentPicker";
 import type { ExtraScreen } from "./ExtraScreen";
 import type { FileStore } from "./FileStore";
 import type { FileTransfer } from "./FileTransfer";
+import type { Notifier } from "./Notifier";
 import type { PdfViewProps } from "./PdfView";
 import type { Printer } from "./Printer";
 import type { ScoreReaders } from "./ScoreReaders";
@@ -28,6 +30,8 @@ export interface Services {
   secrets: SecretStore;
   biometrics: Biometrics | null;
   systemDialogs: SystemDialogs;
+  calendarSync: CalendarSync | null;
+  notifier: Notifier | null;
   connectivity: Connectivity;
   device: Device;
   files: FileStore;

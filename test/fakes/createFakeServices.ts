@@ -1,12 +1,14 @@
 import { once } from "es-toolkit";
 
 import { FakeBiometrics } from "../../dev/standIns/FakeBiometrics";
+import { FakeNotifier } from "../../dev/standIns/FakeNotifier";
 import type { Services } from "../../src/interfaces/Services";
 import { createSystemDialogs } from "../../src/platform/common/createSystemDialogs";
 import { createFakePdfView } from "./createFakePdfView";
 import { createNodeCipher } from "./createNodeCipher";
 import { createNodeFileTransfer } from "./createNodeFileTransfer";
 import { createSqliteConnection } from "./createSqliteConnection";
+import { FakeCalendarSync } from "./FakeCalendarSync";
 import { FakeConnectivity } from "./FakeConnectivity";
 import { FakeDateTimeInput } from "./FakeDateTimeInput";
 import { FakeDevice } from "./FakeDevice";
@@ -35,6 +37,8 @@ function createDefaultFakes() {
     secrets: new FakeSecretStore(),
     biometrics: new FakeBiometrics(),
     systemDialogs: createSystemDialogs(),
+    calendarSync: new FakeCalendarSync(),
+    notifier: new FakeNotifier(),
     connectivity: new FakeConnectivity(),
     device: new FakeDevice(),
     files,

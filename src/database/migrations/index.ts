@@ -1,4 +1,5 @@
 import { createRecordTables } from "./001-records";
+import { createCalendarEventTable } from "./002-calendar-events";
 
 /** Migration N moves a database to `user_version` N. A released migration never changes. */
-export const MIGRATIONS = [createRecordTables];
+export const MIGRATIONS = [createRecordTables, createCalendarEventTable];

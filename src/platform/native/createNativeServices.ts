@@ -8,8 +8,10 @@ import { createConnectivity } from "../common/createConnectivity";
 import { createSystemDialogs } from "../common/createSystemDialogs";
 import { openSqliteConnection } from "../common/openSqliteConnection";
 import { createNativeBiometrics } from "./createNativeBiometrics";
+import { createNativeCalendarSync } from "./createNativeCalendarSync";
 import { createNativeCipher } from "./createNativeCipher";
 import { createNativeDocumentPicker } from "./createNativeDocumentPicker";
+import { createNativeNotifier } from "./createNativeNotifier";
 import { createNativePrinter } from "./createNativePrinter";
 import { createNativeScoreReaders } from "./createNativeScoreReaders";
 import { createNativeSharing } from "./createNativeSharing";
@@ -39,6 +41,8 @@ export function createNativeServices(apiUrl = getApiUrl()): Services {
     secrets: nativeSecretStore,
     biometrics: createNativeBiometrics(systemDialogs),
     systemDialogs,
+    calendarSync: createNativeCalendarSync(systemDialogs),
+    notifier: createNativeNotifier(systemDialogs),
     connectivity: createConnectivity(apiUrl),
     device: nativeDevice,
     files: nativeFileStore,

@@ -7,6 +7,7 @@ import { createSystemDialogs } from "../common/createSystemDialogs";
 import { openSqliteConnection } from "../common/openSqliteConnection";
 import { deleteDirectory } from "./blobStore";
 import { createWebCipher } from "./createWebCipher";
+import { createWebNotifier } from "./createWebNotifier";
 import { createWebSecretStore } from "./createWebSecretStore";
 import { pickWebDocument } from "./pickWebDocument";
 import { WebDateTimeInput } from "./WebDateTimeInput";
@@ -32,6 +33,8 @@ export function createWebServices(apiUrl = getApiUrl()): Services {
     secrets: createWebSecretStore(),
     biometrics: null,
     systemDialogs,
+    calendarSync: null,
+    notifier: createWebNotifier(),
     connectivity: createConnectivity(apiUrl),
     device: webDevice,
     files: webFileStore,

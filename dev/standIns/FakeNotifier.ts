@@ -1,0 +1,48 @@
+import type { Notifier } from "../../src/interfaces/Notifier";
+import { FakePermission } from "./FakePermission";
+
+export interface ScheduledNotification {
+  id: string;
+  fireAt: Date;
+  title: string;
+  body: string;
+}
+
+/** Records notifications in memory and delivers none. */
+export class FakeNotifier implements Notifier {
+  readonly access = new FakePermission();
+  readonly scheduled = new Map<string, ScheduledNotification>();
+  readonly calls: { method: "schedule" | "cancel"; id: string }[] = [];
+  private readonly tapListeners = new Set<(id: string) => void>();
+
+  async permission() {
+    return this.access.state;
+  }
+
+  async requestPermission() {
+    return this.access.request();
+  }
+
+  async schedule(id: string, fireAt: Date, title: string, body: string) {
+    this.calls.push({ method: "schedule", id });
+    this.scheduled.set(id, { id, fireAt, title, body });
+  }
+
+  async cancel(id: string) {
+    this.calls.push({ method: "cancel", id });
+    this.scheduled.delete(id);
+  }
+
+  async listScheduledIds() {
+    return [...this.scheduled.keys()];
+  }
+
+  subscribeToTaps(listener: (id: string) => void) {
+    this.tapListeners.add(listener);
+    return () => void this.tapListeners.delete(listener);
+  }
+
+  tapNotification(id: string) {
+    this.tapListeners.forEach((listener) => listener(id));
+  }
+}
