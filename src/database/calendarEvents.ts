@@ -1,0 +1,95 @@
+import { z } from "zod";
+
+import type { SqlReader } from "../interfaces/SqlConnection";
+import { selectDeviceValue, storeDeviceValue } from "./deviceValues";
+import type { Transaction } from "./Notebook";
+
+const CALENDAR_STATE_KEY = "systemCalendar";
+
+/** The event that this device last wrote or adopted for an activity or assessment. */
+export interface EventLink {
+  itemId: string;
+  /** Null until the event has been created. */
+  calendarEventId: string | null;
+  /** Null while a write is in progress, so that an interrupted write is checked again. */
+  fingerprint: string | null;
+  /** Milliseconds since the epoch. */
+  endTime: number;
+}
+
+const calendarStateSchema = z.object({
+  calendar: z
+    .object({ id: z.string(), title: z.string(), accountName: z.string() })
+    .nullable()
+    .default(null),
+  /** Set from turning sync off until its events have been removed. */
+  isRemovalPending: z.boolean().default(false),
+});
+export type CalendarState = z.infer<typeof calendarStateSchema>;
+
+export async function selectCalendarState(reader: SqlReader): Promise<CalendarState> {
+  const state = await selectDeviceValue(reader, CALENDAR_STATE_KEY, calendarStateSchema);
+  return state ?? calendarStateSchema.parse({});
+}
+
+export async function updateCalendarState(
+  transaction: Transaction,
+  fields: Partial<CalendarState>,
+): Promise<void> {
+  const state = { ...(await selectCalendarState(transaction)), ...fields };
+  await storeDeviceValue(transaction, CALENDAR_STATE_KEY, state);
+}
+
+export function selectEventLinks(reader: SqlReader): Promise<EventLink[]> {
+  return reader.query<EventLink>(
+    `SELECT item_id AS itemId, event_id AS calendarEventId, fingerprint, end_time AS endTime
+     FROM calendar_events`,
+  );
+}
+
+export function storeEventLinks(transaction: Transaction, links: EventLink[]): Promise<void> {
+  return transaction.run(
+    `INSERT OR REPLACE INTO calendar_events (item_id, event_id, fingerprint, end_time)
+     SELECT value ->> 'itemId', value ->> 'calendarEventId', value ->> 'fingerprint', value ->> 'endTime'
+     FROM json_each(?)`,
+    [JSON.stringify(links)],
+  );
+}
+
+export function deleteEventLinks(transaction: Transaction, itemIds: string[]): Promise<void> {
+  return transaction.run(
+    "DELETE FROM calendar_events WHERE item_id IN (SELECT value FROM json_each(?))",
+    [JSON.stringify(itemIds)],
+  );
+}
+
+/** Returns those of `itemIds` that are deleted or cancelled activities. */
+export async function selectRetractedIds(
+  reader: SqlReader,
+  itemIds: string[],
+): Promise<Set<string>> {
+  const rows = await reader.query<{ id: string }>(
+    `SELECT record.id FROM json_each(?) AS requested
+     CROSS JOIN records AS record ON record.id = requested.value
+     WHERE record.is_deleted OR record.status = 'cancelled'`,
+    [JSON.stringify(itemIds)],
+  );
+  return new Set(rows.map((row) => row.id));
+}
+
+/** Returns those of `ids` that name a record, deleted or not, a slot or an assessment. */
+export async function selectKnownIds(reader: SqlReader, ids: string[]): Promise<Set<string>> {
+  if (ids.length === 0) return new Set();
+  const rows = await reader.query<{ id: string }>(
+    `SELECT value AS id FROM json_each(?)
+     WHERE value IN (SELECT id FROM records) OR value IN (
+       SELECT child.value ->> 'id'
+       FROM live_records, json_each(data, CASE live_records.type
+         WHEN 'student' THEN '$.classSlots' WHEN 'group' THEN '$.slots' ELSE '$.assessments'
+       END) AS child
+       WHERE live_records.type IN ('student', 'group', 'subjectRecord')
+     )`,
+    [JSON.stringify(ids)],
+  );
+  return new Set(rows.map((row) => row.id));
+}

@@ -1,0 +1,187 @@
+import { type CalendarState, selectCalendarState, updateCalendarState } from "../../database/calendarEvents";
+import { CALENDAR_TOPICS } from "../../database/calendarItems";
+import type { Notebook } from "../../database/Notebook";
+import { selectDeviceSettings, updateDeviceSettings } from "../../database/settings";
+import type { CalendarSync, SystemCalendar } from "../../interfaces/CalendarSync";
+import { toDateTimeString } from "../../models/dates";
+import { i18n } from "../../translations/i18n";
+import { BackgroundTask } from "../BackgroundTask";
+import type { Progress } from "./applyEventChanges";
+import { reconcileCalendar, type ReconciliationMode } from "./reconcileCalendar";
+
+const OWN_CALENDAR_TITLE = "Ledgerline";
+const CHANGE_DELAY_MILLISECONDS = 1000;
+// Leaves the first seconds to the first screen and to the pull of other devices' edits.
+const FOREGROUND_DELAY_MILLISECONDS = 2000;
+
+export type SystemCalendarStatus =
+  | { phase: "off" | "checking" | "denied" | "failed" }
+  | ({ phase: "writing" | "removing" } & Progress)
+  | { phase: "needsCalendar"; calendars: SystemCalendar[] }
+  | { phase: "upToDate" | "hidden"; calendar: SystemCalendar; eventCount: number; updatedAt: string };
+
+/** Keeps the system calendar equal to the notebook while the `calendarSync` setting is on. */
+export class SystemCalendarService {
+  private readonly task = new BackgroundTask((signal) => this.runPass(signal));
+  private readonly listeners = new Set<() => void>();
+  private status: SystemCalendarStatus = { phase: "off" };
+  private needsFullPass = true;
+
+  constructor(
+    private readonly notebook: Notebook,
+    private readonly calendarSync: CalendarSync,
+  ) {}
+
+  /** Returns the function that stops the service. */
+  start(): () => void {
+    const schedulePass = () => this.task.schedule(CHANGE_DELAY_MILLISECONDS);
+    const unsubscribe = this.notebook.subscribe((topics) => {
+      if (CALENDAR_TOPICS.some((topic) => topics.has(topic))) schedulePass();
+    });
+    i18n.on("languageChanged", schedulePass);
+    this.handleForeground();
+    return () => {
+      unsubscribe();
+      i18n.off("languageChanged", schedulePass);
+      this.task.cancel();
+    };
+  }
+
+  /** The user may have changed the calendar or the permission while the app was away. */
+  handleForeground(): void {
+    this.needsFullPass = true;
+    this.task.schedule(FOREGROUND_DELAY_MILLISECONDS);
+  }
+
+  /** Writes what changed without waiting for further edits. */
+  flush(): Promise<void> {
+    return this.task.run();
+  }
+
+  /** Also restores deleted events and removes duplicates. */
+  syncNow(): Promise<void> {
+    this.needsFullPass = true;
+    return this.task.run();
+  }
+
+  /** Asks for the permission. Resolves once the setting is stored, before any event is written. */
+  async turnOn(): Promise<void> {
+    if ((await this.calendarSync.requestPermission()) !== "granted") {
+      this.setStatus({ phase: "denied" });
+      return;
+    }
+    this.task.cancel();
+    await this.storeSetting(true, { isRemovalPending: false });
+    this.setStatus({ phase: "checking" });
+    void this.syncNow();
+  }
+
+  async turnOff({ shouldRemoveEvents }: { shouldRemoveEvents: boolean }): Promise<void> {
+    this.task.cancel();
+    await this.storeSetting(false, { isRemovalPending: shouldRemoveEvents });
+    this.setStatus({ phase: "off" });
+    void this.syncNow();
+  }
+
+  async chooseCalendar(calendar: SystemCalendar): Promise<void> {
+    await this.notebook.write((transaction) => updateCalendarState(transaction, { calendar }));
+    this.setStatus({ phase: "checking" });
+    void this.syncNow();
+  }
+
+  readonly getStatus = (): SystemCalendarStatus => this.status;
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  private setStatus(status: SystemCalendarStatus): void {
+    this.status = status;
+    this.listeners.forEach((listener) => listener());
+  }
+
+  private storeSetting(isEnabled: boolean, state: Partial<CalendarState>): Promise<void> {
+    return this.notebook.write(async (transaction) => {
+      await updateDeviceSettings(transaction, { calendarSync: isEnabled });
+      await updateCalendarState(transaction, state);
+    });
+  }
+
+  private async runPass(signal: AbortSignal): Promise<void> {
+    try {
+      const status = await this.updateCalendar(signal);
+      if (status && !signal.aborted) this.setStatus(status);
+    } catch (error) {
+      this.needsFullPass = true;
+      if (!signal.aborted) this.setStatus({ phase: "failed" });
+      throw error;
+    }
+  }
+
+  /** Resolves to the new status, or to null if it stays as it is. */
+  private async updateCalendar(signal: AbortSignal): Promise<SystemCalendarStatus | null> {
+    const { calendarSync: isEnabled } = await this.notebook.read(selectDeviceSettings);
+    const state = await this.notebook.read(selectCalendarState);
+    if (!isEnabled && !state.isRemovalPending && this.status.phase !== "denied") {
+      return { phase: "off" };
+    }
+
+    if ((await this.calendarSync.getPermission()) !== "granted") {
+      if (isEnabled) await this.storeSetting(false, {});
+      return this.status.phase === "denied" ? null : { phase: "denied" };
+    }
+    if (isEnabled) return this.writeEvents(state, signal);
+    if (state.isRemovalPending) await this.removeEvents(state, signal);
+    return { phase: "off" };
+  }
+
+  private async writeEvents(state: CalendarState, signal: AbortSignal): Promise<SystemCalendarStatus> {
+    const calendars = await this.calendarSync.listWritableCalendars();
+    const calendar =
+      findCalendar(calendars, state.calendar) ??
+      (await this.calendarSync.createCalendar(OWN_CALENDAR_TITLE));
+    if (!calendar) return { phase: "needsCalendar", calendars };
+    if (calendar.id !== state.calendar?.id) {
+      this.needsFullPass = true;
+      await this.notebook.write((transaction) => updateCalendarState(transaction, { calendar }));
+    }
+
+    const eventCount = await this.reconcile(calendar, this.needsFullPass ? "full" : "changes", signal);
+    if (!signal.aborted) this.needsFullPass = false;
+    const phase = calendar.isVisible ? "upToDate" : "hidden";
+    return { phase, calendar, eventCount, updatedAt: toDateTimeString(new Date()) };
+  }
+
+  private async removeEvents(state: CalendarState, signal: AbortSignal): Promise<void> {
+    const calendar = findCalendar(await this.calendarSync.listWritableCalendars(), state.calendar);
+    if (calendar) await this.reconcile(calendar, "removal", signal);
+    if (signal.aborted) return;
+    await this.notebook.write((transaction) =>
+      updateCalendarState(transaction, { isRemovalPending: false }),
+    );
+  }
+
+  private reconcile(calendar: SystemCalendar, mode: ReconciliationMode, signal: AbortSignal) {
+    const { notebook, calendarSync } = this;
+    const phase = mode === "removal" ? "removing" : "writing";
+    const onProgress = (progress: Progress) => {
+      if (!signal.aborted) this.setStatus({ phase, ...progress });
+    };
+    return reconcileCalendar({ notebook, calendarSync, calendar, signal, onProgress }, mode);
+  }
+}
+
+/** iOS can change a calendar's id, Android can reuse one, and a reinstall loses the stored one. */
+function findCalendar(
+  calendars: SystemCalendar[],
+  stored: CalendarState["calendar"],
+): SystemCalendar | undefined {
+  const accountCalendars = calendars.filter(({ accountName }) => accountName === stored?.accountName);
+  return (
+    accountCalendars.find(({ id }) => id === stored?.id) ??
+    calendars.find(({ id, title }) => id === stored?.id && title === stored.title) ??
+    accountCalendars.find(({ title }) => title === stored?.title) ??
+    calendars.find(({ title }) => title === OWN_CALENDAR_TITLE)
+  );
+}
