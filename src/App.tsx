@@ -12,6 +12,7 @@ import { ErrorFallback } from "./components/states/ErrorFallback";
 import { useStartup } from "./hooks/useStartup";
 import type { Services } from "./interfaces/Services";
 import { NotebookContext, ServicesContext } from "./provider/appContexts";
+import { BackgroundServicesProvider } from "./provider/BackgroundServicesProvider";
 import { DialogProvider } from "./provider/DialogProvider";
 import { SettingsProvider } from "./provider/SettingsProvider";
 import { ThemeProvider } from "./provider/ThemeProvider";
@@ -36,14 +37,16 @@ export function App({ services }: { services: Services }) {
             {startup.status === "ready" && (
               <NotebookContext value={startup.runtime.notebook}>
                 <StoreProvider store={startup.runtime.store}>
-                  <SettingsProvider>
-                    <ErrorBoundary FallbackComponent={ErrorFallback}>
-                      <DialogProvider>
-                        <RootNavigator />
-                        <ToastHost />
-                      </DialogProvider>
-                    </ErrorBoundary>
-                  </SettingsProvider>
+                  <BackgroundServicesProvider services={startup.runtime.backgroundServices}>
+                    <SettingsProvider>
+                      <ErrorBoundary FallbackComponent={ErrorFallback}>
+                        <DialogProvider>
+                          <RootNavigator />
+                          <ToastHost />
+                        </DialogProvider>
+                      </ErrorBoundary>
+                    </SettingsProvider>
+                  </BackgroundServicesProvider>
                 </StoreProvider>
               </NotebookContext>
             )}

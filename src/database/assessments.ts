@@ -2,19 +2,13 @@ import { sortBy, uniq } from "es-toolkit";
 
 import type { SqlReader } from "../interfaces/SqlConnection";
 import { type DateRange, isDateInRange } from "../models/dates";
-import { isEnrolledOn, type Student } from "../models/student";
+import { isEnrolledOn } from "../models/student";
+import type { SubjectAssessment } from "../models/subjectAssessment";
 import { selectRecordsByIds, selectRecordsWhere } from "./selectRecords";
 
-export const ASSESSMENT_TOPICS = ["subjectRecord", "student"] as const;
+export type { SubjectAssessment };
 
-/** A dated assessment in one of a student's other subjects. */
-export interface SubjectAssessment {
-  id: string;
-  date: string;
-  subjectRecordId: string;
-  subject: string;
-  student: Student;
-}
+export const ASSESSMENT_TOPICS = ["subjectRecord", "student"] as const;
 
 export async function selectSubjectAssessments(
   reader: SqlReader,

@@ -3,7 +3,7 @@ import type { ReminderType } from "./deviceSettings";
 import type { AgendaItem } from "./occurrences";
 import { isEnrolledOn } from "./student";
 import { getFullName } from "./studentName";
-import type { SubjectAssessment } from "./subjectRecord";
+import type { SubjectAssessment } from "./subjectAssessment";
 import { getTargetName } from "./target";
 
 export type CalendarItemType = ReminderType;

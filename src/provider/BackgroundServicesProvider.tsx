@@ -11,9 +11,12 @@ interface BackgroundServicesProviderProps {
 }
 
 /** Runs the background services while it is mounted. */
-export function BackgroundServicesProvider({ services, children }: BackgroundServicesProviderProps) {
+export function BackgroundServicesProvider({
+  services,
+  children,
+}: BackgroundServicesProviderProps) {
   useEffect(() => {
-    const availableServices = compact<BackgroundService>(Object.values(services));
+    const availableServices = compact<BackgroundService | null>(Object.values(services));
     const stopFunctions = availableServices.map((service) => service.start());
     const subscription = AppState.addEventListener("change", (appState) => {
       for (const service of availableServices) {

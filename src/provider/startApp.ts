@@ -3,6 +3,7 @@ import { loadAsync } from "expo-font";
 import { openNotebook } from "../database/openNotebook";
 import { selectDeviceSettings } from "../database/settings";
 import type { Services } from "../interfaces/Services";
+import { createBackgroundServices } from "../services/backgroundServices";
 import { createStore } from "../store/createStore";
 import { FONT_SOURCES } from "../theme/fonts";
 import { i18n } from "../translations/i18n";
@@ -21,5 +22,6 @@ export async function startApp(services: Services) {
   ]);
   const { language } = await notebook.read(selectDeviceSettings);
   if (language) await i18n.changeLanguage(language);
-  return { notebook, store: await createStore(notebook) };
+  const store = await createStore(notebook);
+  return { notebook, store, backgroundServices: createBackgroundServices(notebook, services) };
 }

@@ -35,8 +35,14 @@ export class BackgroundTask {
     }
   }
 
+  /** Starts a scheduled run at once. */
+  flush(): void {
+    if (this.timer !== undefined) void this.run();
+  }
+
   cancel(): void {
     clearTimeout(this.timer);
+    this.timer = undefined;
     this.controller.abort();
   }
 }

@@ -8,7 +8,9 @@ import { i18n } from "./i18n";
 import { joinDetails } from "./joinDetails";
 
 export function getItemTypeLabel(type: CalendarItemType): string {
-  return type === "assessment" ? i18n.t("common.assessment") : i18n.t(`common.activityType.${type}`);
+  return type === "assessment"
+    ? i18n.t("common.assessment")
+    : i18n.t(`common.activityType.${type}`);
 }
 
 /** "Class · Lucía Ferrer". It leaves the app, so it holds no notes, grades or contact details. */

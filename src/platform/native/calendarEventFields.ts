@@ -41,7 +41,11 @@ function toDateFields({ startTime, endTime, isAllDay }: EventDraft) {
     return { startDate: new Date(startTime), endDate: new Date(endTime), timeZone };
   }
   if (Platform.OS === "android") {
-    return { startDate: toUtcMidnight(startTime), endDate: toUtcMidnight(endTime), timeZone: "UTC" };
+    return {
+      startDate: toUtcMidnight(startTime),
+      endDate: toUtcMidnight(endTime),
+      timeZone: "UTC",
+    };
   }
   // EventKit includes the day that contains `endDate`.
   return { startDate: new Date(startTime), endDate: new Date(endTime - MILLISECONDS_PER_SECOND) };

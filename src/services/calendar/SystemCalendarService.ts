@@ -1,4 +1,8 @@
-import { type CalendarState, selectCalendarState, updateCalendarState } from "../../database/calendarEvents";
+import {
+  type CalendarState,
+  selectCalendarState,
+  updateCalendarState,
+} from "../../database/calendarEvents";
 import { CALENDAR_TOPICS } from "../../database/calendarItems";
 import type { Notebook } from "../../database/Notebook";
 import { selectDeviceSettings, updateDeviceSettings } from "../../database/settings";
@@ -18,7 +22,12 @@ export type SystemCalendarStatus =
   | { phase: "off" | "checking" | "denied" | "failed" }
   | ({ phase: "writing" | "removing" } & Progress)
   | { phase: "needsCalendar"; calendars: SystemCalendar[] }
-  | { phase: "upToDate" | "hidden"; calendar: SystemCalendar; eventCount: number; updatedAt: string };
+  | {
+      phase: "upToDate" | "hidden";
+      calendar: SystemCalendar;
+      eventCount: number;
+      updatedAt: string;
+    };
 
 /** Keeps the system calendar equal to the notebook while the `calendarSync` setting is on. */
 export class SystemCalendarService {
@@ -53,8 +62,12 @@ export class SystemCalendarService {
     this.task.schedule(FOREGROUND_DELAY_MILLISECONDS);
   }
 
-  /** Writes what changed without waiting for further edits. */
-  flush(): Promise<void> {
+  handleBackground(): void {
+    this.task.flush();
+  }
+
+  /** Writes what changed in the notebook without waiting for further edits. */
+  syncChanges(): Promise<void> {
     return this.task.run();
   }
 
@@ -136,7 +149,10 @@ export class SystemCalendarService {
     return { phase: "off" };
   }
 
-  private async writeEvents(state: CalendarState, signal: AbortSignal): Promise<SystemCalendarStatus> {
+  private async writeEvents(
+    state: CalendarState,
+    signal: AbortSignal,
+  ): Promise<SystemCalendarStatus> {
     const calendars = await this.calendarSync.listWritableCalendars();
     const calendar =
       findCalendar(calendars, state.calendar) ??
@@ -147,7 +163,11 @@ export class SystemCalendarService {
       await this.notebook.write((transaction) => updateCalendarState(transaction, { calendar }));
     }
 
-    const eventCount = await this.reconcile(calendar, this.needsFullPass ? "full" : "changes", signal);
+    const eventCount = await this.reconcile(
+      calendar,
+      this.needsFullPass ? "full" : "changes",
+      signal,
+    );
     if (!signal.aborted) this.needsFullPass = false;
     const phase = calendar.isVisible ? "upToDate" : "hidden";
     return { phase, calendar, eventCount, updatedAt: toDateTimeString(new Date()) };
@@ -177,7 +197,9 @@ function findCalendar(
   calendars: SystemCalendar[],
   stored: CalendarState["calendar"],
 ): SystemCalendar | undefined {
-  const accountCalendars = calendars.filter(({ accountName }) => accountName === stored?.accountName);
+  const accountCalendars = calendars.filter(
+    ({ accountName }) => accountName === stored?.accountName,
+  );
   return (
     accountCalendars.find(({ id }) => id === stored?.id) ??
     calendars.find(({ id, title }) => id === stored?.id && title === stored.title) ??

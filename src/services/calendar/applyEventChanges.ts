@@ -76,7 +76,9 @@ export async function applyEventChanges(
   }
 
   if (signal.aborted) return;
-  const remainingIds = difference(changes.removes, removedEvents).map(({ marker }) => marker.itemId);
+  const remainingIds = difference(changes.removes, removedEvents).map(
+    ({ marker }) => marker.itemId,
+  );
   const adoptedLinks = changes.adoptions.map(({ expected, event }) => toLink(expected, event.id));
   await notebook.write(async (transaction) => {
     await deleteEventLinks(transaction, difference(changes.unlinkedIds, remainingIds));

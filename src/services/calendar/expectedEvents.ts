@@ -5,7 +5,13 @@ import { selectSubjectAssessments } from "../../database/assessments";
 import { selectActivityIds, selectActivityItems } from "../../database/calendarItems";
 import type { Notebook } from "../../database/Notebook";
 import type { EventContent } from "../../interfaces/CalendarSync";
-import { type CalendarItem, getItemType, isTakingPlace, toActivityItem, toAssessmentItem } from "../../models/calendarItem";
+import {
+  type CalendarItem,
+  getItemType,
+  isTakingPlace,
+  toActivityItem,
+  toAssessmentItem,
+} from "../../models/calendarItem";
 import { splitIntoWeeks } from "../../models/calendarPeriod";
 import type { Course } from "../../models/course";
 import { addDaysToDate, getToday, toInstant } from "../../models/dates";

@@ -19,7 +19,9 @@ export async function exportCalendarFile(
   if (events.length === 0) return 0;
   const name = `Ledgerline ${course.name}`;
   await files.write(FILE_PATH, new TextEncoder().encode(formatCalendar(name, events)));
-  await sharing.shareFiles([{ path: FILE_PATH, fileName: `${name}.ics`, mimeType: "text/calendar" }]);
+  await sharing.shareFiles([
+    { path: FILE_PATH, fileName: `${name}.ics`, mimeType: "text/calendar" },
+  ]);
   return events.length;
 }
 

@@ -46,7 +46,13 @@ export function planEventChanges(input: ReconciliationInput): EventChanges {
   const linksByItemId = new Map(input.links.map((link) => [link.itemId, link]));
   const expectedIds = new Set(input.expectedEvents.map((expected) => expected.itemId));
   const unlinkedIds = listObsoleteLinks(input).map((link) => link.itemId);
-  const changes: EventChanges = { creates: [], updates: [], removes: [], adoptions: [], unlinkedIds };
+  const changes: EventChanges = {
+    creates: [],
+    updates: [],
+    removes: [],
+    adoptions: [],
+    unlinkedIds,
+  };
 
   // Every device keeps the earliest created of any duplicates, so none removes another's choice.
   const eventsByItemId = new Map<string, MarkedEvent>();

@@ -40,7 +40,8 @@ export class ReminderService {
   /** Returns the function that stops the service. */
   start(): () => void {
     const unsubscribe = this.notebook.subscribe((topics) => {
-      const isAffected = topics.has("deviceSettings") || CALENDAR_TOPICS.some((topic) => topics.has(topic));
+      const isAffected =
+        topics.has("deviceSettings") || CALENDAR_TOPICS.some((topic) => topics.has(topic));
       if (isAffected) this.task.schedule(CHANGE_DELAY_MILLISECONDS);
     });
     this.handleForeground();
@@ -54,8 +55,12 @@ export class ReminderService {
     this.task.schedule(CHANGE_DELAY_MILLISECONDS);
   }
 
+  handleBackground(): void {
+    this.task.flush();
+  }
+
   /** Schedules what changed without waiting for further edits. */
-  flush(): Promise<void> {
+  refill(): Promise<void> {
     return this.task.run();
   }
 
@@ -65,7 +70,7 @@ export class ReminderService {
     await this.notebook.write((transaction) =>
       updateDeviceSettings(transaction, { areRemindersEnabled }),
     );
-    await this.flush();
+    await this.refill();
   }
 
   readonly getStatus = (): ReminderStatus => this.status;
