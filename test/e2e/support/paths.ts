@@ -1,0 +1,4 @@
+import path from "node:path";
+
+export const REPOSITORY_ROOT = path.resolve(__dirname, "../../..");
+export const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, "output");

@@ -1,0 +1,55 @@
+import AxeBuilder from "@axe-core/playwright";
+import type { Page } from "@playwright/test";
+
+const QUIET_PERIOD_MS = 250;
+const SETTLE_TIMEOUT_MS = 4000;
+
+/** Waits for fonts, and until the DOM stops changing or `SETTLE_TIMEOUT_MS` has passed. */
+export async function waitUntilSettled(page: Page): Promise<void> {
+  await page.evaluate(
+    async ({ quietPeriodMs, timeoutMs }) => {
+      await document.fonts.ready;
+      const startTime = performance.now();
+      let lastChangeTime = startTime;
+      const observer = new MutationObserver(() => (lastChangeTime = performance.now()));
+      observer.observe(document, { subtree: true, childList: true, attributes: true });
+      do {
+        await new Promise(requestAnimationFrame);
+      } while (performance.now() < Math.min(lastChangeTime + quietPeriodMs, startTime + timeoutMs));
+      observer.disconnect();
+    },
+    { quietPeriodMs: QUIET_PERIOD_MS, timeoutMs: SETTLE_TIMEOUT_MS },
+  );
+}
+
+/**
+ * Imitates the system font size, which react-native-web ignores. Icons keep their size;
+ * `maxFontSizeMultiplier` does not reach the DOM, so capped text is shown larger than on a phone.
+ */
+export async function scaleText(page: Page, fontScale: number): Promise<void> {
+  await page.evaluate((scale) => {
+    const selector = ":is([dir=auto], span, input, textarea):not([data-scaled], [data-scaled] *)";
+    const textStyles = [...document.querySelectorAll<HTMLElement>(selector)]
+      .map((element) => {
+        const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+        return { element, fontFamily, fontSize, lineHeight };
+      })
+      .filter(({ fontFamily }) => !fontFamily.includes("Material"));
+
+    for (const { element, fontSize, lineHeight } of textStyles) {
+      element.dataset.scaled = "true";
+      element.style.fontSize = `calc(${fontSize} * ${scale})`;
+      if (lineHeight !== "normal") element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
+    }
+  }, fontScale);
+}
+
+/** Returns one line for each element that violates WCAG 2.2 level A or AA. */
+export async function findAccessibilityViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"])
+    .analyze();
+  return violations.flatMap(({ id, help, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${help}: ${html.replace(/ (class|style)="[^"]*"/g, "")}`),
+  );
+}
