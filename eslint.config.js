@@ -39,8 +39,8 @@ module.exports = defineConfig([
     "server/",
     "**/dist/",
     "output/",
-    "ios/",
-    "android/",
+    "{,dev/}ios/",
+    "{,dev/}android/",
     "**/.expo/",
     "**/generated/",
     "**/expo-env.d.ts",
@@ -112,8 +112,9 @@ module.exports = defineConfig([
   },
   {
     // Jest's asymmetric matchers are typed `any`, and mocked methods are passed unbound to `expect`.
-    files: TEST_FILES,
+    files: [...TEST_FILES, "test/**/*.{ts,tsx}", "bench/**/*.ts"],
     rules: {
+      "@typescript-eslint/no-non-null-assertion": "off",
       "@typescript-eslint/no-unsafe-assignment": "off",
       "@typescript-eslint/unbound-method": "off",
     },

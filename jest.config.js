@@ -24,6 +24,7 @@ const PACKAGES_TO_TRANSFORM = [
 ];
 
 const commonOptions = {
+  setupFilesAfterEnv: ["<rootDir>/test/support/clearPendingTimers.ts"],
   testPathIgnorePatterns: ["/node_modules/", "<rootDir>/server/"],
   modulePathIgnorePatterns: ["<rootDir>/(dist|output|ios|android)/"],
   transformIgnorePatterns: [
@@ -59,7 +60,7 @@ function createDeviceProject(platform, preset) {
       "\\.css$": "jest-expo/src/preset/assetFileTransformer.js",
     },
     setupFiles: [...preset.setupFiles, "react-native-gesture-handler/jestSetup.js"],
-    setupFilesAfterEnv: ["<rootDir>/test/support/setUpDeviceTests.ts"],
+    setupFilesAfterEnv: [...commonOptions.setupFilesAfterEnv, "<rootDir>/test/support/setUpDeviceTests.ts"],
   };
 }
 

@@ -1,9 +1,14 @@
+import { existsSync } from "node:fs";
 import path from "node:path";
 
 import { defineConfig } from "@playwright/test";
 
 import { launchOptions, phoneOptions } from "./test/e2e/support/browserOptions";
-import { OUTPUT_DIRECTORY } from "./test/e2e/support/paths";
+import { OUTPUT_DIRECTORY, REPOSITORY_ROOT } from "./test/e2e/support/paths";
+
+// Tests that start the server take DATABASE_URL from the same file as the server does.
+const serverEnvironmentPath = path.join(REPOSITORY_ROOT, "server/.env");
+if (existsSync(serverEnvironmentPath)) process.loadEnvFile(serverEnvironmentPath);
 
 export default defineConfig({
   testDir: "test/e2e",

@@ -1,4 +1,7 @@
 export const TEST_TIME_ZONE = "Europe/Madrid";
 
-/** Monday 11 January 2027, 16:52 in `TEST_TIME_ZONE`. */
-export const TEST_NOW = "2027-01-11T16:52:00+01:00";
+/** A Monday, eight minutes before a class of the demo notebook. */
+export const TEST_WALL_CLOCK = "2027-01-11T16:52";
+
+/** `TEST_WALL_CLOCK` in `TEST_TIME_ZONE`. */
+export const TEST_NOW = `${TEST_WALL_CLOCK}:00+01:00`;

@@ -1,6 +1,8 @@
 import { configure } from "@testing-library/react-native";
 import { setUpTests } from "react-native-reanimated";
 
+import { TEST_NOW } from "./clock";
+
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual<object>("react-native-keyboard-controller/jest"),
 );
@@ -24,3 +26,29 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
+
+// Only Date is replaced, and it keeps running. Timers stay real, so that I/O is not outrun.
+beforeEach(() => {
+  jest.useFakeTimers({
+    now: new Date(TEST_NOW),
+    advanceTimers: true,
+    doNotFake: [
+      "cancelAnimationFrame",
+      "cancelIdleCallback",
+      "clearImmediate",
+      "clearInterval",
+      "clearTimeout",
+      "hrtime",
+      "nextTick",
+      "performance",
+      "queueMicrotask",
+      "requestAnimationFrame",
+      "requestIdleCallback",
+      "setImmediate",
+      "setInterval",
+      "setTimeout",
+    ],
+  });
+});
+
+afterEach(() => jest.useRealTimers());

@@ -1,0 +1,34 @@
+import { registerRootComponent } from "expo";
+
+import { App } from "../src/App";
+import type { Services } from "../src/interfaces/Services";
+import { createWebServices } from "../src/platform/web/createWebServices";
+import { createDeveloperMenu } from "./developerMenu/createDeveloperMenu";
+import { getDevApiUrl } from "./getDevApiUrl";
+import { applyStandInState, createStandIns } from "./standIns/createStandIns";
+import { storeInitialData } from "./storeInitialData";
+
+const MIN_TABLET_WIDTH = 768;
+
+const launchOptions = window.launchOptions ?? {};
+const webServices = createWebServices(launchOptions.apiUrl ?? getDevApiUrl());
+const isTablet = window.innerWidth >= MIN_TABLET_WIDTH;
+
+const standIns = createStandIns();
+applyStandInState(standIns, launchOptions.standIns ?? {});
+window.standIns = standIns;
+
+const services: Services = {
+  ...webServices,
+  ...standIns,
+  appInfo: { ...webServices.appInfo, formFactor: isTablet ? "tablet" : "phone" },
+  scoreReaders: isTablet ? standIns.scoreReaders : null,
+  extraScreens: [createDeveloperMenu(standIns)],
+  async openDatabase() {
+    const connection = await webServices.openDatabase();
+    await storeInitialData(connection, launchOptions);
+    return connection;
+  },
+};
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,26 @@
+import type { DeviceSettings } from "../src/models/deviceSettings";
+import type { RecordChange } from "../src/models/recordChange";
+import type { NotebookName } from "./notebooks/generateNotebook";
+import type { StandIns, StandInState } from "./standIns/createStandIns";
+
+/** Applied only while the database has no course, so a reload keeps what has changed since. */
+export interface InitialData {
+  notebook?: NotebookName;
+  seed?: number;
+  /** Written after the notebook. */
+  changes?: RecordChange[];
+  deviceSettings?: Partial<DeviceSettings>;
+}
+
+/** What browser automation can set before the preview starts. */
+export interface LaunchOptions extends InitialData {
+  apiUrl?: string;
+  standIns?: StandInState;
+}
+
+declare global {
+  interface Window {
+    launchOptions?: LaunchOptions;
+    standIns: StandIns;
+  }
+}
