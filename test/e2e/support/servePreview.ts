@@ -14,6 +14,8 @@ export async function servePreview(exportDirectory: string): Promise<() => void>
   const server = express()
     .get(`${EMPTY_API_PATH}/health`, (_request, response) => response.json({ status: "ok" }))
     .use(express.static(exportDirectory))
+    .use(EMPTY_API_PATH, (_request, response) => response.sendStatus(404))
+    .use((_request, response) => response.sendFile("index.html", { root: exportDirectory }))
     .listen(0, "127.0.0.1");
   await once(server, "listening");
   process.env.PREVIEW_URL = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;

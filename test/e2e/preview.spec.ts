@@ -1,0 +1,24 @@
+import { COURSE } from "../support/recordBuilders";
+import { expect, test } from "./support/fixtures";
+
+test("the demo notebook loads from the developer menu and survives a reload", async ({ app }) => {
+  await app.open({ records: { course: [{ ...COURSE, name: "First course" }] }, path: "more" });
+  await app.press("Developer");
+  await app.press("Load the demo notebook");
+  await app.waitForText("Notebook loaded");
+
+  await app.goTo("more");
+
+  await app.waitForText("2026–27");
+  await expect(app.page.getByText("First course")).toBeHidden();
+});
+
+test("a second profile has its own notebook and reaches the real server", async ({ app, secondApp, server }) => {
+  await app.open({ notebook: "demo", apiUrl: server.url });
+  const healthResponse = secondApp.page.waitForResponse(`${server.url}/health`);
+
+  await secondApp.open({ apiUrl: server.url });
+
+  await secondApp.waitForText("Welcome to Ledgerline");
+  expect((await healthResponse).ok()).toBe(true);
+});
