@@ -55,6 +55,8 @@ function createDeviceProject(platform, preset) {
     displayName: platform,
     testMatch: ["**/*.test.tsx"],
     resolver: "react-native-worklets/jest/resolver.js",
+    // Axios's React Native build needs XMLHttpRequest, which cannot reach a socket in Jest.
+    moduleNameMapper: { ...preset.moduleNameMapper, "^axios$": require.resolve("axios") },
     transform: {
       ...preset.transform,
       "\\.css$": "jest-expo/src/preset/assetFileTransformer.js",

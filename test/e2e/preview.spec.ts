@@ -1,5 +1,5 @@
 import { COURSE } from "../support/recordBuilders";
-import { expect, test } from "./support/fixtures";
+import { expect, test } from "./support/serverFixtures";
 
 test("the demo notebook loads from the developer menu and survives a reload", async ({ app }) => {
   await app.open({ records: { course: [{ ...COURSE, name: "First course" }] }, path: "more" });

@@ -52,3 +52,15 @@ beforeEach(() => {
 });
 
 afterEach(() => jest.useRealTimers());
+
+// SQLite reads and screen transitions finish on their own, outside `act`, as they do on a device.
+// Tests wait for them with `findBy` queries, so React need not warn about each one.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
+// React Navigation's stack triggers this warning on import, once in every test file.
+const printWarning = console.warn;
+console.warn = (...args: unknown[]) => {
+  if (!String(args[0]).startsWith("InteractionManager has been deprecated")) printWarning(...args);
+};

@@ -1,5 +1,4 @@
 import { type ChildProcessByStdio, spawn } from "node:child_process";
-import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import path from "node:path";
 import { createInterface } from "node:readline";
@@ -7,11 +6,6 @@ import type { Readable } from "node:stream";
 
 import { expect } from "@playwright/test";
 
-import {
-  DEFAULT_DATABASE_URL,
-  dropDatabase,
-  replaceDatabaseName,
-} from "../../../server/dev/database";
 import { REPOSITORY_ROOT } from "./paths";
 
 const SERVER_DIRECTORY = path.join(REPOSITORY_ROOT, "server");
@@ -20,14 +14,10 @@ const OUTPUT_TIMEOUT_MS = 60_000;
 /** The real server, started through its development entry point on a database of its own. */
 export class TestServer {
   url = "";
-  readonly databaseUrl = replaceDatabaseName(
-    process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL,
-    `ledgerline_e2e_${randomUUID().replaceAll("-", "")}`,
-  );
   private readonly unreadLines: string[] = [];
   private readonly child: ChildProcessByStdio<null, Readable, null>;
 
-  constructor() {
+  constructor(readonly databaseUrl: string) {
     this.child = spawn(process.execPath, ["--import", "tsx", "dev/index.ts"], {
       cwd: SERVER_DIRECTORY,
       env: { ...process.env, DATABASE_URL: this.databaseUrl, HOST: "127.0.0.1", PORT: "0" },
@@ -50,7 +40,6 @@ export class TestServer {
       this.child.kill("SIGKILL");
       await once(this.child, "exit");
     }
-    await dropDatabase(this.databaseUrl);
   }
 
   /** Returns what follows `prefix` in the first unread line of output that starts with it. */

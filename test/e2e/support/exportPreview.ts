@@ -24,8 +24,9 @@ export function exportPreview({ isMinified }: { isMinified: boolean }): string {
   const markerPath = path.join(exportDirectory, `${hashSources(BUNDLE_SOURCES)}.sources`);
   if (existsSync(markerPath)) return exportDirectory;
 
+  // The CLI would read the project directory as the value of a preceding flag.
   const options = ["--platform", "web", "--output-dir", exportDirectory];
-  if (!isMinified) options.push("--no-minify");
+  if (!isMinified) options.unshift("--no-minify");
   execFileSync(process.execPath, [require.resolve("expo/bin/cli"), "export", ...options, "dev"], {
     cwd: REPOSITORY_ROOT,
     env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },

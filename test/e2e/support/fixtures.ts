@@ -1,7 +1,6 @@
 import { test as baseTest } from "@playwright/test";
 
 import { AppDriver } from "./AppDriver";
-import { TestServer } from "./TestServer";
 
 export { expect } from "@playwright/test";
 
@@ -9,7 +8,6 @@ interface AppFixtures {
   app: AppDriver;
   /** The app in a second browser profile: another device. */
   secondApp: AppDriver;
-  server: TestServer;
 }
 
 export const test = baseTest.extend<AppFixtures>({
@@ -25,16 +23,5 @@ export const test = baseTest.extend<AppFixtures>({
     await provide(app);
     await page.close();
     app.assertNoPageErrors();
-  },
-
-  // Playwright reads a fixture's dependencies from this pattern, so it cannot be left out.
-  server: async ({}, provide) => {
-    const server = new TestServer();
-    try {
-      await server.waitUntilListening();
-      await provide(server);
-    } finally {
-      await server.stop();
-    }
   },
 });
