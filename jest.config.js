@@ -62,7 +62,10 @@ function createDeviceProject(platform, preset) {
       "\\.css$": "jest-expo/src/preset/assetFileTransformer.js",
     },
     setupFiles: [...preset.setupFiles, "react-native-gesture-handler/jestSetup.js"],
-    setupFilesAfterEnv: [...commonOptions.setupFilesAfterEnv, "<rootDir>/test/support/setUpDeviceTests.ts"],
+    setupFilesAfterEnv: [
+      ...commonOptions.setupFilesAfterEnv,
+      "<rootDir>/test/support/setUpDeviceTests.ts",
+    ],
   };
 }
 

@@ -7,9 +7,27 @@ export function BiometricsSection({ biometrics }: { biometrics: FakeBiometrics }
   return (
     <Section title="Biometrics">
       <CardList>
-        <StandInRow title="Enrolled" icon="fingerprint" standIn={biometrics} property="enrolledType" values={["face", "fingerprint", null]} />
-        <StandInRow title="Device lock" icon="lock" standIn={biometrics} property="isDeviceLockSet" values={[true, false]} />
-        <StandInRow title="Prompt result" icon="verified-user" standIn={biometrics} property="result" values={["success", "cancelled", "failed", "unavailable"]} />
+        <StandInRow
+          title="Enrolled"
+          icon="fingerprint"
+          standIn={biometrics}
+          property="enrolledType"
+          values={["face", "fingerprint", null]}
+        />
+        <StandInRow
+          title="Device lock"
+          icon="lock"
+          standIn={biometrics}
+          property="isDeviceLockSet"
+          values={[true, false]}
+        />
+        <StandInRow
+          title="Prompt result"
+          icon="verified-user"
+          standIn={biometrics}
+          property="result"
+          values={["success", "cancelled", "failed", "unavailable"]}
+        />
       </CardList>
     </Section>
   );

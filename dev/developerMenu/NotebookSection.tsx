@@ -17,7 +17,9 @@ const { useLoadNotebookMutation } = notebookApi.injectEndpoints({
   endpoints: (build) => ({
     loadNotebook: build.mutation(
       // A new seed gives new ids, which cannot collide with a notebook loaded earlier.
-      defineMutation((transaction, name: NotebookName) => storeNotebook(transaction, name, Date.now())),
+      defineMutation((transaction, name: NotebookName) =>
+        storeNotebook(transaction, name, Date.now()),
+      ),
     ),
   }),
 });
@@ -28,7 +30,10 @@ export function NotebookSection() {
   const handlePress = (name: NotebookName) =>
     loadNotebook(name)
       .unwrap()
-      .then(() => showToast("Notebook loaded. The previous course is in the archive."), showSaveError);
+      .then(
+        () => showToast("Notebook loaded. The previous course is in the archive."),
+        showSaveError,
+      );
 
   return (
     <Section title="Sample notebooks">

@@ -7,7 +7,13 @@ export function ScoreReaderSection({ scoreReaders }: { scoreReaders: FakeScoreRe
   return (
     <Section title="Score reader (tablet width)">
       <CardList>
-        <StandInRow title="Installed" icon="library-music" standIn={scoreReaders} property="isReaderInstalled" values={[true, false]} />
+        <StandInRow
+          title="Installed"
+          icon="library-music"
+          standIn={scoreReaders}
+          property="isReaderInstalled"
+          values={[true, false]}
+        />
       </CardList>
     </Section>
   );

@@ -35,7 +35,9 @@ export class Random {
 
   /** Returns a grade from 4.5 to 10 in half points, most often around 8. */
   drawGrade(): number {
-    return (9 + this.drawInteger(0, 6) + Math.max(this.drawInteger(0, 5), this.drawInteger(0, 5))) / 2;
+    return (
+      (9 + this.drawInteger(0, 6) + Math.max(this.drawInteger(0, 5), this.drawInteger(0, 5))) / 2
+    );
   }
 
   createId(): string {

@@ -36,21 +36,40 @@ function listEvents(context: GeneratorContext, { students, groups }: Roster): Ac
   const getStudentId = (index: number) => getItem(students, index).id;
   const quartet = { groupId: getItem(groups, 0).id, room: "Main hall", durationMin: 90 };
   const orchestra = { groupId: getItem(groups, 1).id, room: "Main hall", durationMin: 120 };
-  const exam = { type: "exam", evalMethod: "rubric", rubricId: EXAM_RUBRIC.id, durationMin: 45 } as const;
-  const tutoring = { type: "tutoring", durationMin: 20, content: "Study plan for the term" } as const;
+  const exam = {
+    type: "exam",
+    evalMethod: "rubric",
+    rubricId: EXAM_RUBRIC.id,
+    durationMin: 45,
+  } as const;
+  const tutoring = {
+    type: "tutoring",
+    durationMin: 20,
+    content: "Study plan for the term",
+  } as const;
   const recordingUrl = "https://video.example.org/recital";
 
   return [
     build(-9, 5, "18:30", { ...quartet, type: "recital", title: "Chamber recital", recordingUrl }),
     build(-8, 1, "19:45", { ...tutoring, studentId: getStudentId(0) }),
     build(-5, 4, "15:30", { ...exam, title: "Technical exam", studentId: getStudentId(0) }),
-    build(-4, 3, "18:00", { ...orchestra, type: "concert", title: "End-of-term concert", recordingUrl }),
+    build(-4, 3, "18:00", {
+      ...orchestra,
+      type: "concert",
+      title: "End-of-term concert",
+      recordingUrl,
+    }),
     build(0, 1, "19:45", { ...tutoring, studentId: getStudentId(2) }),
     build(0, 3, "18:00", { ...orchestra, type: "concert", title: "School concert" }),
     build(0, 4, "15:30", { ...exam, title: "Scales exam", studentId: getStudentId(1) }),
     build(0, 5, "18:30", { ...quartet, type: "recital", title: "Studio recital" }),
     build(1, 4, "15:30", { ...exam, title: "Technical exam", studentId: getStudentId(3) }),
-    build(6, 5, "19:00", { type: "recital", title: "Solo recital", studentId: getStudentId(0), room: "Main hall" }),
+    build(6, 5, "19:00", {
+      type: "recital",
+      title: "Solo recital",
+      studentId: getStudentId(0),
+      room: "Main hall",
+    }),
   ];
 }
 
@@ -153,7 +172,8 @@ export function generateActivities(context: GeneratorContext, roster: Roster, si
     ...plannedClasses,
     ...listEvents(context, roster),
   ].map((activity): Activity => {
-    if (activity === cancelledClass) return { ...activity, status: "cancelled", isMakeUpOwed: true };
+    if (activity === cancelledClass)
+      return { ...activity, status: "cancelled", isMakeUpOwed: true };
     const pieceCount = { tutoring: 0, class: 1, exam: 1, recital: 2, concert: 2 }[activity.type];
     const targetAssignments = assignmentsByTarget[getReferencedId(activity)] ?? [];
     return {

@@ -13,7 +13,11 @@ test("the demo notebook loads from the developer menu and survives a reload", as
   await expect(app.page.getByText("First course")).toBeHidden();
 });
 
-test("a second profile has its own notebook and reaches the real server", async ({ app, secondApp, server }) => {
+test("a second profile has its own notebook and reaches the real server", async ({
+  app,
+  secondApp,
+  server,
+}) => {
   await app.open({ notebook: "demo", apiUrl: server.url });
   const healthResponse = secondApp.page.waitForResponse(`${server.url}/health`);
 

@@ -40,7 +40,9 @@ export async function renderApp({
     const initialNotebook = await openNotebook(await services.openDatabase());
     if (records) await storeTestRecords(initialNotebook, records);
     if (deviceSettings) {
-      await initialNotebook.write((transaction) => updateDeviceSettings(transaction, deviceSettings));
+      await initialNotebook.write((transaction) =>
+        updateDeviceSettings(transaction, deviceSettings),
+      );
     }
   }
 

@@ -18,5 +18,10 @@ function buildRubric(name: string, criterionLabels: string[]): Rubric {
   };
 }
 
-export const CLASS_RUBRIC = buildRubric("Weekly class", ["Intonation", "Rhythm", "Tone", "Preparation"]);
+export const CLASS_RUBRIC = buildRubric("Weekly class", [
+  "Intonation",
+  "Rhythm",
+  "Tone",
+  "Preparation",
+]);
 export const EXAM_RUBRIC = buildRubric("Technical exam", ["Scales", "Study", "Sight-reading"]);

@@ -51,7 +51,9 @@ export class AppDriver {
   async open({ records, path, now = TEST_NOW, timeoutMs, ...options }: OpenOptions = {}) {
     const launchOptions = { apiUrl: `${this.baseUrl}${EMPTY_API_PATH}`, ...options };
     if (records) {
-      const creations = listCreations(options.notebook ? records : { course: [COURSE], ...records });
+      const creations = listCreations(
+        options.notebook ? records : { course: [COURSE], ...records },
+      );
       launchOptions.changes = [...creations, ...(options.changes ?? [])];
     }
     await shiftClock(this.page, now);
