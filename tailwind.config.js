@@ -18,7 +18,7 @@ module.exports = {
   // Each weight is its own font file, so `font-semibold` selects a family.
   corePlugins: { fontWeight: false },
   theme: {
-    colors: { ...tokenColors, transparent: "transparent", scrim: "rgba(10, 11, 20, 0.5)" },
+    colors: { ...tokenColors, transparent: "transparent", scrim: "rgba(4, 5, 12, 0.55)" },
     extend: {
       fontFamily: {
         regular: ["Inter_400Regular", "sans-serif"],

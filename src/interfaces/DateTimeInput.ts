@@ -1,3 +1,5 @@
+import type { ReactNode } from "react";
+
 export type DateTimeMode = "date" | "time" | "datetime";
 
 /**
@@ -16,4 +18,6 @@ export interface DateTimeInputProps {
   placeholder?: string;
   /** BCP 47 tag for the displayed value. */
   locale: string;
+  /** Shown before the value, which then aligns to the end. An inline picker opens under both. */
+  leading?: ReactNode;
 }

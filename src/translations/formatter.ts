@@ -52,6 +52,11 @@ function toDateTime(timeOrDateTime: string): string {
   return timeOrDateTime.includes("T") ? timeOrDateTime : `${REFERENCE_MONDAY}T${timeOrDateTime}`;
 }
 
+export function uses24HourClock(locale: string): boolean {
+  const hourFormat = new Intl.DateTimeFormat(locale, { hour: "numeric", timeZone: "UTC" });
+  return hourFormat.format(toUtcDate(toDateTime("13:00"))).includes("13");
+}
+
 function createFormatter(language: Language, regionCode: string | null) {
   const locale = regionCode ? `${language}-${regionCode}` : language;
   const t = i18n.getFixedT(language);
@@ -64,7 +69,10 @@ function createFormatter(language: Language, regionCode: string | null) {
   const getNumberFormat = memoize(
     (maximumFractionDigits: number) => new Intl.NumberFormat(locale, { maximumFractionDigits }),
   );
-  const timeFormat = createDateFormat({ timeStyle: "short" });
+  const timeFormat = createDateFormat({
+    hour: uses24HourClock(locale) ? "2-digit" : "numeric",
+    minute: "2-digit",
+  });
   const gradeFormat = new Intl.NumberFormat(locale, {
     minimumFractionDigits: 1,
     maximumFractionDigits: 2,

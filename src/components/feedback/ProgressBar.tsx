@@ -24,7 +24,7 @@ export function ProgressBar({ label, progress }: ProgressBarProps) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      className="self-stretch"
+      className="self-stretch overflow-hidden rounded-full"
     >
       <Bar
         progress={progress}
@@ -33,6 +33,7 @@ export function ProgressBar({ label, progress }: ProgressBarProps) {
         width={null}
         height={6}
         borderWidth={0}
+        borderRadius={3}
         color={colors.action}
         unfilledColor={colors.surfaceMuted}
       />

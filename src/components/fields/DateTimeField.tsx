@@ -1,3 +1,4 @@
+import { clsx } from "clsx";
 import { useController, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -7,8 +8,10 @@ import { useServices } from "../../hooks/useServices";
 import type { DateTimeMode } from "../../interfaces/DateTimeInput";
 import { describeFieldError } from "../../translations/describeError";
 import { IconButton } from "../buttons/IconButton";
+import { FieldError } from "./FieldError";
 import { FieldFrame } from "./FieldFrame";
 import type { FieldProps } from "./fieldProps";
+import { InlineLabel } from "./InlineLabel";
 
 interface DateTimeFieldProps<Values extends FieldValues, Output> extends FieldProps<
   Values,
@@ -39,8 +42,9 @@ export function DateTimeField<Values extends FieldValues, Output>({
     onValueChange?.(value);
   }
 
-  return (
-    <FieldFrame label={label} icon={icon} error={describeFieldError(fieldState.error)}>
+  const error = describeFieldError(fieldState.error);
+  const input = (
+    <View className="flex-1 flex-row items-start gap-1">
       <View className="min-h-11 flex-1 justify-center">
         <DateTimeInput
           mode={mode}
@@ -49,6 +53,9 @@ export function DateTimeField<Values extends FieldValues, Output>({
           placeholder={t("common.notSet")}
           value={field.value || null}
           onChange={changeValue}
+          leading={
+            icon && <InlineLabel icon={icon} label={label} color={error ? "danger" : undefined} />
+          }
         />
       </View>
       {isClearable && field.value ? (
@@ -60,6 +67,20 @@ export function DateTimeField<Values extends FieldValues, Output>({
           onPress={() => changeValue(null)}
         />
       ) : null}
-    </FieldFrame>
+    </View>
+  );
+
+  if (!icon)
+    return (
+      <FieldFrame label={label} error={error}>
+        {input}
+      </FieldFrame>
+    );
+  // The input draws the inline label, so that the picker wheels of iOS get the row's full width.
+  return (
+    <View className={clsx("px-3.5 pt-1", error ? "pb-2.5" : "pb-1")}>
+      <View className="flex-row">{input}</View>
+      <FieldError message={error} />
+    </View>
   );
 }

@@ -2,9 +2,10 @@ import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Icon, type IconName } from "../icons/Icon";
+import type { IconName } from "../icons/Icon";
 import { AppText } from "../text/AppText";
 import { FieldError } from "./FieldError";
+import { InlineLabel } from "./InlineLabel";
 
 interface FieldFrameProps {
   label: string;
@@ -31,10 +32,7 @@ export function FieldFrame({
     <View className={clsx("px-3.5", error && "pb-2.5")}>
       {icon ? (
         <View className="min-h-[52px] flex-row items-center gap-3">
-          <Icon name={icon} color={labelColor} />
-          <AppText variant="input" color={labelColor} className="max-w-[45%]">
-            {label}
-          </AppText>
+          <InlineLabel icon={icon} label={label} color={labelColor} />
           <View className="flex-1 flex-row items-center justify-end gap-1">{children}</View>
         </View>
       ) : (

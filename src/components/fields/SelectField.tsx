@@ -1,4 +1,3 @@
-import { clsx } from "clsx";
 import { useState } from "react";
 import { useController, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -8,9 +7,9 @@ import { describeFieldError } from "../../translations/describeError";
 import { Icon } from "../icons/Icon";
 import type { Option } from "../inputs/option";
 import { SelectSheet } from "../sheets/SelectSheet";
-import { AppText } from "../text/AppText";
 import { FieldFrame } from "./FieldFrame";
 import type { FieldProps } from "./fieldProps";
+import { FieldValue } from "./FieldValue";
 
 interface SelectFieldProps<Values extends FieldValues, Output, Value> extends FieldProps<
   Values,
@@ -55,13 +54,11 @@ export function SelectField<Values extends FieldValues, Output, Value>({
         onPress={openSheet}
         className="min-h-11 flex-1 flex-row items-center gap-1 py-2 active:opacity-60"
       >
-        <AppText
-          variant={icon && selectedOption ? "rowTitle" : "input"}
-          color={selectedOption ? "text" : "textMuted"}
-          className={clsx("flex-1", icon && "text-right")}
-        >
-          {valueLabel}
-        </AppText>
+        <FieldValue
+          text={valueLabel}
+          isPlaceholder={!selectedOption}
+          isInline={icon !== undefined}
+        />
         <Icon name="expand-more" />
       </Pressable>
       {isOpen && (

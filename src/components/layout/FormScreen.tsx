@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
 import { useRef, useState, type ReactNode } from "react";
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -37,11 +37,11 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   const { isDirty, isSubmitting, errors, submitCount } = useFormState({ control: form.control });
   const [saveError, setSaveError] = useState<string | null>(null);
   // A ref, because a second tap and the navigation after a save both precede the next render.
-  const isSavingOrSaved = useRef(false);
+  const isSaving = useRef(false);
 
-  usePreventRemove(isDirty, async ({ data }) => {
+  async function confirmLeaving(action: NavigationAction) {
     const canLeave =
-      isSavingOrSaved.current ||
+      isSaving.current ||
       (await confirm({
         title: t("common.discardTitle"),
         message: t("common.discardMessage"),
@@ -49,22 +49,27 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
         cancelLabel: t("common.keepEditing"),
         isDestructive: true,
       }));
-    if (canLeave) navigation.dispatch(data.action);
-  });
+    if (canLeave) navigation.dispatch(action);
+  }
+
+  usePreventRemove(isDirty, ({ data }) => void confirmLeaving(data.action));
 
   async function saveValues(values: Output) {
-    if (isSavingOrSaved.current) return;
-    isSavingOrSaved.current = true;
+    // A saved form stays on screen, unfocused, while it slides away.
+    if (isSaving.current || !navigation.isFocused()) return;
+    isSaving.current = true;
     setSaveError(null);
     Keyboard.dismiss();
     try {
       const result = await onSubmit(values);
-      if (result === false) isSavingOrSaved.current = false;
-      else if (onSaved) onSaved(result);
+      if (result === false || !navigation.isFocused()) return;
+      form.reset(form.getValues(), { keepValues: true });
+      if (onSaved) onSaved(result);
       else navigation.goBack();
     } catch (error) {
-      isSavingOrSaved.current = false;
       setSaveError(describeSaveError(error));
+    } finally {
+      isSaving.current = false;
     }
   }
 

@@ -1,13 +1,21 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { AppText } from "../text/AppText";
 import { Card } from "./Card";
 
+const MAX_THREE_COLUMN_FONT_SCALE = 1.1;
+
 export function StatTiles({ stats }: { stats: readonly { label: string; value: string }[] }) {
+  const { fontScale } = useWindowDimensions();
   return (
     <View className="flex-row flex-wrap gap-2">
       {stats.map(({ label, value }) => (
-        <Card key={label} className="min-w-[30%] grow">
+        <Card
+          key={label}
+          className={
+            fontScale > MAX_THREE_COLUMN_FONT_SCALE ? "grow basis-[45%]" : "grow basis-[30%]"
+          }
+        >
           <View accessible className="-my-0.5">
             <AppText variant="figure">{value}</AppText>
             <AppText variant="caption">{label}</AppText>

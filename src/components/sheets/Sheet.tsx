@@ -55,8 +55,8 @@ export function Sheet({ title, onClose, children, footer, hasList = false }: She
             <View
               onAccessibilityEscape={onClose}
               className={clsx(
-                "max-h-full w-full bg-background",
-                isWide ? "max-w-lg rounded-3xl" : "rounded-t-3xl",
+                "w-full shrink border-border bg-background",
+                isWide ? "max-w-lg rounded-3xl border" : "rounded-t-3xl border-t",
                 hasList && "h-[680px]",
               )}
               style={{ paddingBottom: isWide ? 0 : insets.bottom }}

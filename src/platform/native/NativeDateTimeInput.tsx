@@ -2,18 +2,13 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import { useState } from "react";
 import { Keyboard, Platform, Pressable, View } from "react-native";
 
-import { AppText } from "../../components/text/AppText";
+import { FieldValue } from "../../components/fields/FieldValue";
 import type { DateTimeInputProps } from "../../interfaces/DateTimeInput";
-import {
-  formatPickerValue,
-  fromPickerDate,
-  PICKER_TIME_ZONE,
-  toPickerDate,
-  uses24HourClock,
-} from "./wallClock";
+import { uses24HourClock } from "../../translations/formatter";
+import { formatPickerValue, fromPickerDate, PICKER_TIME_ZONE, toPickerDate } from "./wallClock";
 
 export function NativeDateTimeInput(props: DateTimeInputProps) {
-  const { mode, value, onChange, label, placeholder, locale } = props;
+  const { mode, value, onChange, label, placeholder, locale, leading } = props;
   const [isExpanded, setIsExpanded] = useState(false);
   const pickerDate = toPickerDate(value, mode);
   const displayText = value === null ? placeholder : formatPickerValue(value, mode, locale);
@@ -50,12 +45,11 @@ export function NativeDateTimeInput(props: DateTimeInputProps) {
         accessibilityLabel={label}
         accessibilityValue={{ text: displayText }}
         accessibilityState={{ expanded: isExpanded }}
-        className="min-h-11 justify-center active:opacity-60"
+        className="min-h-11 flex-row items-center gap-3 active:opacity-60"
         onPress={handlePress}
       >
-        <AppText variant="input" color={value === null ? "textMuted" : "text"}>
-          {displayText}
-        </AppText>
+        {leading}
+        <FieldValue text={displayText} isPlaceholder={value === null} isInline={Boolean(leading)} />
       </Pressable>
       {isExpanded && (
         <DateTimePicker

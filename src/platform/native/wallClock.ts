@@ -27,7 +27,3 @@ export function formatPickerValue(value: string, mode: DateTimeMode, locale: str
   const options = { ...FORMAT_BY_MODE[mode], timeZone: PICKER_TIME_ZONE };
   return new Intl.DateTimeFormat(locale, options).format(toPickerDate(value, mode));
 }
-
-export function uses24HourClock(locale: string): boolean {
-  return formatPickerValue("13:00", "time", locale).includes("13");
-}

@@ -1,3 +1,5 @@
+import { clsx } from "clsx";
+
 import type { DateTimeInputProps } from "../../interfaces/DateTimeInput";
 
 const INPUT_BY_MODE = {
@@ -7,15 +9,28 @@ const INPUT_BY_MODE = {
   datetime: { type: "datetime-local", max: "9999-12-31T23:59" },
 };
 
-export function WebDateTimeInput({ mode, value, onChange, label, locale }: DateTimeInputProps) {
+export function WebDateTimeInput({
+  mode,
+  value,
+  onChange,
+  label,
+  locale,
+  leading,
+}: DateTimeInputProps) {
   return (
-    <input
-      {...INPUT_BY_MODE[mode]}
-      aria-label={label}
-      lang={locale}
-      value={value ?? ""}
-      onChange={(event) => onChange(event.target.value || null)}
-      className="min-h-11 w-full min-w-0 border-0 bg-transparent p-0 font-regular text-[16px] text-text"
-    />
+    <div className="flex items-center justify-between gap-3">
+      {leading}
+      <input
+        {...INPUT_BY_MODE[mode]}
+        aria-label={label}
+        lang={locale}
+        value={value ?? ""}
+        onChange={(event) => onChange(event.target.value || null)}
+        className={clsx(
+          "min-h-11 min-w-0 border-0 bg-transparent p-0 text-[16px] text-text",
+          leading ? "font-semibold" : "w-full font-regular",
+        )}
+      />
+    </div>
   );
 }

@@ -1,0 +1,13 @@
+import { parseDecimal } from "./decimal";
+
+test.each(["7.5", "7,5", " 7,50 "])("%p is seven and a half", (text) => {
+  expect(parseDecimal(text)).toBe(7.5);
+});
+
+test("blank text is null rather than zero", () => {
+  expect(parseDecimal(" ")).toBeNull();
+});
+
+test.each(["7,5,1", "7a", "1e3", "0x10", ","])("%p is not a number", (text) => {
+  expect(parseDecimal(text)).toBeNaN();
+});
