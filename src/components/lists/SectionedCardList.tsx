@@ -1,6 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { clsx } from "clsx";
-import { useMemo, type ReactElement } from "react";
+import { useEffect, useMemo, useRef, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { Divider } from "./Divider";
@@ -26,6 +26,8 @@ interface SectionedCardListProps<Item> {
   header?: ReactElement;
   footer?: ReactElement;
   emptyState?: ReactElement;
+  /** The list returns to the top when this changes, as after a search or a sort. */
+  scrollResetKey?: string;
 }
 
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 16 };
@@ -56,8 +58,14 @@ export function SectionedCardList<Item>({
   header,
   footer,
   emptyState,
+  scrollResetKey,
 }: SectionedCardListProps<Item>) {
   const entries = useMemo(() => flattenSections(sections, getItemKey), [sections, getItemKey]);
+  const listRef = useRef<FlashListRef<ListEntry<Item>>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   function renderEntry({ item: entry }: { item: ListEntry<Item> }) {
     if (entry.type === "header")
@@ -78,6 +86,7 @@ export function SectionedCardList<Item>({
 
   return (
     <FlashList
+      ref={listRef}
       data={entries}
       renderItem={renderEntry}
       keyExtractor={(entry) => entry.key}

@@ -19,6 +19,8 @@ interface MultiSelectSheetProps<Value> {
   /** Called on every tap, so closing the sheet loses nothing. */
   onChange: (values: Value[]) => void;
   onClose: () => void;
+  /** Filters, under the search box. */
+  toolbar?: ReactNode;
   footer?: ReactNode;
 }
 
@@ -28,6 +30,7 @@ export function MultiSelectSheet<Value>({
   values,
   onChange,
   onClose,
+  toolbar,
   footer,
 }: MultiSelectSheetProps<Value>) {
   const { t } = useTranslation();
@@ -55,6 +58,7 @@ export function MultiSelectSheet<Value>({
           value={searchText}
           onChangeText={setSearchText}
         />
+        {toolbar && <View className="pt-2.5">{toolbar}</View>}
         <View className="flex-row items-center justify-between gap-3 px-1">
           <AppText variant="caption" aria-live="polite">
             {t("common.selectedCount", { count: values.length })}
