@@ -10,6 +10,12 @@ module.exports = function createMetroConfig(projectRoot) {
   // expo-sqlite runs as WebAssembly in the browser.
   config.resolver.assetExts.push("wasm");
   config.watchFolders = [REPOSITORY_ROOT];
+  // NativeWind puts this path into Metro's cache key.
+  // As a package path instead of an absolute one, it lets several checkouts share the cache.
+  config.transformerPath = path.relative(
+    path.join(REPOSITORY_ROOT, "node_modules"),
+    config.transformerPath,
+  );
 
   return withNativeWind(config, {
     input: path.join(REPOSITORY_ROOT, "global.css"),

@@ -1,8 +1,8 @@
 import { registerRootComponent } from "expo";
 
-import { App } from "../src/App";
 import type { Services } from "../src/interfaces/Services";
 import { createWebServices } from "../src/platform/web/createWebServices";
+import { WebApp } from "../src/platform/web/WebApp";
 import { createDeveloperMenu } from "./developerMenu/createDeveloperMenu";
 import { getDevApiUrl } from "./getDevApiUrl";
 import { applyStandInState, createStandIns } from "./standIns/createStandIns";
@@ -31,4 +31,4 @@ const services: Services = {
   },
 };
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => <WebApp services={services} />);

@@ -6,6 +6,13 @@ import { expect, test as baseTest } from "../../e2e/support/fixtures";
 import { OUTPUT_DIRECTORY } from "../../e2e/support/paths";
 import { findAccessibilityViolations, scaleText, waitUntilSettled } from "./pageEffects";
 
+/** The status bar and home indicator of the device that has each viewport width. */
+const SAFE_AREA_INSETS: Record<number, { top: number; bottom: number }> = {
+  360: { top: 24, bottom: 0 },
+  390: { top: 47, bottom: 34 },
+  820: { top: 24, bottom: 20 },
+};
+
 export interface VariantOptions {
   colorSchemes: ("light" | "dark")[];
   fontScale: number;
@@ -24,6 +31,11 @@ export const test = baseTest.extend<VariantOptions & ScreenshotFixtures>({
 
   capture: async ({ page, colorSchemes, fontScale, checksAccessibility }, provide, testInfo) => {
     const feature = path.basename(testInfo.file, ".screenshots.ts");
+    const viewportWidth = page.viewportSize()?.width ?? 0;
+    const session = await page.context().newCDPSession(page);
+    await session.send("Emulation.setSafeAreaInsetsOverride", {
+      insets: SAFE_AREA_INSETS[viewportWidth] ?? {},
+    });
 
     await provide(async (name) => {
       await page.mouse.move(0, 0);
