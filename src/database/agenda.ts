@@ -15,6 +15,8 @@ export interface AgendaQuery extends DateRange {
   courseId: string;
   /** Limits the agenda to these students and groups. */
   targetIds?: string[];
+  /** Leaves out completed and cancelled activities. */
+  status?: "planned";
 }
 
 /** Identifies an agenda item. An occurrence is not stored, so it is found through its date. */
@@ -83,11 +85,12 @@ function isClassAfterWithdrawal({ activity, target }: AgendaItem): boolean {
 }
 
 function selectActivities(reader: SqlReader, query: AgendaQuery): Promise<Activity[]> {
-  const clause = "course_id = ? AND start BETWEEN ? AND ?";
+  const clause = "course_id = ? AND start BETWEEN ? AND ? AND status = coalesce(?, status)";
   const parameters = [
     query.courseId,
     joinDateTime(query.startDate, "00:00"),
     joinDateTime(query.endDate, "23:59"),
+    query.status ?? null,
   ];
   if (!query.targetIds) return selectRecordsWhere(reader, "activity", clause, parameters);
   return selectRecordsWhere(

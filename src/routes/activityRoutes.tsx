@@ -11,6 +11,8 @@ export type ActivityParamList = {
         groupId?: string;
         type?: Activity["type"];
         start?: string;
+        /** The cancelled activity that the new one makes up for. */
+        makeUpForId?: string;
       }
     | undefined;
 };

@@ -1,15 +1,42 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import { AddButton } from "../../components/buttons/AddButton";
 import { TabScreen } from "../../components/layout/TabScreen";
-import { EmptyState } from "../../components/states/EmptyState";
+import { QueryContent } from "../../components/states/QueryContent";
 import { useCourse } from "../../hooks/useCourse";
+import { useFormatter } from "../../hooks/useFormatter";
+import { useToday } from "../../hooks/useNow";
+import { useGetActivityEntriesQuery } from "../../store/activityApi";
+import { HomeAgenda } from "./HomeAgenda";
 
 export function HomeScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDateHeading } = useFormatter();
   const course = useCourse();
+  const today = useToday();
+  const query = useGetActivityEntriesQuery({
+    courseId: course.id,
+    startDate: today,
+    endDate: today,
+  });
+
   return (
-    <TabScreen title={t("common.today")} eyebrow={course.name}>
-      <EmptyState title={t("home.emptyTitle")} />
+    <TabScreen
+      title={t("common.today")}
+      eyebrow={formatDateHeading(today)}
+      action={
+        <AddButton
+          label={t("activities.newActivity")}
+          onPress={() => navigation.navigate("ActivityForm")}
+        />
+      }
+      isScrollable={false}
+    >
+      <QueryContent query={query}>
+        {(todayEntries) => <HomeAgenda today={today} todayEntries={todayEntries} />}
+      </QueryContent>
     </TabScreen>
   );
 }

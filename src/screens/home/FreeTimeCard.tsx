@@ -1,0 +1,99 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Button } from "../../components/buttons/Button";
+import { StaffDrawing } from "../../components/icons/StaffDrawing";
+import { Card } from "../../components/lists/Card";
+import { CardList } from "../../components/lists/CardList";
+import { Section } from "../../components/lists/Section";
+import { AppText } from "../../components/text/AppText";
+import { useCourse } from "../../hooks/useCourse";
+import { useFormatter } from "../../hooks/useFormatter";
+import { findHoliday } from "../../models/course";
+import { getTargetName } from "../../models/target";
+import { useGetNextItemQuery } from "../../store/homeApi";
+import { ActivityRow } from "../activities/ActivityRow";
+
+interface FreeTimeCardProps {
+  today: string;
+  /** True when today's activities are over, false when there are none. */
+  hadActivities: boolean;
+}
+
+/** Stands in for the current activity and names the next one. */
+export function FreeTimeCard({ today, hadActivities }: FreeTimeCardProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate, formatRelativeDateTime } = useFormatter();
+  const course = useCourse();
+  const { data: nextItem } = useGetNextItemQuery({ courseId: course.id, today });
+
+  if (hadActivities) {
+    return (
+      <Card>
+        <AppText variant="name">{t("home.dayOver")}</AppText>
+        {nextItem && (
+          <AppText variant="subtitle">
+            {t("home.nextNamed", {
+              name: getTargetName(nextItem.target),
+              dateTime: formatRelativeDateTime(nextItem.activity.start, today),
+            })}
+          </AppText>
+        )}
+      </Card>
+    );
+  }
+
+  const holiday = findHoliday(course, today);
+  const hasCourseEnded = today > course.endDate;
+  const isTimetableEmpty = nextItem === null && !hasCourseEnded;
+
+  function getMessage(): string | null {
+    if (holiday) {
+      return t("home.holiday", { name: holiday.name, date: formatDate(holiday.endDate, "short") });
+    }
+    if (hasCourseEnded) return t("home.courseEnded", { name: course.name });
+    return isTimetableEmpty ? t("home.emptyTimetable") : null;
+  }
+  const message = getMessage();
+
+  return (
+    <>
+      <View className="items-center gap-2 px-6 pb-4 pt-8">
+        <StaffDrawing />
+        <AppText role="heading" variant="figure" className="mt-3 text-center">
+          {t("home.emptyTitle")}
+        </AppText>
+        {message && (
+          <AppText color="textMuted" className="max-w-[300px] text-center">
+            {message}
+          </AppText>
+        )}
+        {isTimetableEmpty && (
+          <Button
+            variant="tonal"
+            className="mt-3"
+            label={t("home.addStudent")}
+            onPress={() => navigation.navigate("StudentForm")}
+          />
+        )}
+        {hasCourseEnded && (
+          <Button
+            variant="tonal"
+            className="mt-3"
+            label={t("more.courseChange")}
+            onPress={() => navigation.navigate("CourseChange")}
+          />
+        )}
+      </View>
+      {nextItem && (
+        <Section title={t("home.next")}>
+          <CardList>
+            <ActivityRow entry={nextItem} layout="date" />
+          </CardList>
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { ActionRow } from "../../components/lists/ActionRow";
+import { MenuRow } from "../../components/lists/MenuRow";
+import { useFormatter } from "../../hooks/useFormatter";
+import type { AgendaItem } from "../../models/occurrences";
+import { getFullName } from "../../models/studentName";
+import { joinDetails } from "../../translations/joinDetails";
+import { ActivityRow } from "../activities/ActivityRow";
+import type { HomeRowData } from "./homeRows";
+
+interface HomeRowProps {
+  row: HomeRowData;
+  today: string;
+  onCompleted: (item: AgendaItem) => void;
+}
+
+export function HomeRow({ row, today, onCompleted }: HomeRowProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatRelativeDay } = useFormatter();
+
+  switch (row.kind) {
+    case "activity":
+      return (
+        <ActivityRow
+          entry={row.entry}
+          layout={row.layout}
+          onCompleted={row.layout === "date" ? onCompleted : undefined}
+        />
+      );
+    case "subjectAssessment": {
+      const { student, subject, date } = row.assessment;
+      return (
+        <MenuRow
+          icon="assignment"
+          tone="exam"
+          title={getFullName(student)}
+          subtitle={joinDetails(formatRelativeDay(date, today), subject)}
+          onPress={() => navigation.navigate("StudentDetail", { studentId: student.id })}
+        />
+      );
+    }
+    case "showAll":
+      return (
+        <ActionRow
+          icon="expand-more"
+          label={t("home.showAll", { total: row.totalCount })}
+          onPress={row.onPress}
+        />
+      );
+  }
+}
