@@ -35,7 +35,7 @@ export function TabBarItem({
         "items-center active:opacity-60",
         isInSidebar
           ? "min-h-[46px] flex-row gap-3 rounded-control px-3"
-          : "min-h-[54px] min-w-11 grow justify-center gap-0.5",
+          : "min-h-[54px] min-w-11 shrink grow justify-center gap-0.5",
         isInSidebar && isSelected && "bg-action-muted",
       )}
     >
@@ -55,7 +55,7 @@ export function TabBarItem({
         color={color}
         allowFontScaling={isInSidebar}
         numberOfLines={1}
-        className={isInSidebar ? undefined : "min-w-12 text-center"}
+        className={isInSidebar ? undefined : "min-w-12 max-w-full text-center"}
       >
         {label}
       </AppText>

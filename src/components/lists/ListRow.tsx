@@ -48,21 +48,24 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View className="flex-1 gap-px">
-        <AppText variant="rowTitle" color={titleColor}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="caption" numberOfLines={3}>
-            {subtitle}
+      {/* With large text the value moves under the title instead of breaking its words. */}
+      <View className={clsx("flex-1 flex-row items-center gap-x-3", !subtitle && "flex-wrap")}>
+        <View className="shrink grow gap-px">
+          <AppText variant="rowTitle" color={titleColor}>
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="caption" numberOfLines={3}>
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {value ? (
+          <AppText color="textMuted" className={subtitle ? "max-w-[50%] text-right" : undefined}>
+            {value}
           </AppText>
         ) : null}
       </View>
-      {value ? (
-        <AppText color="textMuted" className="max-w-[45%] text-right">
-          {value}
-        </AppText>
-      ) : null}
       {trailing}
       {hasChevron && <Icon name="chevron-right" />}
     </>

@@ -12,7 +12,7 @@ export interface SectionHeaderProps {
 export function SectionHeader({ title, caption, action }: SectionHeaderProps) {
   return (
     <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-1">
-      <AppText role="heading" variant="sectionTitle" className="shrink">
+      <AppText role="heading" variant="sectionTitle" className="shrink py-2">
         {title}
       </AppText>
       {caption ? <AppText variant="caption">{caption}</AppText> : null}
