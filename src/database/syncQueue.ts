@@ -1,7 +1,7 @@
-import { chunk } from "es-toolkit";
+import { chunk, uniq } from "es-toolkit";
 
 import type { SqlReader } from "../interfaces/SqlConnection";
-import type { RecordVersion } from "../models/recordVersion";
+import { listChangedFields, type RecordVersion } from "../models/recordVersion";
 import type { Transaction } from "./Notebook";
 import { ROWS_PER_STATEMENT } from "./versions";
 
@@ -43,6 +43,52 @@ export async function storeQueueEntries(
     );
     transaction.markChanged("syncQueue");
   }
+}
+
+export async function deleteQueueEntries(
+  transaction: Transaction,
+  recordIds: string[],
+): Promise<void> {
+  if (recordIds.length === 0) return;
+  await transaction.run(
+    "DELETE FROM sync_queue WHERE record_id IN (SELECT value FROM json_each(?))",
+    [JSON.stringify(recordIds)],
+  );
+  transaction.markChanged("syncQueue");
+}
+
+export async function countQueueEntries(reader: SqlReader): Promise<number> {
+  const [row] = await reader.query<{ count: number }>("SELECT count(*) AS count FROM sync_queue");
+  return row?.count ?? 0;
+}
+
+/**
+ * Courses come first, so that another device receives both courses of a course change together.
+ * A record whose server version only a newer app can read waits for that app: pushing it would
+ * overwrite edits that were never merged.
+ */
+export async function selectPushableIds(
+  reader: SqlReader,
+  limit: number,
+  excludedIds: string[] = [],
+): Promise<string[]> {
+  const rows = await reader.query<{ id: string }>(
+    `SELECT id FROM (
+       SELECT id FROM live_records WHERE type = 'course' AND id IN (SELECT record_id FROM sync_queue)
+       UNION ALL SELECT record_id FROM sync_queue
+     )
+     WHERE id NOT IN (SELECT value FROM json_each(?))
+       AND id NOT IN (SELECT id FROM unreadable_records WHERE NOT is_corrupt)
+     LIMIT ?`,
+    [JSON.stringify(excludedIds), limit],
+  );
+  return uniq(rows.map((row) => row.id));
+}
+
+/** The entry of a record whose last synced version is `baseVersion`. */
+export function buildSyncedEntry(baseVersion: RecordVersion, version: RecordVersion): QueueEntry {
+  const changedFields = listChangedFields(baseVersion.data, version.data);
+  return { recordId: version.id, baseVersion, changedFields };
 }
 
 function parseQueueRow(row: QueueRow): QueueEntry {

@@ -1,0 +1,60 @@
+import type { SqlReader } from "../../interfaces/SqlConnection";
+import type { RecordVersion } from "../../models/recordVersion";
+import { buildDeletionConflict } from "../../models/sync/mergeVersions";
+import type { Conflict } from "../../models/sync/replacedEdit";
+import { selectQueueEntries } from "../syncQueue";
+import { selectVersions } from "../versions";
+
+const PARENT_COLUMNS = {
+  studentId: "student_id",
+  groupId: "group_id",
+  activityId: "activity_id",
+  pieceId: "piece_id",
+};
+
+/**
+ * A record is hidden when its student, group, activity or piece is deleted. If one device deleted
+ * such a parent while another added to it, the parent is listed in Replaced edits: restoring it
+ * shows that work again. Call this before `pulledVersions` are stored.
+ */
+export async function findOrphanedEdits(
+  reader: SqlReader,
+  pulledVersions: RecordVersion[],
+): Promise<Conflict[]> {
+  const parents = [
+    ...(await findParentsDeletedRemotely(reader, pulledVersions)),
+    ...(await findParentsDeletedLocally(reader, pulledVersions)),
+  ];
+  return parents.filter((parent) => !parent.isDeleted).map(buildDeletionConflict);
+}
+
+async function findParentsDeletedRemotely(reader: SqlReader, pulledVersions: RecordVersion[]) {
+  const deletedIds = pulledVersions.filter(({ isDeleted }) => isDeleted).map(({ id }) => id);
+  if (deletedIds.length === 0) return [];
+  const hasQueuedChild = Object.values(PARENT_COLUMNS).map(
+    (column) => `EXISTS (
+      SELECT 1 FROM live_records AS child CROSS JOIN sync_queue ON record_id = child.id
+      WHERE child.${column} = parent.value
+    )`,
+  );
+  const rows = await reader.query<{ id: string }>(
+    `SELECT parent.value AS id FROM json_each(?) AS parent WHERE ${hasQueuedChild.join(" OR ")}`,
+    [JSON.stringify(deletedIds)],
+  );
+  const parentIds = rows.map(({ id }) => id);
+  return [...(await selectVersions(reader, parentIds)).values()];
+}
+
+async function findParentsDeletedLocally(reader: SqlReader, pulledVersions: RecordVersion[]) {
+  const parentIds = new Set(
+    pulledVersions.flatMap(({ data }) => Object.keys(PARENT_COLUMNS).map((field) => data[field])),
+  );
+  const entries = await selectQueueEntries(
+    reader,
+    [...parentIds].filter((id) => typeof id === "string"),
+  );
+  const versions = await selectVersions(reader, [...entries.keys()]);
+  return [...entries.values()].flatMap(({ recordId, baseVersion }) =>
+    baseVersion && versions.get(recordId)?.isDeleted ? [baseVersion] : [],
+  );
+}

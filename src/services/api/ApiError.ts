@@ -1,0 +1,40 @@
+import { z } from "zod";
+
+import type { components } from "./generated/schema";
+
+export type ApiErrorCode = components["schemas"]["ErrorCode"];
+
+const errorBodySchema = z.object({ code: z.string() });
+
+/** A request that the server refused, or that got no response. */
+export class ApiError extends Error {
+  override name = "ApiError";
+  /** Null when the response came from a proxy or did not arrive. */
+  readonly code: ApiErrorCode | null;
+
+  constructor(
+    /** Null after a network failure or a timeout. */
+    readonly status: number | null,
+    body?: unknown,
+    readonly retryAfterMs: number | null = null,
+  ) {
+    const code = errorBodySchema.safeParse(body).data?.code ?? null;
+    super(`API request failed (status=${status}, code=${code})`);
+    this.code = code as ApiErrorCode | null;
+  }
+}
+
+export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
+export function hasErrorStatus(error: unknown, status: number | null): boolean {
+  return error instanceof ApiError && error.status === status;
+}
+
+/** `Retry-After` is a number of seconds or an HTTP date. */
+export function parseRetryAfter(header: unknown): number | null {
+  if (typeof header !== "string") return null;
+  const delayMs = /^\d+$/.test(header) ? Number(header) * 1000 : Date.parse(header) - Date.now();
+  return Number.isNaN(delayMs) ? null : Math.max(0, delayMs);
+}

@@ -1,0 +1,23 @@
+import type { Notebook } from "../../database/Notebook";
+import type { Services } from "../../interfaces/Services";
+import { Account } from "../account/Account";
+import { SignIn } from "../account/SignIn";
+import { RecoveryKeyStore } from "../crypto/RecoveryKeyStore";
+import { MediaService } from "../media/MediaService";
+import { SyncEngine } from "./SyncEngine";
+import type { SyncStep } from "./SyncStep";
+
+/** Loads the stored session and makes no request. */
+export async function createSyncServices(notebook: Notebook, services: Services) {
+  const recoveryKeys = new RecoveryKeyStore(services.secrets);
+  const account = new Account(notebook, recoveryKeys, services);
+  const media = new MediaService(notebook, account, services);
+  const steps: SyncStep[] = [media];
+  const engine = new SyncEngine(notebook, account, steps);
+  const signIn = new SignIn({ notebook, account, engine, steps, recoveryKeys, services });
+
+  await Promise.all([account.loadSession(), engine.loadState()]);
+  return { recoveryKeys, account, signIn, engine, media };
+}
+
+export type SyncServices = Awaited<ReturnType<typeof createSyncServices>>;
