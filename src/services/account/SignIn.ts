@@ -47,12 +47,6 @@ export class SignIn {
     return linkedAccount && linkedAccount.accountId !== accountId ? linkedAccount.email : null;
   }
 
-  /** Resolves to false if the teacher has to save or enter a key first. */
-  async completeWithSavedKey(session: PendingSession): Promise<boolean> {
-    const key = await this.dependencies.recoveryKeys.getSavedKey();
-    return session.hasKey && key !== null && this.completeWithKey(session, key);
-  }
-
   /** Registers `key` with a new account. Resolves to false if the account has a different key. */
   async completeWithKey(session: PendingSession, key: RecoveryKey): Promise<boolean> {
     try {
