@@ -4,7 +4,12 @@ import type { SqlConnection, SqlReader } from "../interfaces/SqlConnection";
 import { ENTITY_TYPES } from "../models/entities";
 
 /** What a query can depend on: an entity type, or data that stays on this device. */
-export const CHANGE_TOPICS = [...ENTITY_TYPES, "deviceSettings", "syncQueue"] as const;
+export const CHANGE_TOPICS = [
+  ...ENTITY_TYPES,
+  "deviceSettings",
+  "syncQueue",
+  "syncNotices",
+] as const;
 export type ChangeTopic = (typeof CHANGE_TOPICS)[number];
 
 export type ChangeListener = (topics: ReadonlySet<ChangeTopic>) => void;

@@ -1,13 +1,12 @@
 import { useSyncExternalStore } from "react";
 
-import { SyncContext } from "../provider/appContexts";
 import type { TransferState } from "../services/media/MediaService";
 import type { Observable } from "../services/Observable";
 import type { SyncServices } from "../services/sync/createSyncServices";
-import { useRequiredContext } from "./useRequiredContext";
+import { useBackgroundServices } from "./useBackgroundServices";
 
 export function useSyncServices(): SyncServices {
-  return useRequiredContext(SyncContext, "SyncContext");
+  return useBackgroundServices().sync;
 }
 
 /** `select` must return a primitive or a part of the value, so that equal results are identical. */

@@ -22,6 +22,9 @@ export async function startApp(services: Services) {
   ]);
   const { language } = await notebook.read(selectDeviceSettings);
   if (language) await i18n.changeLanguage(language);
-  const store = await createStore(notebook);
-  return { notebook, store, backgroundServices: createBackgroundServices(notebook, services) };
+  const [store, backgroundServices] = await Promise.all([
+    createStore(notebook),
+    createBackgroundServices(notebook, services),
+  ]);
+  return { notebook, store, backgroundServices };
 }

@@ -6,10 +6,11 @@ import { useTranslation } from "react-i18next";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { ErrorFallback } from "../components/states/ErrorFallback";
+import { useOpenCourse } from "../hooks/useOpenCourse";
 import { useThemeColors } from "../hooks/useThemeColors";
 import { CourseProvider } from "../provider/CourseProvider";
+import { SyncAlerts } from "../screens/account/SyncAlerts";
 import { OnboardingScreen } from "../screens/onboarding/OnboardingScreen";
-import { useGetActiveCourseQuery } from "../store/courseApi";
 import { LINKING } from "./linking";
 import { navigationRef } from "./navigationRef";
 import { FEATURE_ROUTES, type RootStackParamList } from "./rootRoutes";
@@ -29,7 +30,7 @@ export function RootNavigator() {
   const { t } = useTranslation();
   const colors = useThemeColors();
   const isMotionReduced = useReducedMotion();
-  const { data: course = null } = useGetActiveCourseQuery();
+  const course = useOpenCourse();
 
   const theme = useMemo<Theme>(
     () => ({
@@ -88,6 +89,7 @@ export function RootNavigator() {
               />
             ))}
         </Stack.Navigator>
+        <SyncAlerts />
       </NavigationContainer>
     </CourseProvider>
   );

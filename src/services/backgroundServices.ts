@@ -2,6 +2,7 @@ import type { Notebook } from "../database/Notebook";
 import type { Services } from "../interfaces/Services";
 import { SystemCalendarService } from "./calendar/SystemCalendarService";
 import { ReminderService } from "./reminders/ReminderService";
+import { createSyncServices } from "./sync/createSyncServices";
 
 /** Work that follows the notebook for as long as the app runs. */
 export interface BackgroundService {
@@ -13,12 +14,13 @@ export interface BackgroundService {
 }
 
 /** A service is null where the platform lacks what it needs. */
-export function createBackgroundServices(notebook: Notebook, services: Services) {
+export async function createBackgroundServices(notebook: Notebook, services: Services) {
   const { appInfo, calendarSync, notifier } = services;
   return {
     systemCalendar: calendarSync && new SystemCalendarService(notebook, calendarSync),
     reminders: notifier && new ReminderService(notebook, notifier, appInfo),
+    sync: await createSyncServices(notebook, services),
   } satisfies Record<string, BackgroundService | null>;
 }
 
-export type BackgroundServices = ReturnType<typeof createBackgroundServices>;
+export type BackgroundServices = Awaited<ReturnType<typeof createBackgroundServices>>;

@@ -6,6 +6,7 @@ async function completeOnboarding() {
   const app = await renderApp({ records: null });
   await app.press("Continue");
   await app.press("Continue");
+  await app.press("Continue");
   await app.press("Start");
   await screen.findByRole("tab", { name: "Home" });
   return app;

@@ -11,6 +11,8 @@ test("onboarding", async ({ app, capture }) => {
   await app.fill(app.t("onboarding.courseName"), "2026–27");
   await app.press(app.t("common.continue"));
   await capture("grading scale");
+  await app.press(app.t("common.continue"));
+  await capture("sign-in step");
   await app.press(app.t("onboarding.start"));
   await app.waitForText(app.t("common.tabs.students"));
   await capture("first home");

@@ -1,7 +1,9 @@
 import { clsx } from "clsx";
-import type { ReactNode } from "react";
+import { useContext, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+
+import { RefreshControlContext } from "./refreshControlContext";
 
 // Leaves room under the caret for a field's error or suggestions.
 const KEYBOARD_CLEARANCE = 72;
@@ -16,8 +18,10 @@ interface ScrollContentProps {
 
 /** A screen's scrolling body: pads the edges, spaces its children and avoids the keyboard. */
 export function ScrollContent({ children, isNarrow = false }: ScrollContentProps) {
+  const refreshControl = useContext(RefreshControlContext);
   return (
     <KeyboardAwareScrollView
+      refreshControl={refreshControl}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

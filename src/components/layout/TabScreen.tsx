@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { OfflineBanner } from "../feedback/OfflineBanner";
 import { AppText } from "../text/AppText";
+import { PullToSync } from "./PullToSync";
 import { Screen } from "./Screen";
 import { ScrollContent } from "./ScrollContent";
 
@@ -39,11 +40,13 @@ export function TabScreen({
         {action}
       </View>
       {toolbar && <View className="gap-2.5 px-4 pb-2 pt-0.5">{toolbar}</View>}
-      {isScrollable ? (
-        <ScrollContent>{children}</ScrollContent>
-      ) : (
-        <View className="flex-1">{children}</View>
-      )}
+      <PullToSync>
+        {isScrollable ? (
+          <ScrollContent>{children}</ScrollContent>
+        ) : (
+          <View className="flex-1">{children}</View>
+        )}
+      </PullToSync>
     </Screen>
   );
 }

@@ -1,8 +1,9 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { clsx } from "clsx";
-import { useEffect, useMemo, useRef, type ReactElement } from "react";
+import { useEffect, useContext, useMemo, useRef, type ReactElement } from "react";
 import { View } from "react-native";
 
+import { RefreshControlContext } from "../layout/refreshControlContext";
 import { Divider } from "./Divider";
 import { SectionHeader } from "./SectionHeader";
 
@@ -60,6 +61,7 @@ export function SectionedCardList<Item>({
   emptyState,
   scrollResetKey,
 }: SectionedCardListProps<Item>) {
+  const refreshControl = useContext(RefreshControlContext);
   const entries = useMemo(() => flattenSections(sections, getItemKey), [sections, getItemKey]);
   const listRef = useRef<FlashListRef<ListEntry<Item>>>(null);
 
@@ -88,6 +90,7 @@ export function SectionedCardList<Item>({
     <FlashList
       ref={listRef}
       data={entries}
+      refreshControl={refreshControl}
       renderItem={renderEntry}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}

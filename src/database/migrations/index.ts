@@ -1,5 +1,6 @@
 import { createRecordTables } from "./001-records";
 import { createCalendarEventTable } from "./002-calendar-events";
+import { createSyncTables } from "./003-sync";
 
 /** Migration N moves a database to `user_version` N. A released migration never changes. */
-export const MIGRATIONS = [createRecordTables, createCalendarEventTable];
+export const MIGRATIONS = [createRecordTables, createCalendarEventTable, createSyncTables];

@@ -27,7 +27,11 @@ export interface MergeResult<Value> {
 }
 
 /** Three-way merge: id lists as sets, lists of items by item, everything else by value. */
-export function mergeData({ base, winner, loser }: MergeInput<RecordData>): MergeResult<RecordData> {
+export function mergeData({
+  base,
+  winner,
+  loser,
+}: MergeInput<RecordData>): MergeResult<RecordData> {
   const merged = { ...winner };
   const lostValues: LostValue[] = [];
 
@@ -41,7 +45,11 @@ export function mergeData({ base, winner, loser }: MergeInput<RecordData>): Merg
     }
 
     const [field] = fields;
-    const list = mergeList(field, { base: base[field], winner: winner[field], loser: loser[field] });
+    const list = mergeList(field, {
+      base: base[field],
+      winner: winner[field],
+      loser: loser[field],
+    });
     if (list) merged[field] = list.merged;
     lostValues.push(...(list?.lostValues ?? [{ kind: "fields", values: loserValues } as const]));
   }

@@ -73,5 +73,7 @@ function buildConflict({ id, type, data }: RecordVersion, lostValue: LostValue):
 
 /** The later version first; `remote` on a tie. */
 function orderByUpdatedAt(local: RecordVersion, remote: RecordVersion) {
-  return local.updatedAt > remote.updatedAt ? ([local, remote] as const) : ([remote, local] as const);
+  return local.updatedAt > remote.updatedAt
+    ? ([local, remote] as const)
+    : ([remote, local] as const);
 }

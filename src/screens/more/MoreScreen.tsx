@@ -7,15 +7,17 @@ import { MenuRow } from "../../components/lists/MenuRow";
 import { Section } from "../../components/lists/Section";
 import { useCourse } from "../../hooks/useCourse";
 import { useServices } from "../../hooks/useServices";
+import { useSyncSummary } from "../account/useSyncSummary";
 
 export function MoreScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const course = useCourse();
+  const syncSummary = useSyncSummary();
   const { extraScreens = [] } = useServices();
 
   return (
-    <TabScreen title={t("common.tabs.more")} eyebrow={course.name}>
+    <TabScreen title={t("common.tabs.more")} eyebrow={syncSummary ?? course.name}>
       <Section title={t("more.teaching")}>
         <CardList>
           <MenuRow

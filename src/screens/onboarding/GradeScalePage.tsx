@@ -2,31 +2,21 @@ import { useController, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../components/buttons/Button";
-import { Banner } from "../../components/feedback/Banner";
 import { IconTile } from "../../components/icons/IconTile";
 import { CardList } from "../../components/lists/CardList";
 import { ChoiceRow } from "../../components/lists/ChoiceRow";
 import { useFormatter } from "../../hooks/useFormatter";
 import { GRADE_SCALES, type Course } from "../../models/course";
-import { describeSaveError } from "../../translations/describeError";
 import { OnboardingPage, type PagePosition } from "./OnboardingPage";
 
 const EXAMPLE_GRADE_RATIO = 0.85;
 
 interface GradeScalePageProps extends PagePosition {
   control: Control<Course>;
-  isSaving: boolean;
-  saveError: unknown;
-  onStart: () => void;
+  onContinue: () => void;
 }
 
-export function GradeScalePage({
-  control,
-  isSaving,
-  saveError,
-  onStart,
-  ...position
-}: GradeScalePageProps) {
+export function GradeScalePage({ control, onContinue, ...position }: GradeScalePageProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const { field } = useController({ control, name: "gradeScale" });
@@ -36,7 +26,7 @@ export function GradeScalePage({
       illustration={<IconTile icon="star" tone="concert" size="large" />}
       title={t("onboarding.scaleTitle")}
       message={t("onboarding.scaleMessage")}
-      actions={<Button label={t("onboarding.start")} isLoading={isSaving} onPress={onStart} />}
+      actions={<Button label={t("common.continue")} onPress={onContinue} />}
     >
       <CardList>
         {GRADE_SCALES.map((scale) => (
@@ -51,7 +41,6 @@ export function GradeScalePage({
           />
         ))}
       </CardList>
-      {saveError ? <Banner tone="danger" message={describeSaveError(saveError)} /> : null}
     </OnboardingPage>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../components/buttons/Button";
@@ -6,6 +7,7 @@ import { Logo } from "../../components/icons/Logo";
 import { CardList } from "../../components/lists/CardList";
 import { ChoiceRow } from "../../components/lists/ChoiceRow";
 import { useLanguage } from "../../hooks/useLanguage";
+import { useIsSignedIn } from "../../hooks/useSync";
 import { useUpdateDeviceSettingsMutation } from "../../store/settingsApi";
 import { LANGUAGE_OPTIONS } from "../../translations/languages";
 import { OnboardingPage, type PagePosition } from "./OnboardingPage";
@@ -15,6 +17,8 @@ export function LanguagePage({
   ...position
 }: PagePosition & { onContinue: () => void }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isSignedIn = useIsSignedIn();
   const language = useLanguage();
   const [updateDeviceSettings] = useUpdateDeviceSettingsMutation();
   return (
@@ -23,7 +27,18 @@ export function LanguagePage({
       illustration={<Logo />}
       title={t("onboarding.welcomeTitle")}
       message={t("onboarding.welcomeMessage")}
-      actions={<Button label={t("common.continue")} onPress={onContinue} />}
+      actions={
+        <>
+          <Button label={t("common.continue")} onPress={onContinue} />
+          {!isSignedIn && (
+            <Button
+              variant="text"
+              label={t("account.haveNotebook")}
+              onPress={() => navigation.navigate("SignIn", { expectsNotebook: true })}
+            />
+          )}
+        </>
+      }
     >
       <CardList>
         {LANGUAGE_OPTIONS.map(({ value, label }) => (

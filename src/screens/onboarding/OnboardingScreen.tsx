@@ -3,16 +3,19 @@ import { useState } from "react";
 import { useForm } from "react-hook-form";
 
 import { useHardwareBack } from "../../hooks/useHardwareBack";
+import { useIsFirstSyncPending } from "../../hooks/useSync";
 import { courseSchema, type Course } from "../../models/course";
 import { getToday } from "../../models/dates";
 import { createId } from "../../models/ids";
 import { suggestSchoolYear } from "../../models/schoolYear";
 import { useCreateCourseMutation } from "../../store/courseApi";
+import { FirstDownloadScreen } from "../account/FirstDownloadScreen";
 import { CoursePage } from "./CoursePage";
 import { GradeScalePage } from "./GradeScalePage";
 import { LanguagePage } from "./LanguagePage";
+import { SyncPage } from "./SyncPage";
 
-const PAGES = ["language", "course", "gradeScale"] as const;
+const PAGES = ["language", "course", "gradeScale", "sync"] as const;
 
 function buildFirstCourse(): Course {
   return {
@@ -34,10 +37,13 @@ export function OnboardingScreen() {
     defaultValues,
   });
   const [createCourse, creation] = useCreateCourseMutation();
+  const isFirstSyncPending = useIsFirstSyncPending();
 
   const showNextPage = () => setPageIndex(pageIndex + 1);
   const showPreviousPage = () => setPageIndex(pageIndex - 1);
   useHardwareBack(pageIndex > 0 ? showPreviousPage : null);
+
+  if (isFirstSyncPending) return <FirstDownloadScreen />;
 
   const position = { pageIndex, pageCount: PAGES.length, onBack: showPreviousPage };
   switch (PAGES[pageIndex]) {
@@ -45,11 +51,12 @@ export function OnboardingScreen() {
       return <LanguagePage {...position} onContinue={showNextPage} />;
     case "course":
       return <CoursePage {...position} control={control} onContinue={handleSubmit(showNextPage)} />;
+    case "gradeScale":
+      return <GradeScalePage {...position} control={control} onContinue={showNextPage} />;
     default:
       return (
-        <GradeScalePage
+        <SyncPage
           {...position}
-          control={control}
           isSaving={creation.isLoading || creation.isSuccess}
           saveError={creation.error}
           onStart={handleSubmit((course) => createCourse(course))}

@@ -36,7 +36,7 @@ const INITIAL_STATE: SyncState = {
   oversizedCount: 0,
 };
 
-/** Runs one sync cycle at a time and publishes its state. `startSyncScheduler` decides when. */
+/** Runs one sync cycle at a time and publishes its state. `SyncScheduler` decides when. */
 export class SyncEngine {
   readonly state = new Observable(INITIAL_STATE);
   private readonly mutex = new Mutex();

@@ -5,6 +5,7 @@ import { SignIn } from "../account/SignIn";
 import { RecoveryKeyStore } from "../crypto/RecoveryKeyStore";
 import { MediaService } from "../media/MediaService";
 import { SyncEngine } from "./SyncEngine";
+import { SyncScheduler } from "./SyncScheduler";
 import type { SyncStep } from "./SyncStep";
 
 /** Loads the stored session and makes no request. */
@@ -15,9 +16,23 @@ export async function createSyncServices(notebook: Notebook, services: Services)
   const steps: SyncStep[] = [media];
   const engine = new SyncEngine(notebook, account, steps);
   const signIn = new SignIn({ notebook, account, engine, steps, recoveryKeys, services });
+  const scheduler = new SyncScheduler(engine, notebook, services.connectivity);
 
   await Promise.all([account.loadSession(), engine.loadState()]);
-  return { recoveryKeys, account, signIn, engine, media };
+  return {
+    recoveryKeys,
+    account,
+    signIn,
+    engine,
+    media,
+    start() {
+      // The next launch repeats a failed cleanup.
+      media.deleteExpiredScores().catch(() => undefined);
+      return scheduler.start();
+    },
+    handleForeground: () => scheduler.setForeground(true),
+    handleBackground: () => scheduler.setForeground(false),
+  };
 }
 
 export type SyncServices = Awaited<ReturnType<typeof createSyncServices>>;

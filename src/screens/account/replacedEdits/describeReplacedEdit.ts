@@ -20,7 +20,8 @@ export interface ValueComparison {
 
 /** Names the edited record, such as "Lucía Ferrer" with "Class · Mon 11 Jan, 17:00". */
 export function describeEditedRecord({ type, data }: ReplacedEdit, context: DescriptionContext) {
-  const getReferenced = (id: unknown) => (typeof id === "string" && context.referencedData[id]) || {};
+  const getReferenced = (id: unknown) =>
+    (typeof id === "string" && context.referencedData[id]) || {};
   const referencedNames = [data.studentId, data.groupId, data.pieceId].map((id) =>
     getRecordName(getReferenced(id)),
   );
@@ -44,7 +45,11 @@ export function compareValues(
     const { listField, item } = lostValue;
     const items = currentData?.[listField];
     const currentItem = isItemList(items) ? items.find(({ id }) => id === item.id) : undefined;
-    return compareFields({ [listField]: item }, currentData && { [listField]: currentItem }, context);
+    return compareFields(
+      { [listField]: item },
+      currentData && { [listField]: currentItem },
+      context,
+    );
   }
   return compareFields(lostValue.kind === "fields" ? lostValue.values : data, currentData, context);
 }

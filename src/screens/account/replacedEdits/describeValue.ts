@@ -15,7 +15,18 @@ export interface DescriptionContext {
 /** Fields that hold one of a few codes, whose names are under `sync.values`. */
 const ENUM_FIELDS = ["type", "status", "attendance", "evalMethod", "role", "nameOrder"];
 /** Bookkeeping that means nothing to the teacher. */
-export const HIDDEN_FIELDS = ["id", "courseId", "personId", "slotId", "isoWeek", "createdAt", "activityId", "termId", "kind", "receivedAt"];
+export const HIDDEN_FIELDS = [
+  "id",
+  "courseId",
+  "personId",
+  "slotId",
+  "isoWeek",
+  "createdAt",
+  "activityId",
+  "termId",
+  "kind",
+  "receivedAt",
+];
 
 /** A newer app version can sync fields that have no translation here. */
 export function describeField(field: string): string {
@@ -30,7 +41,9 @@ export function describeValue(field: string, value: unknown, context: Descriptio
   if (typeof value === "number") {
     if (field === "revokedAt") return formatter.formatDate(toDateString(new Date(value)), "medium");
     if (field === "weekday") return formatter.formatWeekday(value);
-    return field === "durationMin" ? formatter.formatMinutes(value) : formatter.formatNumber(value, 2);
+    return field === "durationMin"
+      ? formatter.formatMinutes(value)
+      : formatter.formatNumber(value, 2);
   }
   if (Array.isArray(value)) {
     return value.map((element) => describeValue(field, element, context)).join("\n");

@@ -87,7 +87,12 @@ export function CodeStep({ email, onVerified, onChangeEmail, onCancel }: CodeSte
         isDisabled={secondsUntilResend > 0}
         onPress={() => runRequest(resendCode)}
       />
-      <Button variant="text" className="-mt-3" label={t("account.changeEmail")} onPress={onChangeEmail} />
+      <Button
+        variant="text"
+        className="-mt-3"
+        label={t("account.changeEmail")}
+        onPress={onChangeEmail}
+      />
     </SignInPage>
   );
 }

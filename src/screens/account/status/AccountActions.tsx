@@ -18,7 +18,9 @@ export function AccountActions({ email, pendingCount }: { email: string; pending
     const pendingMessage = t("account.signOutPending", { count: pendingCount });
     const isConfirmed = await confirm({
       title: t("account.signOutTitle"),
-      message: [t("account.signOutMessage"), ...(pendingCount > 0 ? [pendingMessage] : [])].join(" "),
+      message: [t("account.signOutMessage"), ...(pendingCount > 0 ? [pendingMessage] : [])].join(
+        " ",
+      ),
       confirmLabel: t("account.signOut"),
     });
     if (isConfirmed) await account.signOut();
