@@ -1,0 +1,18 @@
+const FORMULA_START = /^\s*[=+\-@＝＋－＠]/;
+// A spreadsheet would drop the leading zero, round the digits or read "3/4" as a date.
+const NUMBER_LIKE_TEXT = /^(0\d+|\d{12,}|\d{1,2}[/-]\d{1,2})$/;
+
+function needsEscaping(text: string): boolean {
+  const unprefixedText = text.replace(/^'+/, "");
+  return FORMULA_START.test(unprefixedText) || NUMBER_LIKE_TEXT.test(unprefixedText);
+}
+
+/** Prefixes an apostrophe to `text` that a spreadsheet would evaluate or convert. */
+export function escapeCell(text: string): string {
+  return needsEscaping(text) ? `'${text}` : text;
+}
+
+/** The inverse of `escapeCell`. Any other leading apostrophe, as in "'t Hooft", is kept. */
+export function unescapeCell(text: string): string {
+  return text.startsWith("'") && needsEscaping(text) ? text.slice(1) : text;
+}
