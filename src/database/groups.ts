@@ -1,6 +1,7 @@
 import type { SqlReader } from "../interfaces/SqlConnection";
 import { getToday } from "../models/dates";
 import { deleteRecord, type RecordEdit, saveRecord } from "../models/recordChange";
+import type { ResultSummary } from "../models/results";
 import { applySlotValidity, listSlotMoves } from "../models/slotChanges";
 import { countRecordsByType, type RecordCounts, selectDependentRecords } from "./dependentRecords";
 import type { Transaction } from "./Notebook";
@@ -28,6 +29,22 @@ export async function saveGroup(
   await updateStudentLinks(transaction, [
     { type: "group", id: edited.id, ...diffStudentIds(studentIds, edited.studentIds) },
   ]);
+}
+
+/** Totals over the group's completed activities, former members included. */
+export async function selectGroupSummary(
+  reader: SqlReader,
+  groupId: string,
+): Promise<ResultSummary | undefined> {
+  const [summary] = await reader.query<ResultSummary>(
+    `SELECT
+       count(*) AS participationCount,
+       total(attendance <> 'absent') AS attendedCount,
+       avg(grade) AS averageGrade
+     FROM results WHERE group_id = ?`,
+    [groupId],
+  );
+  return summary;
 }
 
 export async function countGroupDependents(

@@ -13,7 +13,7 @@ import { createNameComparator, getSortName } from "./studentName";
 import type { NameOrder } from "./teacherSettings";
 import { listCurrentSlots } from "./timetable";
 
-export type StudentSort = DeviceSettings["studentSort"] | "instrument";
+export type StudentSort = DeviceSettings["studentSort"];
 
 export interface NameCollation {
   language: string;
@@ -74,8 +74,7 @@ export function sortStudentEntries(
     case "name":
       return sectionByInitial(entries, ({ student }) => getSortName(student, nameOrder), language);
     case "level":
-    case "instrument":
-      return sectionByText(entries, ({ student }) => student[sort], language);
+      return sectionByText(entries, ({ student }) => student.level, language);
     case "schedule":
       return sectionByWeekday(entries, ({ slots }) => slots[0]);
   }

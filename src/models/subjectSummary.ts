@@ -1,9 +1,9 @@
-import { mean, sortBy, sumBy } from "es-toolkit";
+import { mean, round, sortBy, sumBy } from "es-toolkit";
 
 import type { Assessment } from "./subjectRecord";
 
 export interface SubjectSummary {
-  /** Null without a grade; blanks do not count. */
+  /** Rounded to one decimal. Null without a grade; blanks do not count. */
   averageGrade: number | null;
   absenceCount: number;
   nextAssessmentDate: string | null;
@@ -20,7 +20,7 @@ export function summarizeAssessments(assessments: Assessment[], today: string): 
     ({ date, grade }) => date !== null && date >= today && grade === null,
   );
   return {
-    averageGrade: grades.length === 0 ? null : mean(grades),
+    averageGrade: grades.length === 0 ? null : round(mean(grades), 1),
     absenceCount: sumBy(assessments, ({ absences }) => absences),
     nextAssessmentDate: nextAssessment?.date ?? null,
   };

@@ -1,4 +1,4 @@
-import { addMinutesToDateTime, getMinuteOfDay, getTimePart, joinDateTime } from "./dates";
+import { getMinuteOfDay } from "./dates";
 import type { Group } from "./group";
 import { compareSlots, type Slot } from "./slot";
 import type { Student } from "./student";
@@ -31,11 +31,6 @@ export function listCurrentSlots(slots: Slot[], date: string): Slot[] {
   return slots.filter((slot) => !hasSlotEnded(slot, date)).sort(compareSlots);
 }
 
-export function getSlotEndTime(slot: Slot): string {
-  const start = joinDateTime(slot.validFrom, slot.startTime);
-  return getTimePart(addMinutesToDateTime(start, slot.durationMin));
-}
-
 /** Returns the owners' slots that have not ended by `date`, by weekday and time. */
 export function buildTimetable(
   { students = [], groups = [], subjectRecords = [] }: TimetableOwners,
@@ -55,7 +50,10 @@ export function buildTimetable(
 }
 
 /** Back-to-back slots do not overlap. */
-export function findOverlaps(slot: Slot, timetable: TimetableEntry[]): TimetableEntry[] {
+export function findOverlaps<Entry extends { slot: Slot }>(
+  slot: Slot,
+  timetable: Entry[],
+): Entry[] {
   return timetable.filter(
     ({ slot: other }) =>
       other.id !== slot.id &&

@@ -1,8 +1,34 @@
+import { StudentDetailScreen } from "../screens/students/detail/StudentDetailScreen";
+import { StudentFormScreen } from "../screens/students/form/StudentFormScreen";
+import { TutoringSessionFormScreen } from "../screens/students/form/TutoringSessionFormScreen";
+import { AssessmentFormScreen } from "../screens/subjects/AssessmentFormScreen";
+import { SubjectDetailScreen } from "../screens/subjects/SubjectDetailScreen";
+import { SubjectFormScreen } from "../screens/subjects/SubjectFormScreen";
 import type { FeatureRoutes } from "./featureRoutes";
 
 export type StudentParamList = {
-  StudentDetail: { studentId: string };
+  /** `tab` is the id of one of `STUDENT_TABS`. */
+  StudentDetail: { studentId: string; tab?: string };
   StudentForm: { studentId?: string } | undefined;
+  TutoringSessionForm: { studentId: string };
+  SubjectDetail: { subjectRecordId: string };
+  SubjectForm: { studentId: string; subjectRecordId?: string };
+  AssessmentForm: { subjectRecordId: string; assessmentId?: string };
 };
 
-export const studentRoutes: FeatureRoutes<StudentParamList> = {};
+export const studentRoutes: FeatureRoutes<StudentParamList> = {
+  StudentDetail: { component: StudentDetailScreen, path: "students/:studentId" },
+  StudentForm: { component: StudentFormScreen, path: "students/edit", isForm: true },
+  TutoringSessionForm: {
+    component: TutoringSessionFormScreen,
+    path: "students/:studentId/tutoring",
+    isForm: true,
+  },
+  SubjectDetail: { component: SubjectDetailScreen, path: "subjects/:subjectRecordId" },
+  SubjectForm: { component: SubjectFormScreen, path: "subjects/edit", isForm: true },
+  AssessmentForm: {
+    component: AssessmentFormScreen,
+    path: "subjects/:subjectRecordId/assessment",
+    isForm: true,
+  },
+};

@@ -1,5 +1,5 @@
 import { deleteContact, saveContact } from "../database/contacts";
-import { selectRecords } from "../database/selectRecords";
+import { selectRecord, selectRecords } from "../database/selectRecords";
 import { defineMutation, defineQuery, notebookApi } from "./notebookApi";
 
 export const contactsApi = notebookApi.injectEndpoints({
@@ -7,10 +7,17 @@ export const contactsApi = notebookApi.injectEndpoints({
     getContacts: build.query(
       defineQuery((reader) => selectRecords(reader, "contact"), ["contact"]),
     ),
+    getContact: build.query(
+      defineQuery((reader, id: string) => selectRecord(reader, "contact", id), ["contact"]),
+    ),
     saveContact: build.mutation(defineMutation(saveContact)),
     deleteContact: build.mutation(defineMutation(deleteContact)),
   }),
 });
 
-export const { useGetContactsQuery, useSaveContactMutation, useDeleteContactMutation } =
-  contactsApi;
+export const {
+  useGetContactsQuery,
+  useGetContactQuery,
+  useSaveContactMutation,
+  useDeleteContactMutation,
+} = contactsApi;

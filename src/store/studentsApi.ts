@@ -8,6 +8,7 @@ import {
   setStudentsLevel,
   withdrawStudents,
 } from "../database/students";
+import { logTutoringSession } from "../database/tutoringLog";
 import { ENTITY_TYPES } from "../models/entities";
 import { defineMutation, defineQuery, notebookApi } from "./notebookApi";
 
@@ -25,6 +26,7 @@ export const studentsApi = notebookApi.injectEndpoints({
     updateStudentLinks: build.mutation(defineMutation(updateStudentLinks)),
     withdrawStudents: build.mutation(defineMutation(withdrawStudents)),
     reinstateStudents: build.mutation(defineMutation(reinstateStudents)),
+    logTutoringSession: build.mutation(defineMutation(logTutoringSession)),
     deleteStudents: build.mutation(defineMutation(deleteStudents)),
   }),
 });
@@ -37,5 +39,6 @@ export const {
   useUpdateStudentLinksMutation,
   useWithdrawStudentsMutation,
   useReinstateStudentsMutation,
+  useLogTutoringSessionMutation,
   useDeleteStudentsMutation,
 } = studentsApi;

@@ -1,0 +1,80 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AddButton } from "../../components/buttons/AddButton";
+import { SearchBox } from "../../components/inputs/SearchBox";
+import { DetailScreen } from "../../components/layout/DetailScreen";
+import { SectionedCardList } from "../../components/lists/SectionedCardList";
+import { EmptyState } from "../../components/states/EmptyState";
+import { NoResultsState } from "../../components/states/NoResultsState";
+import { QueryContent } from "../../components/states/QueryContent";
+import type { ScreenProps } from "../../interfaces/ScreenProps";
+import { type Contact, CONTACT_ROLES } from "../../models/contact";
+import { createSearchMatcher, normalizeSearchText } from "../../models/search";
+import { useRoster } from "../students/useRoster";
+import { ContactRow } from "./ContactRow";
+import { useSortedContacts } from "./useSortedContacts";
+
+export function ContactsScreen({ navigation }: ScreenProps<"Contacts">) {
+  const { t } = useTranslation();
+  const query = useSortedContacts();
+  const courseStudentIds = new Set(useRoster().roster.students.map((student) => student.id));
+  const [searchText, setSearchText] = useState("");
+  const addContact = () => navigation.navigate("ContactForm");
+  const hasContacts = query.contacts.length > 0;
+
+  const matchesSearch = createSearchMatcher(searchText);
+  const sections = CONTACT_ROLES.map((role) => ({
+    key: role,
+    title: t(`contacts.roleSections.${role}`),
+    items: query.contacts.filter(
+      (contact) =>
+        contact.role === role &&
+        matchesSearch(normalizeSearchText(`${contact.name} ${contact.email}`)),
+    ),
+  }));
+
+  function describeStudents({ studentIds }: Contact): string {
+    const count = studentIds.filter((id) => courseStudentIds.has(id)).length;
+    return count === 0 ? "" : t("common.studentCount", { count });
+  }
+
+  return (
+    <DetailScreen
+      title={t("more.contacts")}
+      isScrollable={!hasContacts}
+      actions={hasContacts && <AddButton onPress={addContact} />}
+      toolbar={
+        hasContacts && (
+          <SearchBox
+            placeholder={t("contacts.searchPlaceholder")}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        )
+      }
+    >
+      <QueryContent query={query}>
+        {() =>
+          hasContacts ? (
+            <SectionedCardList
+              sections={sections}
+              getItemKey={(contact) => contact.id}
+              scrollResetKey={searchText}
+              emptyState={<NoResultsState onClear={() => setSearchText("")} />}
+              renderItem={(contact) => (
+                <ContactRow contact={contact} subtitle={describeStudents(contact)} />
+              )}
+            />
+          ) : (
+            <EmptyState
+              title={t("contacts.emptyTitle")}
+              message={t("contacts.emptyMessage")}
+              action={{ label: t("common.add"), icon: "add", onPress: addContact }}
+            />
+          )
+        }
+      </QueryContent>
+    </DetailScreen>
+  );
+}

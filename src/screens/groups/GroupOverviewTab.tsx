@@ -1,0 +1,47 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { useCourse } from "../../hooks/useCourse";
+import { useToday } from "../../hooks/useNow";
+import type { Group } from "../../models/group";
+import { buildTimetable } from "../../models/timetable";
+import { useDeleteGroupMutation, useLazyGetGroupDependentCountsQuery } from "../../store/groupsApi";
+import { describeDependents } from "../students/describeDependents";
+import { DeleteAction } from "../students/detail/DeleteAction";
+import { NextClassSection } from "../students/detail/NextClassSection";
+import { ScheduleSection } from "../students/slots/ScheduleSection";
+import { MembersSection } from "./MembersSection";
+
+export function GroupOverviewTab({ group }: { group: Group }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const course = useCourse();
+  const today = useToday();
+  const [getDependentCounts] = useLazyGetGroupDependentCountsQuery();
+  const [deleteGroup] = useDeleteGroupMutation();
+  const editGroup = () => navigation.navigate("GroupForm", { groupId: group.id });
+
+  async function describeConsequences(): Promise<string> {
+    const counts = await getDependentCounts(group.id).unwrap();
+    return `${describeDependents(counts)}\n\n${t("groups.studentsStay")}`;
+  }
+
+  return (
+    <>
+      {!course.archived && <NextClassSection target={{ kind: "group", group }} />}
+      <ScheduleSection
+        title={t("common.schedule")}
+        timetable={buildTimetable({ groups: [group] }, today)}
+        getEntryAction={() => (course.archived ? undefined : editGroup)}
+        onAddSlot={editGroup}
+      />
+      <MembersSection group={group} />
+      <DeleteAction
+        label={t("groups.delete")}
+        confirmationTitle={t("students.deleteTitle", { count: 1, name: group.name })}
+        describeConsequences={describeConsequences}
+        onDelete={() => deleteGroup(group.id).unwrap()}
+      />
+    </>
+  );
+}

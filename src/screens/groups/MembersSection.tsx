@@ -1,0 +1,64 @@
+import { partition } from "es-toolkit";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { SegmentedControl } from "../../components/inputs/SegmentedControl";
+import { Section } from "../../components/lists/Section";
+import { useCourse } from "../../hooks/useCourse";
+import { useFormatter } from "../../hooks/useFormatter";
+import type { Group } from "../../models/group";
+import { sectionByText } from "../../models/listSections";
+import { useGetResultSummariesQuery } from "../../store/rosterApi";
+import { buildCardSections } from "../students/buildCardSections";
+import { HintCard } from "../students/detail/HintCard";
+import { useSortedStudents } from "../students/useSortedStudents";
+import { MemberList } from "./MemberList";
+import { MembersSheet } from "./MembersSheet";
+
+const MEMBER_SORTS = ["name", "instrument"] as const;
+
+export function MembersSection({ group }: { group: Group }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const course = useCourse();
+  const [sort, setSort] = useState<(typeof MEMBER_SORTS)[number]>("name");
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const students = useSortedStudents(group.studentIds);
+  const { data: summaries = {} } = useGetResultSummariesQuery({
+    studentIds: group.studentIds,
+    groupId: group.id,
+  });
+
+  const [members, withdrawnMembers] = partition(students, ({ withdrawnAt }) => !withdrawnAt);
+  const memberSections =
+    sort === "name"
+      ? [{ key: "members", title: undefined, items: members }]
+      : buildCardSections(
+          sectionByText(members, (student) => student.instrument, formatter.language),
+          formatter,
+          t("groups.noInstrument"),
+        );
+  const sections = [
+    ...memberSections,
+    { key: "withdrawn", title: t("students.withdrawnFilter"), items: withdrawnMembers },
+  ].filter((section) => section.items.length > 0);
+  const chooseAction = { label: t("students.choose"), onPress: () => setIsSheetOpen(true) };
+
+  return (
+    <Section title={t("groups.members")} action={course.archived ? undefined : chooseAction}>
+      {students.length === 0 && <HintCard message={t("groups.noMembers")} />}
+      {members.length > 1 && (
+        <SegmentedControl
+          label={t("common.sortBy")}
+          options={MEMBER_SORTS.map((value) => ({ value, label: t(`common.${value}`) }))}
+          value={sort}
+          onChange={setSort}
+        />
+      )}
+      {sections.map(({ key, title, items }) => (
+        <MemberList key={key} title={title} students={items} summaries={summaries} />
+      ))}
+      {isSheetOpen && <MembersSheet group={group} onClose={() => setIsSheetOpen(false)} />}
+    </Section>
+  );
+}

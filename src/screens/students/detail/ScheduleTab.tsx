@@ -1,0 +1,36 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { useCourse } from "../../../hooks/useCourse";
+import type { Student } from "../../../models/student";
+import type { TimetableEntry } from "../../../models/timetable";
+import { ScheduleSection } from "../slots/ScheduleSection";
+import { useStudentTimetable } from "../slots/useStudentTimetable";
+
+export function ScheduleTab({ student }: { student: Student }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const course = useCourse();
+  const timetable = useStudentTimetable(student);
+  const editStudent = () => navigation.navigate("StudentForm", { studentId: student.id });
+
+  function getEntryAction({ ownerKind, ownerId }: TimetableEntry) {
+    switch (ownerKind) {
+      case "student":
+        return course.archived ? undefined : editStudent;
+      case "group":
+        return () => navigation.navigate("GroupDetail", { groupId: ownerId });
+      case "subject":
+        return () => navigation.navigate("SubjectDetail", { subjectRecordId: ownerId });
+    }
+  }
+
+  return (
+    <ScheduleSection
+      title={t("students.slot.week")}
+      timetable={timetable}
+      getEntryAction={getEntryAction}
+      onAddSlot={editStudent}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { DetailScreen } from "../../../components/layout/DetailScreen";
+import { QueryContent } from "../../../components/states/QueryContent";
+import { useCourse } from "../../../hooks/useCourse";
+import { getFullName } from "../../../models/studentName";
+import { useRoster } from "../useRoster";
+import { StudentHeader } from "./StudentHeader";
+import { STUDENT_TABS } from "./studentTabs";
+import { SubTabs } from "./SubTabs";
+
+interface StudentDetailProps {
+  studentId: string;
+  initialTabId?: string;
+}
+
+export function StudentDetail({ studentId, initialTabId }: StudentDetailProps) {
+  const navigation = useNavigation();
+  const course = useCourse();
+  const rosterQuery = useRoster();
+  // The list has already loaded the roster, so the first render needs no query.
+  const data =
+    rosterQuery.data && (rosterQuery.data.students.find(({ id }) => id === studentId) ?? null);
+  const editStudent = () => navigation.navigate("StudentForm", { studentId });
+
+  return (
+    <DetailScreen onEdit={data && !course.archived ? editStudent : undefined}>
+      <QueryContent query={{ ...rosterQuery, data }}>
+        {(student) => (
+          <>
+            <StudentHeader student={student} />
+            <SubTabs
+              label={getFullName(student)}
+              tabs={STUDENT_TABS}
+              initialTabId={initialTabId}
+              contentProps={{ student }}
+            />
+          </>
+        )}
+      </QueryContent>
+    </DetailScreen>
+  );
+}

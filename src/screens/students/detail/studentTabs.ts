@@ -1,0 +1,17 @@
+import type { Student } from "../../../models/student";
+import { ActivitiesTab } from "./ActivitiesTab";
+import { ContactsTab } from "./ContactsTab";
+import { OverviewTab } from "./OverviewTab";
+import { ScheduleTab } from "./ScheduleTab";
+import { SubjectsTab } from "./SubjectsTab";
+import type { SubTab } from "./SubTabs";
+import { TutoringTab } from "./TutoringTab";
+
+export const STUDENT_TABS = [
+  { id: "overview", labelKey: "students.tabs.overview", Content: OverviewTab },
+  { id: "schedule", labelKey: "common.schedule", Content: ScheduleTab },
+  { id: "subjects", labelKey: "students.tabs.subjects", Content: SubjectsTab },
+  { id: "activities", labelKey: "students.tabs.activities", Content: ActivitiesTab },
+  { id: "tutoring", labelKey: "students.tabs.tutoring", Content: TutoringTab },
+  { id: "contacts", labelKey: "students.tabs.contacts", Content: ContactsTab },
+] as const satisfies SubTab<{ student: Student }>[];

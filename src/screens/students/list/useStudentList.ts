@@ -1,0 +1,53 @@
+import { useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useFormatter } from "../../../hooks/useFormatter";
+import { useToday } from "../../../hooks/useNow";
+import { filterSections } from "../../../models/listSections";
+import {
+  buildStudentEntries,
+  createStudentMatcher,
+  EMPTY_STUDENT_FILTER,
+  sortStudentEntries,
+} from "../../../models/studentList";
+import { useDeviceSettings, useTeacherSettings } from "../../../store/settingsApi";
+import { buildCardSections } from "../buildCardSections";
+import type { Roster } from "../useRoster";
+
+/** Each stage is memoized on its own, so a keystroke only filters and never sorts. */
+export function useStudentList({ students, groups }: Roster) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const today = useToday();
+  const { nameOrder } = useTeacherSettings();
+  const { studentSort: sort } = useDeviceSettings();
+  const [searchText, setSearchText] = useState("");
+  const [filter, setFilter] = useState(EMPTY_STUDENT_FILTER);
+  const { language } = formatter;
+
+  const entries = useMemo(
+    () => buildStudentEntries(students, groups, { language, nameOrder, today }),
+    [students, groups, language, nameOrder, today],
+  );
+  const sortedSections = useMemo(
+    () => sortStudentEntries(entries, sort, { language, nameOrder }),
+    [entries, sort, language, nameOrder],
+  );
+  const sections = useMemo(
+    () =>
+      buildCardSections(
+        filterSections(sortedSections, createStudentMatcher(searchText, filter)),
+        formatter,
+        t(sort === "schedule" ? "students.noSchedule" : "students.noLevel"),
+      ),
+    [sortedSections, searchText, filter, formatter, sort, t],
+  );
+
+  function clearSearchAndFilter() {
+    setSearchText("");
+    const areAllWithdrawn = students.every((student) => student.withdrawnAt !== null);
+    setFilter({ ...EMPTY_STUDENT_FILTER, isWithdrawn: areAllWithdrawn });
+  }
+
+  return { sections, sort, searchText, setSearchText, filter, setFilter, clearSearchAndFilter };
+}

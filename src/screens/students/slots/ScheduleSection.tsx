@@ -1,0 +1,44 @@
+import { sumBy } from "es-toolkit";
+import type { ComponentProps } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ActionRow } from "../../../components/lists/ActionRow";
+import { CardList } from "../../../components/lists/CardList";
+import { Section } from "../../../components/lists/Section";
+import { useCourse } from "../../../hooks/useCourse";
+import { useFormatter } from "../../../hooks/useFormatter";
+import { HintCard } from "../detail/HintCard";
+import { WeekTimetable } from "./WeekTimetable";
+
+interface ScheduleSectionProps extends ComponentProps<typeof WeekTimetable> {
+  title: string;
+  /** Opens the form, offered while there is no slot. */
+  onAddSlot: () => void;
+}
+
+export function ScheduleSection({ title, onAddSlot, ...timetableProps }: ScheduleSectionProps) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatter();
+  const course = useCourse();
+  const minuteCount = sumBy(timetableProps.timetable, ({ slot }) => slot.durationMin);
+
+  if (minuteCount > 0) {
+    const caption = t("students.slot.weeklyTotal", { duration: formatDuration(minuteCount) });
+    return (
+      <Section title={title} caption={caption}>
+        <WeekTimetable {...timetableProps} />
+      </Section>
+    );
+  }
+  return (
+    <Section title={title}>
+      {course.archived ? (
+        <HintCard message={t("students.noSchedule")} />
+      ) : (
+        <CardList>
+          <ActionRow label={t("students.slot.add")} onPress={onAddSlot} />
+        </CardList>
+      )}
+    </Section>
+  );
+}
