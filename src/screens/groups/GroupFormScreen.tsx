@@ -8,8 +8,9 @@ import { GroupForm } from "./GroupForm";
 export function GroupFormScreen({ route }: ScreenProps<"GroupForm">) {
   const { groupId, memberIds } = route.params ?? {};
   const studentIds = memberIds ? memberIds.split(",") : [];
+  const query = useGetGroupQuery(groupId ?? skipToken);
   return (
-    <FormLoader query={useGetGroupQuery(groupId ?? skipToken)}>
+    <FormLoader query={query}>
       {(original) => <GroupForm original={original} initialStudentIds={studentIds} />}
     </FormLoader>
   );

@@ -5,8 +5,9 @@ import { AssessmentForm } from "./AssessmentForm";
 
 export function AssessmentFormScreen({ route }: ScreenProps<"AssessmentForm">) {
   const { subjectRecordId, assessmentId } = route.params;
+  const query = useGetSubjectRecordQuery(subjectRecordId);
   return (
-    <FormLoader query={useGetSubjectRecordQuery(subjectRecordId)}>
+    <FormLoader query={query}>
       {(record) => (
         <AssessmentForm
           subjectRecordId={subjectRecordId}
