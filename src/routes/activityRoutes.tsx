@@ -1,4 +1,6 @@
 import type { Activity } from "../models/activity";
+import { ActivityDetailScreen } from "../screens/activities/detail/ActivityDetailScreen";
+import { ActivityFormScreen } from "../screens/activities/editor/ActivityFormScreen";
 import type { FeatureRoutes } from "./featureRoutes";
 
 export type ActivityParamList = {
@@ -17,4 +19,7 @@ export type ActivityParamList = {
     | undefined;
 };
 
-export const activityRoutes: FeatureRoutes<ActivityParamList> = {};
+export const activityRoutes: FeatureRoutes<ActivityParamList> = {
+  ActivityDetail: { component: ActivityDetailScreen, path: "activities/:date/:activityId" },
+  ActivityForm: { component: ActivityFormScreen, path: "activities/edit", isForm: true },
+};

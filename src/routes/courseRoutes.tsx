@@ -1,3 +1,4 @@
+import { CourseFormScreen } from "../screens/course/CourseFormScreen";
 import type { FeatureRoutes } from "./featureRoutes";
 
 export type CourseParamList = {
@@ -5,4 +6,6 @@ export type CourseParamList = {
   CourseChange: undefined;
 };
 
-export const courseRoutes: FeatureRoutes<CourseParamList> = {};
+export const courseRoutes: FeatureRoutes<CourseParamList> = {
+  CourseForm: { component: CourseFormScreen, path: "course/edit", isForm: true },
+};

@@ -22,6 +22,7 @@ import {
   setGrade,
   updateParticipation,
 } from "../database/participationWrites";
+import { selectPlanningContext } from "../database/planningContext";
 import { defineMutation, defineQuery, notebookApi } from "./notebookApi";
 
 export const activityApi = notebookApi.injectEndpoints({
@@ -30,6 +31,7 @@ export const activityApi = notebookApi.injectEndpoints({
     getActivityEntries: build.query(defineQuery(selectActivityEntries, ACTIVITY_ENTRY_TOPICS)),
     getTargetActivities: build.query(defineQuery(selectTargetActivities, ACTIVITY_ENTRY_TOPICS)),
     getLastClass: build.query(defineQuery(selectLastClass, ["activity"])),
+    getPlanningContext: build.query(defineQuery(selectPlanningContext, ["student", "group"])),
     saveActivity: build.mutation(defineMutation(saveActivity)),
     updateActivity: build.mutation(defineMutation(updateActivity)),
     completeActivity: build.mutation(defineMutation(completeActivity)),
@@ -48,6 +50,7 @@ export const {
   useGetActivityEntriesQuery,
   useGetTargetActivitiesQuery,
   useGetLastClassQuery,
+  useGetPlanningContextQuery,
   useSaveActivityMutation,
   useUpdateActivityMutation,
   useCompleteActivityMutation,

@@ -23,8 +23,11 @@ export function describeTarget(t: TFunction, target: Target): string {
   return joinDetails(subject, t("common.studentCount", { count: studentIds.length }));
 }
 
-export function describeAttendance(t: TFunction, participation: Participation): string {
-  return t(`common.attendance.${participation.isExcused ? "excused" : participation.attendance}`);
+export function describeAttendance(
+  t: TFunction,
+  { attendance, isExcused }: Pick<Participation, "attendance" | "isExcused">,
+): string {
+  return t(`common.attendance.${attendance === "absent" && isExcused ? "excused" : attendance}`);
 }
 
 /** "2 present · 1 absent" */

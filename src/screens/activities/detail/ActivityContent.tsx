@@ -1,0 +1,68 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "../../../components/buttons/Button";
+import { DetailScreen } from "../../../components/layout/DetailScreen";
+import { Card } from "../../../components/lists/Card";
+import type { ActivityDetail } from "../../../database/activityDetail";
+import { useCourse } from "../../../hooks/useCourse";
+import { getDatePart } from "../../../models/dates";
+import { LastTasks } from "../LastTasks";
+import { useCompletion } from "../useCompletion";
+import { useLastClass } from "../useLastClass";
+import { ActivityHeading } from "./ActivityHeading";
+import { ActivityLinks } from "./ActivityLinks";
+import { ActivityMenu } from "./ActivityMenu";
+import { CancellationCard } from "./CancellationCard";
+import { GroupResults } from "./GroupResults";
+import { NotesSection } from "./NotesSection";
+import { StudentResults } from "./StudentResults";
+
+interface ActivityContentProps {
+  detail: ActivityDetail;
+  onDeleted: () => void;
+}
+
+export function ActivityContent({ detail, onDeleted }: ActivityContentProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isEditable = !useCourse().archived;
+  const { item } = detail;
+  const { activity, target } = item;
+  const { status, complete } = useCompletion(item);
+  const lastClass = useLastClass(activity);
+  const isCancelled = status === "cancelled";
+
+  function openEditor() {
+    navigation.navigate("ActivityForm", {
+      activityId: activity.id,
+      date: getDatePart(activity.start),
+    });
+  }
+
+  return (
+    <DetailScreen
+      isNarrow
+      onEdit={isEditable ? openEditor : undefined}
+      actions={isEditable && <ActivityMenu detail={detail} onDeleted={onDeleted} />}
+      footer={
+        isEditable &&
+        status === "planned" && (
+          <Button icon="check" label={t("activities.complete")} onPress={complete} />
+        )
+      }
+    >
+      <ActivityHeading item={item} status={status} />
+      {!isCancelled && activity.type === "class" && lastClass?.tasks ? (
+        <Card>
+          <LastTasks lastClass={lastClass} />
+        </Card>
+      ) : null}
+      {isCancelled && isEditable && <CancellationCard item={item} />}
+      {!isCancelled && target.kind === "group" && <GroupResults detail={detail} />}
+      {!isCancelled && target.kind === "student" && <StudentResults detail={detail} />}
+      <NotesSection item={item} />
+      <ActivityLinks item={item} />
+    </DetailScreen>
+  );
+}

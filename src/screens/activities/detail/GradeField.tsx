@@ -1,0 +1,99 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { IconButton } from "../../../components/buttons/IconButton";
+import { FieldError } from "../../../components/fields/FieldError";
+import { IconTile } from "../../../components/icons/IconTile";
+import { AppTextInput } from "../../../components/inputs/AppTextInput";
+import { AppText } from "../../../components/text/AppText";
+import type { GradeRecipient } from "../../../database/participationWrites";
+import { useCourse } from "../../../hooks/useCourse";
+import { useFormatter } from "../../../hooks/useFormatter";
+import { parseDecimal } from "../../../models/decimal";
+import { createGradeSchema } from "../../../models/fields";
+import { useSetGradeMutation } from "../../../store/activityApi";
+import { FONT_FAMILIES } from "../../../theme/fonts";
+import { describeFieldError } from "../../../translations/describeError";
+import { useAutosavedText } from "./useAutosavedText";
+
+const FIGURE_STYLE = {
+  fontFamily: FONT_FAMILIES.display,
+  fontSize: 24,
+  textAlign: "center",
+} as const;
+
+export interface GradeEntryOptions {
+  autoFocus?: boolean;
+  /** Called on Return, when the grade is valid. */
+  onSubmit?: () => void;
+  onValidityChange?: (isValid: boolean) => void;
+}
+
+interface GradeFieldProps extends GradeEntryOptions {
+  label: string;
+  recipient: GradeRecipient;
+  grade: number | null;
+  /** The grade that applies while this one is blank. */
+  fallbackGrade: number | null;
+}
+
+export function GradeField({
+  label,
+  recipient,
+  grade,
+  fallbackGrade,
+  autoFocus,
+  onSubmit,
+  onValidityChange,
+}: GradeFieldProps) {
+  const { t } = useTranslation();
+  const { formatGrade } = useFormatter();
+  const { gradeScale, archived } = useCourse();
+  const [setGrade] = useSetGradeMutation();
+
+  const validateText = (text: string) =>
+    describeFieldError(
+      createGradeSchema(gradeScale).safeParse(parseDecimal(text)).error?.issues[0],
+    );
+  const { inputProps, error, retrySave } = useAutosavedText({
+    storedText: grade === null ? "" : formatGrade(grade),
+    onSave: (text) => setGrade({ ...recipient, grade: parseDecimal(text) }).unwrap(),
+    validateText,
+  });
+
+  return (
+    <View className="gap-1 px-3.5 py-1.5">
+      <View className="flex-row items-center gap-3">
+        <IconTile icon="star" tone="warning" />
+        <AppText variant="rowTitle" className="flex-1">
+          {label}
+        </AppText>
+        {retrySave && <IconButton icon="refresh" label={t("common.retry")} onPress={retrySave} />}
+        <AppTextInput
+          aria-label={label}
+          accessibilityHint={error}
+          inputMode="decimal"
+          enterKeyHint={onSubmit ? "next" : "done"}
+          submitBehavior={onSubmit ? "submit" : "blurAndSubmit"}
+          selectTextOnFocus
+          autoFocus={autoFocus}
+          readOnly={archived}
+          maxFontSizeMultiplier={1.2}
+          placeholder={formatGrade(fallbackGrade)}
+          className="min-h-11 w-[84px] rounded-control border border-background bg-background py-0 focus:border-action"
+          style={FIGURE_STYLE}
+          {...inputProps}
+          onChangeText={(text) => {
+            inputProps.onChangeText(text);
+            onValidityChange?.(!validateText(text));
+          }}
+          onSubmitEditing={() => {
+            if (!error) onSubmit?.();
+          }}
+        />
+        <AppText variant="caption">{`/ ${gradeScale}`}</AppText>
+      </View>
+      <FieldError message={error} />
+    </View>
+  );
+}

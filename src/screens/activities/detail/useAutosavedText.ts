@@ -1,0 +1,71 @@
+import { debounce } from "es-toolkit";
+import { useEffect, useState } from "react";
+import { AppState } from "react-native";
+
+import { showSaveError } from "../../../components/feedback/showSaveError";
+import { describeSaveError } from "../../../translations/describeError";
+
+const SAVE_DELAY_MS = 700;
+
+export interface AutosaveOptions {
+  storedText: string;
+  onSave: (text: string) => Promise<unknown>;
+  /** Returns the message for text that must not be saved. */
+  validateText: (text: string) => string | undefined;
+}
+
+/** Saves after a pause in typing, and at once on blur, on unmount and when the app leaves the screen. */
+export function useAutosavedText({ storedText, onSave, validateText }: AutosaveOptions) {
+  const [draft, setDraft] = useState<string | null>(null);
+  const [saveError, setSaveError] = useState<string>();
+  const [isFocused, setIsFocused] = useState(false);
+  const [lastStoredText, setLastStoredText] = useState(storedText);
+  const [scheduleSave] = useState(() => debounce((save: () => void) => save(), SAVE_DELAY_MS));
+
+  // An edit from elsewhere replaces the draft, but never under the caret.
+  if (storedText !== lastStoredText) {
+    setLastStoredText(storedText);
+    if (!isFocused && !saveError) setDraft(null);
+  }
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener("change", () => scheduleSave.flush());
+    return () => {
+      subscription.remove();
+      scheduleSave.flush();
+    };
+  }, [scheduleSave]);
+
+  function saveText(text: string) {
+    onSave(text).then(
+      () => setSaveError(undefined),
+      (error: unknown) => {
+        setSaveError(describeSaveError(error));
+        showSaveError(error);
+      },
+    );
+  }
+
+  function changeText(text: string) {
+    setDraft(text);
+    if (validateText(text)) scheduleSave.cancel();
+    else scheduleSave(() => saveText(text));
+  }
+
+  const value = draft ?? storedText;
+  const validationError = validateText(value);
+  return {
+    inputProps: {
+      value,
+      onChangeText: changeText,
+      onFocus: () => setIsFocused(true),
+      onBlur: () => {
+        setIsFocused(false);
+        scheduleSave.flush();
+      },
+    },
+    error: validationError ?? saveError,
+    /** Null unless the last save failed. */
+    retrySave: saveError && !validationError ? () => saveText(value) : null,
+  };
+}
