@@ -9,6 +9,8 @@ import { useNow } from "../../hooks/useNow";
 import type { ActivityEntry } from "../../models/activityEntry";
 import { countCompletedItems, findCurrentItem } from "../../models/homeAgenda";
 import { useGetUncompletedItemsQuery, useGetUpcomingAssessmentsQuery } from "../../store/homeApi";
+import { SignInOffer } from "../account/SignInOffer";
+import { SyncNotices } from "../account/SyncNotices";
 import { CurrentActivityCard } from "./CurrentActivityCard";
 import { FreeTimeCard } from "./FreeTimeCard";
 import { HomeRow } from "./HomeRow";
@@ -82,11 +84,13 @@ export function HomeAgenda({ today, todayEntries }: HomeAgendaProps) {
       renderItem={(row) => <HomeRow row={row} today={today} onCompleted={retainItem} />}
       header={
         <View className="gap-3 pb-2 pt-1">
+          <SyncNotices />
           {currentEntry ? (
             <CurrentActivityCard entry={currentEntry} now={now} onCompleted={retainItem} />
           ) : (
             <FreeTimeCard today={today} hadActivities={counts.totalCount > 0} />
           )}
+          <SignInOffer />
           {failedQuery && (
             <Banner
               tone="danger"

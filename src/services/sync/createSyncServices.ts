@@ -8,8 +8,13 @@ import { SyncEngine } from "./SyncEngine";
 import { SyncScheduler } from "./SyncScheduler";
 import type { SyncStep } from "./SyncStep";
 
+export type SyncPlatform = Pick<
+  Services,
+  "apiUrl" | "appInfo" | "secrets" | "createCipher" | "connectivity" | "files" | "fileTransfer"
+>;
+
 /** Loads the stored session and makes no request. */
-export async function createSyncServices(notebook: Notebook, services: Services) {
+export async function createSyncServices(notebook: Notebook, services: SyncPlatform) {
   const recoveryKeys = new RecoveryKeyStore(services.secrets);
   const account = new Account(notebook, recoveryKeys, services);
   const media = new MediaService(notebook, account, services);
