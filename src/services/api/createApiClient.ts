@@ -25,7 +25,10 @@ export function createApiClient({ apiUrl, token, signal }: ApiClientOptions) {
     config: Pick<AxiosRequestConfig<unknown>, "data" | "params"> = {},
   ): Promise<Response> {
     try {
-      return (await client.request<Response>({ method, url, ...config })).data;
+      const response = await client.request<Response>({ method, url, ...config });
+      // A captive portal answers every request with its own page and status 200.
+      if (String(response.headers["content-type"]).includes("text/html")) throw new ApiError(null);
+      return response.data;
     } catch (error) {
       if (!isAxiosError(error)) throw error;
       // The axios error is dropped because it holds the token and the request body.

@@ -26,7 +26,7 @@ export interface SyncState {
   oversizedCount: number;
 }
 
-const INITIAL_STATE: SyncState = {
+export const INITIAL_SYNC_STATE: SyncState = {
   isSyncing: false,
   lastSyncedAt: null,
   download: null,
@@ -38,7 +38,7 @@ const INITIAL_STATE: SyncState = {
 
 /** Runs one sync cycle at a time and publishes its state. `SyncScheduler` decides when. */
 export class SyncEngine {
-  readonly state = new Observable(INITIAL_STATE);
+  readonly state = new Observable(INITIAL_SYNC_STATE);
   private readonly mutex = new Mutex();
   private queuedCycle: Promise<void> | null = null;
   private hasRetriedUnreadableRecords = false;
@@ -52,7 +52,7 @@ export class SyncEngine {
   /** Discards the state of the previous session. */
   async loadState(): Promise<void> {
     const lastSyncedAt = await this.notebook.read(selectLastSyncedAt);
-    this.state.setValue({ ...INITIAL_STATE, lastSyncedAt });
+    this.state.setValue({ ...INITIAL_SYNC_STATE, lastSyncedAt });
   }
 
   /** Resolves after a cycle that started after this call. Failures are reported in `state`. */
