@@ -8,13 +8,13 @@ export type CalendarView = DeviceSettings["calendarView"];
 export const DAYS_PER_WEEK = 7;
 
 /** `firstWeekday` runs from 1 (Monday) to 7 (Sunday). */
-export function getWeekRange(date: string, firstWeekday: number): DateRange {
+function getWeekRange(date: string, firstWeekday: number): DateRange {
   const dayOffset = (getWeekday(date) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
   const startDate = addDaysToDate(date, -dayOffset);
   return { startDate, endDate: addDaysToDate(startDate, DAYS_PER_WEEK - 1) };
 }
 
-export function getMonthRange(date: string): DateRange {
+function getMonthRange(date: string): DateRange {
   const instant = toInstant(date);
   return {
     startDate: toDateString(startOfMonth(instant)),
@@ -23,12 +23,19 @@ export function getMonthRange(date: string): DateRange {
 }
 
 /** Returns the whole weeks that cover the month of `date`. */
-export function getMonthGridRange(date: string, firstWeekday: number): DateRange {
+function getMonthGridRange(date: string, firstWeekday: number): DateRange {
   const { startDate, endDate } = getMonthRange(date);
   return {
     startDate: getWeekRange(startDate, firstWeekday).startDate,
     endDate: getWeekRange(endDate, firstWeekday).endDate,
   };
+}
+
+/** The agenda shows seven days from `date`. */
+export function getVisibleRange(view: CalendarView, date: string, firstWeekday: number): DateRange {
+  if (view === "month") return getMonthGridRange(date, firstWeekday);
+  if (view === "week") return getWeekRange(date, firstWeekday);
+  return { startDate: date, endDate: addDaysToDate(date, DAYS_PER_WEEK - 1) };
 }
 
 /** The month view moves by months, the other two by weeks. */
@@ -48,4 +55,12 @@ export function splitIntoWeeks(range: DateRange): DateRange[] {
     startDate = addDaysToDate(endDate, 1);
   }
   return weeks;
+}
+
+export function getDayOfMonth(date: string): number {
+  return Number(date.slice(8));
+}
+
+export function isInSameMonth(date: string, otherDate: string): boolean {
+  return date.slice(0, 7) === otherDate.slice(0, 7);
 }

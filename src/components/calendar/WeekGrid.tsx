@@ -1,0 +1,91 @@
+import clsx from "clsx";
+import { useRef, useState } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+
+import { getMinuteOfDay, getTimePart, joinDateTime, toDateTimeString } from "../../models/dates";
+import { formatMinuteOfDay, MINUTES_PER_HOUR } from "../../models/dayLayout";
+import { CARD_SHADOW } from "../../theme/colors";
+import { HOUR_GUTTER_WIDTH, HOUR_HEIGHT, HOURS_PER_DAY, POINTS_PER_MINUTE } from "./calendarStyles";
+import { DayColumn } from "./DayColumn";
+import { HourLines } from "./HourLines";
+import { isHoliday, type WeekDay, type WeekHandlers } from "./weekDays";
+import { WeekHeader } from "./WeekHeader";
+
+const PLANNING_STEP_MINUTES = 30;
+const MAX_TAP_DISTANCE = 10;
+const HOURS_BEFORE_NOW = 1;
+const HOUR_LABEL_CLEARANCE = 12;
+const COLUMNS_STYLE = { position: "absolute", top: 0, bottom: 0, left: HOUR_GUTTER_WIDTH, right: 4 } as const;
+
+interface WeekGridProps extends WeekHandlers {
+  days: WeekDay[];
+  today: string;
+  /** Receives the date-time of a tap on an empty part of the grid. */
+  onPlan: (start: string) => void;
+}
+
+/** Opens shortly before the current time, but inside the hours that have activities. */
+function getInitialHour(days: WeekDay[]): number {
+  const toHour = (minuteOfDay: number) => Math.floor(minuteOfDay / MINUTES_PER_HOUR);
+  const startHours = days.flatMap((day) => day.timedItems.map((item) => toHour(item.startMinute)));
+  const hour = toHour(getMinuteOfDay(getTimePart(toDateTimeString(new Date())))) - HOURS_BEFORE_NOW;
+  if (startHours.length === 0) return hour;
+  const firstHour = Math.min(...startHours);
+  return hour > Math.max(...startHours) ? firstHour : Math.max(hour, firstHour);
+}
+
+export function WeekGrid({ days, today, onPlan, ...handlers }: WeekGridProps) {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [measuredWidth, setMeasuredWidth] = useState<number | null>(null);
+  const windowWidth = useWindowDimensions().width;
+  const columnWidth = (measuredWidth ?? windowWidth - HOUR_GUTTER_WIDTH) / days.length;
+
+  function handleLayout(width: number) {
+    // A browser reports no width while another tab is shown.
+    if (width === 0) return;
+    if (measuredWidth === null) {
+      const y = getInitialHour(days) * HOUR_HEIGHT - HOUR_LABEL_CLEARANCE;
+      scrollViewRef.current?.scrollTo({ y, animated: false });
+    }
+    setMeasuredWidth(width);
+  }
+
+  const tap = Gesture.Tap()
+    .withTestId("empty-time-tap")
+    .runOnJS(true)
+    .maxDistance(MAX_TAP_DISTANCE)
+    .onStart(({ x, y }) => {
+      const day = days[Math.floor(x / columnWidth)];
+      const stepIndex = Math.floor(y / POINTS_PER_MINUTE / PLANNING_STEP_MINUTES);
+      if (day) onPlan(joinDateTime(day.date, formatMinuteOfDay(stepIndex * PLANNING_STEP_MINUTES)));
+    });
+
+  return (
+    <View className="mx-4 flex-1 overflow-hidden rounded-card bg-surface" style={CARD_SHADOW}>
+      <WeekHeader days={days} today={today} {...handlers} />
+      <ScrollView ref={scrollViewRef} showsVerticalScrollIndicator={false} tabIndex={0}>
+        <View style={{ height: HOURS_PER_DAY * HOUR_HEIGHT }}>
+          <GestureDetector gesture={tap} touchAction="pan-y">
+            <View
+              collapsable={false}
+              className="flex-row"
+              style={COLUMNS_STYLE}
+              onLayout={(event) => handleLayout(event.nativeEvent.layout.width)}
+            >
+              {days.map((day, index) => (
+                <View key={index} className={clsx("flex-1 opacity-40", isHoliday(day) && "bg-success-muted")} />
+              ))}
+            </View>
+          </GestureDetector>
+          <HourLines />
+          <View className="flex-row" style={COLUMNS_STYLE} pointerEvents="box-none">
+            {days.map((day, index) => (
+              <DayColumn key={index} day={day} width={columnWidth} isToday={day.date === today} {...handlers} />
+            ))}
+          </View>
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

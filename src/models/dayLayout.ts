@@ -1,0 +1,72 @@
+import { groupBy, sortBy } from "es-toolkit";
+
+export const MINUTES_PER_HOUR = 60;
+
+/** Minutes since midnight. `endMinute` is not included. */
+export interface TimeSpan {
+  startMinute: number;
+  endMinute: number;
+}
+
+/** A rectangle in a day's column: one item, or several that did not fit side by side. */
+export interface DayBlock<Item> extends TimeSpan {
+  items: Item[];
+  isOverflow: boolean;
+  laneIndex: number;
+  laneCount: number;
+}
+
+interface Cluster<Item> extends TimeSpan {
+  lanes: Item[][];
+}
+
+/** Puts overlapping items side by side. Past `maxLaneCount`, the last lane sums them up by hour. */
+export function layOutDay<Item extends TimeSpan>(items: Item[], maxLaneCount: number): DayBlock<Item>[] {
+  return buildClusters(items).flatMap((cluster) => {
+    const laneCount = Math.min(cluster.lanes.length, maxLaneCount);
+    const shownLaneCount = cluster.lanes.length > maxLaneCount ? laneCount - 1 : laneCount;
+    const itemBlocks = cluster.lanes.slice(0, shownLaneCount).flatMap((lane, laneIndex) =>
+      lane.map((item) => {
+        const { startMinute, endMinute } = item;
+        return { items: [item], isOverflow: false, startMinute, endMinute, laneIndex, laneCount };
+      }),
+    );
+    const overflowByHour = groupBy(cluster.lanes.slice(shownLaneCount).flat(), (item) =>
+      Math.floor(item.startMinute / MINUTES_PER_HOUR),
+    );
+    const overflowBlocks = Object.entries(overflowByHour).map(([hour, hourItems]) => ({
+      items: hourItems,
+      isOverflow: true,
+      startMinute: Math.max(Number(hour) * MINUTES_PER_HOUR, cluster.startMinute),
+      endMinute: Math.min((Number(hour) + 1) * MINUTES_PER_HOUR, cluster.endMinute),
+      laneIndex: laneCount - 1,
+      laneCount,
+    }));
+    return [...itemBlocks, ...overflowBlocks];
+  });
+}
+
+/** A cluster is a run of items that overlap directly or through one another. */
+function buildClusters<Item extends TimeSpan>(items: Item[]): Cluster<Item>[] {
+  const clusters: Cluster<Item>[] = [];
+  for (const item of sortBy(items, ["startMinute", (span) => -span.endMinute])) {
+    const { startMinute, endMinute } = item;
+    const cluster = clusters.at(-1);
+    if (!cluster || cluster.endMinute <= startMinute) {
+      clusters.push({ startMinute, endMinute, lanes: [[item]] });
+      continue;
+    }
+    cluster.endMinute = Math.max(cluster.endMinute, endMinute);
+    const freeLane = cluster.lanes.find((lane) => (lane.at(-1)?.endMinute ?? 0) <= startMinute);
+    if (freeLane) freeLane.push(item);
+    else cluster.lanes.push([item]);
+  }
+  return clusters;
+}
+
+/** Returns "HH:mm". */
+export function formatMinuteOfDay(minuteOfDay: number): string {
+  return [Math.floor(minuteOfDay / MINUTES_PER_HOUR), minuteOfDay % MINUTES_PER_HOUR]
+    .map((part) => String(part).padStart(2, "0"))
+    .join(":");
+}

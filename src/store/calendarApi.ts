@@ -1,0 +1,11 @@
+import { CALENDAR_TOPICS, selectCalendarItems, selectTypesByDate } from "../database/calendarItems";
+import { defineQuery, notebookApi } from "./notebookApi";
+
+export const calendarApi = notebookApi.injectEndpoints({
+  endpoints: (build) => ({
+    getCalendarItems: build.query(defineQuery(selectCalendarItems, CALENDAR_TOPICS)),
+    getTypesByDate: build.query(defineQuery(selectTypesByDate, CALENDAR_TOPICS)),
+  }),
+});
+
+export const { useGetCalendarItemsQuery, useGetTypesByDateQuery } = calendarApi;
