@@ -1,5 +1,5 @@
 import type { Notifier } from "../../src/interfaces/Notifier";
-import { FakePermission } from "./FakePermission";
+import type { PermissionState } from "../../src/interfaces/Permission";
 
 export interface ScheduledNotification {
   id: string;
@@ -10,17 +10,18 @@ export interface ScheduledNotification {
 
 /** Records notifications in memory and delivers none. */
 export class FakeNotifier implements Notifier {
-  readonly access = new FakePermission();
+  permissionState: PermissionState = "granted";
   readonly scheduled = new Map<string, ScheduledNotification>();
   readonly calls: { method: "schedule" | "cancel"; id: string }[] = [];
   private readonly tapListeners = new Set<(id: string) => void>();
 
   async permission() {
-    return this.access.state;
+    return this.permissionState;
   }
 
   async requestPermission() {
-    return this.access.request();
+    if (this.permissionState === "undetermined") this.permissionState = "granted";
+    return this.permissionState;
   }
 
   async schedule(id: string, fireAt: Date, title: string, body: string) {

@@ -5,6 +5,7 @@ import type { DeviceSettings } from "./deviceSettings";
 
 export type CalendarView = DeviceSettings["calendarView"];
 
+export const CALENDAR_VIEWS: CalendarView[] = ["month", "week", "agenda"];
 export const DAYS_PER_WEEK = 7;
 
 /** `firstWeekday` runs from 1 (Monday) to 7 (Sunday). */

@@ -1,10 +1,10 @@
-import { FakePermission } from "../../dev/standIns/FakePermission";
 import type {
   CalendarSync,
   EventDraft,
   SystemCalendar,
   SystemEvent,
 } from "../../src/interfaces/CalendarSync";
+import type { PermissionState } from "../../src/interfaces/Permission";
 
 export interface FakeEvent extends SystemEvent {
   calendarId: string;
@@ -14,8 +14,8 @@ export interface FakeEvent extends SystemEvent {
 export class FakeCalendarAccount {
   readonly calendars = new Map<string, SystemCalendar>();
   readonly events = new Map<string, FakeEvent>();
-  acceptsNewCalendars = true;
   private lastId = 0;
+  readonly personalCalendar = this.addCalendar("Personal");
 
   addCalendar(title: string): SystemCalendar {
     const calendar = { id: this.createId(), title, accountName: "iCloud", isVisible: true };
@@ -49,17 +49,21 @@ export class FakeCalendarAccount {
 
 /** One device's access to `account`. */
 export class FakeCalendarSync implements CalendarSync {
-  readonly access = new FakePermission();
+  permissionState: PermissionState = "granted";
+  acceptsNewCalendars = true;
+  /** Makes every event write reject. */
+  isFailing = false;
   writeCount = 0;
 
   constructor(readonly account = new FakeCalendarAccount()) {}
 
   async getPermission() {
-    return this.access.state;
+    return this.permissionState;
   }
 
   async requestPermission() {
-    return this.access.request();
+    if (this.permissionState === "undetermined") this.permissionState = "granted";
+    return this.permissionState;
   }
 
   async listWritableCalendars() {
@@ -67,7 +71,7 @@ export class FakeCalendarSync implements CalendarSync {
   }
 
   async createCalendar(title: string) {
-    return this.account.acceptsNewCalendars ? this.account.addCalendar(title) : null;
+    return this.acceptsNewCalendars ? this.account.addCalendar(title) : null;
   }
 
   async listEvents(calendarId: string, year: number): Promise<SystemEvent[]> {
@@ -84,13 +88,18 @@ export class FakeCalendarSync implements CalendarSync {
   }
 
   async upsert(calendarId: string, eventId: string | null, draft: EventDraft) {
-    this.writeCount += 1;
+    this.countWrite();
     const event = eventId === null ? null : await this.getEvent(calendarId, eventId);
     return this.account.storeEvent(calendarId, draft, event?.id);
   }
 
   async remove(calendarId: string, eventId: string) {
-    this.writeCount += 1;
+    this.countWrite();
     if (await this.getEvent(calendarId, eventId)) this.account.events.delete(eventId);
+  }
+
+  private countWrite(): void {
+    if (this.isFailing) throw new Error("Calendar write rejected because isFailing=true");
+    this.writeCount += 1;
   }
 }

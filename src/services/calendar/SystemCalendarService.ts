@@ -10,6 +10,7 @@ import type { CalendarSync, SystemCalendar } from "../../interfaces/CalendarSync
 import { toDateTimeString } from "../../models/dates";
 import { i18n } from "../../translations/i18n";
 import { BackgroundTask } from "../BackgroundTask";
+import { StatusStore } from "../StatusStore";
 import type { Progress } from "./applyEventChanges";
 import { reconcileCalendar, type ReconciliationMode } from "./reconcileCalendar";
 
@@ -19,7 +20,8 @@ const CHANGE_DELAY_MILLISECONDS = 1000;
 const FOREGROUND_DELAY_MILLISECONDS = 2000;
 
 export type SystemCalendarStatus =
-  | { phase: "off" | "checking" | "denied" | "failed" }
+  | { phase: "off" | "checking" | "failed" }
+  | { phase: "denied"; wasRevoked: boolean }
   | ({ phase: "writing" | "removing" } & Progress)
   | { phase: "needsCalendar"; calendars: SystemCalendar[] }
   | {
@@ -31,9 +33,8 @@ export type SystemCalendarStatus =
 
 /** Keeps the system calendar equal to the notebook while the `calendarSync` setting is on. */
 export class SystemCalendarService {
+  readonly status = new StatusStore<SystemCalendarStatus>({ phase: "off" });
   private readonly task = new BackgroundTask((signal) => this.runPass(signal));
-  private readonly listeners = new Set<() => void>();
-  private status: SystemCalendarStatus = { phase: "off" };
   private needsFullPass = true;
 
   constructor(
@@ -80,38 +81,26 @@ export class SystemCalendarService {
   /** Asks for the permission. Resolves once the setting is stored, before any event is written. */
   async turnOn(): Promise<void> {
     if ((await this.calendarSync.requestPermission()) !== "granted") {
-      this.setStatus({ phase: "denied" });
+      this.status.set({ phase: "denied", wasRevoked: false });
       return;
     }
     this.task.cancel();
     await this.storeSetting(true, { isRemovalPending: false });
-    this.setStatus({ phase: "checking" });
+    this.status.set({ phase: "checking" });
     void this.syncNow();
   }
 
   async turnOff({ shouldRemoveEvents }: { shouldRemoveEvents: boolean }): Promise<void> {
     this.task.cancel();
     await this.storeSetting(false, { isRemovalPending: shouldRemoveEvents });
-    this.setStatus({ phase: "off" });
+    this.status.set({ phase: "off" });
     void this.syncNow();
   }
 
   async chooseCalendar(calendar: SystemCalendar): Promise<void> {
     await this.notebook.write((transaction) => updateCalendarState(transaction, { calendar }));
-    this.setStatus({ phase: "checking" });
+    this.status.set({ phase: "checking" });
     void this.syncNow();
-  }
-
-  readonly getStatus = (): SystemCalendarStatus => this.status;
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
-
-  private setStatus(status: SystemCalendarStatus): void {
-    this.status = status;
-    this.listeners.forEach((listener) => listener());
   }
 
   private storeSetting(isEnabled: boolean, state: Partial<CalendarState>): Promise<void> {
@@ -124,10 +113,10 @@ export class SystemCalendarService {
   private async runPass(signal: AbortSignal): Promise<void> {
     try {
       const status = await this.updateCalendar(signal);
-      if (status && !signal.aborted) this.setStatus(status);
+      if (status && !signal.aborted) this.status.set(status);
     } catch (error) {
       this.needsFullPass = true;
-      if (!signal.aborted) this.setStatus({ phase: "failed" });
+      if (!signal.aborted) this.status.set({ phase: "failed" });
       throw error;
     }
   }
@@ -136,13 +125,13 @@ export class SystemCalendarService {
   private async updateCalendar(signal: AbortSignal): Promise<SystemCalendarStatus | null> {
     const { calendarSync: isEnabled } = await this.notebook.read(selectDeviceSettings);
     const state = await this.notebook.read(selectCalendarState);
-    if (!isEnabled && !state.isRemovalPending && this.status.phase !== "denied") {
-      return { phase: "off" };
-    }
+    const isDenialShown = this.status.get().phase === "denied";
+    if (!isEnabled && !state.isRemovalPending && !isDenialShown) return { phase: "off" };
 
     if ((await this.calendarSync.getPermission()) !== "granted") {
       if (isEnabled) await this.storeSetting(false, {});
-      return this.status.phase === "denied" ? null : { phase: "denied" };
+      if (!isDenialShown) this.status.set({ phase: "denied", wasRevoked: isEnabled });
+      return null;
     }
     if (isEnabled) return this.writeEvents(state, signal);
     if (state.isRemovalPending) await this.removeEvents(state, signal);
@@ -186,7 +175,7 @@ export class SystemCalendarService {
     const { notebook, calendarSync } = this;
     const phase = mode === "removal" ? "removing" : "writing";
     const onProgress = (progress: Progress) => {
-      if (!signal.aborted) this.setStatus({ phase, ...progress });
+      if (!signal.aborted) this.status.set({ phase, ...progress });
     };
     return reconcileCalendar({ notebook, calendarSync, calendar, signal, onProgress }, mode);
   }

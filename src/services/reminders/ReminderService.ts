@@ -9,6 +9,7 @@ import { getFormatter } from "../../translations/formatter";
 import { i18n } from "../../translations/i18n";
 import { resolveLanguage } from "../../translations/languages";
 import { BackgroundTask } from "../BackgroundTask";
+import { StatusStore } from "../StatusStore";
 import { readUpcomingReminders, type Reminder, type UpcomingReminders } from "./upcomingReminders";
 
 const CHANGE_DELAY_MILLISECONDS = 500;
@@ -20,16 +21,15 @@ export interface ReminderStatus {
   /** Reminders are on, but the system does not allow notifications. */
   isBlocked: boolean;
   hasFailed: boolean;
-  nextReminder: Reminder | null;
+  nextFireAt: Date | null;
 }
 
 /** Keeps the nearest reminders scheduled while the `areRemindersEnabled` setting is on. */
 export class ReminderService {
+  readonly status = new StatusStore<ReminderStatus>({ isBlocked: false, hasFailed: false, nextFireAt: null });
   private readonly task = new BackgroundTask((signal) => this.runPass(signal));
-  private readonly listeners = new Set<() => void>();
   // Empty at launch, so everything is scheduled again: a force stop clears Android's alarms.
   private readonly scheduledReminders = new Map<string, Reminder>();
-  private status: ReminderStatus = { isBlocked: false, hasFailed: false, nextReminder: null };
 
   constructor(
     private readonly notebook: Notebook,
@@ -73,24 +73,11 @@ export class ReminderService {
     await this.refill();
   }
 
-  readonly getStatus = (): ReminderStatus => this.status;
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
-
-  private setStatus(status: ReminderStatus): void {
-    if (isEqual(status, this.status)) return;
-    this.status = status;
-    this.listeners.forEach((listener) => listener());
-  }
-
   private async runPass(signal: AbortSignal): Promise<void> {
     try {
       await this.updateReminders(signal);
     } catch (error) {
-      this.setStatus({ ...this.status, hasFailed: true });
+      this.status.set({ ...this.status.get(), hasFailed: true });
       throw error;
     }
   }
@@ -108,8 +95,8 @@ export class ReminderService {
     // A due reminder cannot be scheduled again, and its text may predate the passcode.
     const dueIds = settings.areReminderNamesHidden ? [] : upcoming.dueIds;
     await this.replaceScheduledReminders({ ...upcoming, dueIds });
-    const nextReminder = upcoming.reminders[0] ?? null;
-    this.setStatus({ isBlocked: isEnabled && !isActive, hasFailed: false, nextReminder });
+    const nextFireAt = upcoming.reminders[0]?.fireAt ?? null;
+    this.status.set({ isBlocked: isEnabled && !isActive, hasFailed: false, nextFireAt });
     if (isActive && !signal.aborted) this.task.schedule(REFILL_INTERVAL_MILLISECONDS);
   }
 
