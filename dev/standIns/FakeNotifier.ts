@@ -14,6 +14,7 @@ export class FakeNotifier implements Notifier {
   readonly scheduled = new Map<string, ScheduledNotification>();
   readonly calls: { method: "schedule" | "cancel"; id: string }[] = [];
   private readonly tapListeners = new Set<(id: string) => void>();
+  private launchTapId: string | null = null;
 
   async permission() {
     return this.permissionState;
@@ -39,11 +40,14 @@ export class FakeNotifier implements Notifier {
   }
 
   subscribeToTaps(listener: (id: string) => void) {
+    if (this.launchTapId !== null) listener(this.launchTapId);
+    this.launchTapId = null;
     this.tapListeners.add(listener);
     return () => void this.tapListeners.delete(listener);
   }
 
   tapNotification(id: string) {
+    if (this.tapListeners.size === 0) this.launchTapId = id;
     this.tapListeners.forEach((listener) => listener(id));
   }
 }
