@@ -1,6 +1,7 @@
 import type { StandIns } from "../standIns/createStandIns";
 import { BiometricsSection } from "./BiometricsSection";
 import { NotebookSection } from "./NotebookSection";
+import { PermissionSection } from "./PermissionSection";
 import { ScoreReaderSection } from "./ScoreReaderSection";
 
 export function DeveloperMenu({ standIns }: { standIns: StandIns | null }) {
@@ -10,6 +11,7 @@ export function DeveloperMenu({ standIns }: { standIns: StandIns | null }) {
       {standIns && (
         <>
           <BiometricsSection biometrics={standIns.biometrics} />
+          <PermissionSection {...standIns} />
           <ScoreReaderSection scoreReaders={standIns.scoreReaders} />
         </>
       )}

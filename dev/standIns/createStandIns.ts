@@ -1,4 +1,6 @@
+import { FakeCalendarSync } from "../../test/fakes/FakeCalendarSync";
 import { FakeBiometrics } from "./FakeBiometrics";
+import { FakeNotifier } from "./FakeNotifier";
 import { FakeScoreReaders } from "./FakeScoreReaders";
 
 /** Initial property values by stand-in, such as `{ biometrics: { enrolledType: null } }`. */
@@ -9,6 +11,8 @@ export type StandIns = ReturnType<typeof createStandIns>;
 export function createStandIns() {
   return {
     biometrics: new FakeBiometrics(),
+    calendarSync: new FakeCalendarSync(),
+    notifier: new FakeNotifier(),
     scoreReaders: new FakeScoreReaders(),
   };
 }

@@ -41,7 +41,10 @@ export async function selectTypesByDate(
   query: CalendarQuery,
 ): Promise<Record<string, CalendarItemType[]>> {
   const items = (await selectCalendarItems(reader, query)).filter(isTakingPlace);
-  return mapValues(groupBy(items, (item) => item.date), (dayItems) => uniq(dayItems.map(getItemType)));
+  return mapValues(
+    groupBy(items, (item) => item.date),
+    (dayItems) => uniq(dayItems.map(getItemType)),
+  );
 }
 
 export async function selectActivityIds(reader: SqlReader, courseId: string): Promise<string[]> {

@@ -9,6 +9,9 @@ export function useSystemSettingsAction(): { label: string; onPress: () => void 
   const { device } = useServices();
   return useMemo(() => {
     if (!device.openSystemSettings) return undefined;
-    return { label: t("common.openSystemSettings"), onPress: () => void device.openSystemSettings?.() };
+    return {
+      label: t("common.openSystemSettings"),
+      onPress: () => void device.openSystemSettings?.(),
+    };
   }, [device, t]);
 }

@@ -1,20 +1,45 @@
 import { layOutDay } from "./dayLayout";
 
 function layOutHours(hourRanges: [number, number][], maxLaneCount = 3) {
-  const spans = hourRanges.map(([start, end]) => ({ startMinute: start * 60, endMinute: end * 60 }));
-  return layOutDay(spans, maxLaneCount).map(({ startMinute, laneIndex, laneCount, isOverflow, items }) =>
-    `${startMinute / 60}h lane ${laneIndex + 1}/${laneCount}${isOverflow ? ` +${items.length}` : ""}`,
+  const spans = hourRanges.map(([start, end]) => ({
+    startMinute: start * 60,
+    endMinute: end * 60,
+  }));
+  return layOutDay(spans, maxLaneCount).map(
+    ({ startMinute, laneIndex, laneCount, isOverflow, items }) =>
+      `${startMinute / 60}h lane ${laneIndex + 1}/${laneCount}${isOverflow ? ` +${items.length}` : ""}`,
   );
 }
 
 test("consecutive items take the whole width", () => {
-  expect(layOutHours([[16, 17], [17, 18]])).toEqual(["16h lane 1/1", "17h lane 1/1"]);
+  expect(
+    layOutHours([
+      [16, 17],
+      [17, 18],
+    ]),
+  ).toEqual(["16h lane 1/1", "17h lane 1/1"]);
 });
 
 test("overlapping items stand side by side and reuse a free lane", () => {
-  expect(layOutHours([[16, 17], [16, 19], [17, 18]])).toEqual(["16h lane 1/2", "16h lane 2/2", "17h lane 2/2"]);
+  expect(
+    layOutHours([
+      [16, 17],
+      [16, 19],
+      [17, 18],
+    ]),
+  ).toEqual(["16h lane 1/2", "16h lane 2/2", "17h lane 2/2"]);
 });
 
 test("items past the last lane are counted by hour", () => {
-  expect(layOutHours([[16, 18], [16, 17], [16.5, 17], [17, 18]], 2)).toEqual(["16h lane 1/2", "16h lane 2/2 +2", "17h lane 2/2 +1"]);
+  expect(
+    layOutHours(
+      [
+        [16, 18],
+        [16, 17],
+        [16.5, 17],
+        [17, 18],
+      ],
+      2,
+    ),
+  ).toEqual(["16h lane 1/2", "16h lane 2/2 +2", "17h lane 2/2 +1"]);
 });

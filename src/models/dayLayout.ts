@@ -21,7 +21,10 @@ interface Cluster<Item> extends TimeSpan {
 }
 
 /** Puts overlapping items side by side. Past `maxLaneCount`, the last lane sums them up by hour. */
-export function layOutDay<Item extends TimeSpan>(items: Item[], maxLaneCount: number): DayBlock<Item>[] {
+export function layOutDay<Item extends TimeSpan>(
+  items: Item[],
+  maxLaneCount: number,
+): DayBlock<Item>[] {
   return buildClusters(items).flatMap((cluster) => {
     const laneCount = Math.min(cluster.lanes.length, maxLaneCount);
     const shownLaneCount = cluster.lanes.length > maxLaneCount ? laneCount - 1 : laneCount;

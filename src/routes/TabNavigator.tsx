@@ -2,9 +2,11 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
 import { useWindowLayout } from "../hooks/useWindowLayout";
 import { CalendarScreen } from "../screens/calendar/CalendarScreen";
+import { useRevokedCalendarToast } from "../screens/calendar/useRevokedCalendarToast";
 import { GroupsScreen } from "../screens/groups/GroupsScreen";
 import { HomeScreen } from "../screens/home/HomeScreen";
 import { MoreScreen } from "../screens/more/MoreScreen";
+import { useReminderTaps } from "../screens/reminders/useReminderTaps";
 import { RepertoireScreen } from "../screens/repertoire/RepertoireScreen";
 import { StudentsScreen } from "../screens/students/StudentsScreen";
 import { TabBar, type TabName } from "./TabBar";
@@ -15,6 +17,9 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
   const { isWide } = useWindowLayout();
+  useReminderTaps();
+  useRevokedCalendarToast();
+
   return (
     <Tab.Navigator
       tabBar={(tabBarProps) => <TabBar {...tabBarProps} isSidebar={isWide} />}

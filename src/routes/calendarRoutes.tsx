@@ -1,3 +1,5 @@
+import { SystemCalendarScreen } from "../screens/calendar/SystemCalendarScreen";
+import { RemindersScreen } from "../screens/reminders/RemindersScreen";
 import type { FeatureRoutes } from "./featureRoutes";
 
 export type CalendarParamList = {
@@ -5,4 +7,7 @@ export type CalendarParamList = {
   SystemCalendar: undefined;
 };
 
-export const calendarRoutes: FeatureRoutes<CalendarParamList> = {};
+export const calendarRoutes: FeatureRoutes<CalendarParamList> = {
+  Reminders: { component: RemindersScreen, path: "settings/reminders" },
+  SystemCalendar: { component: SystemCalendarScreen, path: "settings/calendar" },
+};

@@ -9,6 +9,8 @@ const DATE_STYLES = {
   numeric: { day: "2-digit", month: "2-digit", year: "numeric" },
   /** 11 Jan */
   short: { day: "numeric", month: "short" },
+  /** 11 January */
+  dayMonth: { day: "numeric", month: "long" },
   /** 11 Jan 2027 */
   medium: { day: "numeric", month: "short", year: "numeric" },
   /** 11 January 2027 */

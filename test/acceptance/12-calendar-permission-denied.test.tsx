@@ -12,12 +12,17 @@ function createServicesWithoutPermission() {
 }
 
 test("with calendar sync on and the permission denied, the toggle turns off with a message", async () => {
-  const app = await renderApp({ services: createServicesWithoutPermission(), deviceSettings: { calendarSync: true } });
+  const app = await renderApp({
+    services: createServicesWithoutPermission(),
+    deviceSettings: { calendarSync: true },
+  });
 
   await app.openTab("Calendar");
 
   expect((await screen.findAllByText(DENIED_MESSAGE))[0]).toBeOnTheScreen();
-  expect(await screen.findByRole("switch", { name: "System calendar", checked: false })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole("switch", { name: "System calendar", checked: false }),
+  ).toBeOnTheScreen();
 });
 
 test("denying the permission leaves the toggle off and offers the system settings", async () => {

@@ -98,8 +98,13 @@ export class FakeExpoCalendar {
     const [start, end] = [rangeStart.toISOString(), rangeEnd.toISOString()];
     return [...this.events.values()].filter((event) =>
       this.platform === "ios"
-        ? (!calendar || event.calendarId === calendarId) && event.endDate > start && event.startDate < end
-        : calendar?.isVisible && event.calendarId === calendarId && event.startDate >= start && event.endDate <= end,
+        ? (!calendar || event.calendarId === calendarId) &&
+          event.endDate > start &&
+          event.startDate < end
+        : calendar?.isVisible &&
+          event.calendarId === calendarId &&
+          event.startDate >= start &&
+          event.endDate <= end,
     );
   };
 

@@ -24,7 +24,11 @@ test("holiday", async ({ app, capture }) => {
 });
 
 test("empty and denied", async ({ app, capture }) => {
-  await app.open({ records: {}, path: "calendar", standIns: { calendarSync: { permissionState: "denied" } } });
+  await app.open({
+    records: {},
+    path: "calendar",
+    standIns: { calendarSync: { permissionState: "denied" } },
+  });
   await app.press(app.t("systemCalendar.title"), "switch");
   await capture("permission denied");
   await app.press(app.t("calendar.views.agenda"), "radio");
@@ -32,7 +36,11 @@ test("empty and denied", async ({ app, capture }) => {
 });
 
 test("system calendar settings", async ({ app, capture }) => {
-  await app.open({ notebook: "demo", path: "settings/calendar", standIns: { calendarSync: { acceptsNewCalendars: false } } });
+  await app.open({
+    notebook: "demo",
+    path: "settings/calendar",
+    standIns: { calendarSync: { acceptsNewCalendars: false } },
+  });
   await app.press(app.t("systemCalendar.title"), "switch");
   await app.press(app.t("systemCalendar.chooseCalendar"));
   await capture("choose a calendar");
@@ -42,7 +50,11 @@ test("system calendar settings", async ({ app, capture }) => {
 });
 
 test("reminders", async ({ app, capture }) => {
-  await app.open({ notebook: "demo", path: "settings/reminders", standIns: { notifier: { permissionState: "denied" } } });
+  await app.open({
+    notebook: "demo",
+    path: "settings/reminders",
+    standIns: { notifier: { permissionState: "denied" } },
+  });
   await app.press(app.t("reminders.enable"), "switch");
   await capture("reminders blocked");
 });

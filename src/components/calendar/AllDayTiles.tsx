@@ -14,7 +14,9 @@ export function AllDayTiles({ day, onOpenItem, onOpenDay }: WeekHandlers & { day
   const formatter = useFormatter();
   const { date, marks, assessments } = day;
   const hasOverflow = assessments.length > MAX_ASSESSMENT_TILES;
-  const shownAssessments = hasOverflow ? assessments.slice(0, MAX_ASSESSMENT_TILES - 1) : assessments;
+  const shownAssessments = hasOverflow
+    ? assessments.slice(0, MAX_ASSESSMENT_TILES - 1)
+    : assessments;
 
   return (
     <View className="flex-1 gap-0.5 px-px">

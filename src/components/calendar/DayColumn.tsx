@@ -67,7 +67,9 @@ export function DayColumn({ day, width, isToday, onOpenItem, onOpenDay }: DayCol
         key={index}
         label={getTileLabel(item)}
         aria-label={getTileAccessibleName(item, formatter)}
-        detail={hasDetail ? joinDetails(formatter.formatTime(activity.start), activity.room) : undefined}
+        detail={
+          hasDetail ? joinDetails(formatter.formatTime(activity.start), activity.room) : undefined
+        }
         icon={getTileIcon(activity)}
         tone={isCancelled ? "neutral" : activity.type}
         isStruckThrough={isCancelled}

@@ -32,14 +32,21 @@ export function GridTile({
   style,
 }: GridTileProps) {
   const { foreground, mutedClassName, solidClassName } = TONES[tone];
-  const textProps = { variant: "tiny", color: foreground, maxFontSizeMultiplier: GRID_FONT_SCALE_LIMIT } as const;
+  const textProps = {
+    variant: "tiny",
+    color: foreground,
+    maxFontSizeMultiplier: GRID_FONT_SCALE_LIMIT,
+  } as const;
   return (
     <Pressable
       role="button"
       aria-label={accessibleName}
       onPress={onPress}
       style={style}
-      className={clsx("min-h-6 overflow-hidden rounded-md py-1 pl-1.5 active:opacity-60", mutedClassName)}
+      className={clsx(
+        "min-h-6 overflow-hidden rounded-md py-1 pl-1.5 active:opacity-60",
+        mutedClassName,
+      )}
     >
       <View className={clsx("absolute inset-y-0 left-0 w-[3px]", solidClassName)} />
       <AppText

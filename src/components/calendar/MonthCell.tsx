@@ -23,7 +23,15 @@ interface MonthCellProps {
   onPress: () => void;
 }
 
-export function MonthCell({ date, types, marks, isToday, isSelected, isInMonth, onPress }: MonthCellProps) {
+export function MonthCell({
+  date,
+  types,
+  marks,
+  isToday,
+  isSelected,
+  isInMonth,
+  onPress,
+}: MonthCellProps) {
   const formatter = useFormatter();
   const holiday = marks.find((mark) => mark.kind === "holiday")?.period;
   const termMark = marks.find((mark) => mark.kind !== "holiday");
@@ -49,7 +57,10 @@ export function MonthCell({ date, types, marks, isToday, isSelected, isInMonth, 
       <DayNumber date={date} isToday={isToday} isSelected={isSelected} isMuted={!isInMonth} />
       <View className="flex-row gap-0.5">
         {uniq(types.map(getItemTone)).map((tone) => (
-          <View key={tone} className={clsx("h-[5px] w-[5px] rounded-full", TONES[tone].solidClassName)} />
+          <View
+            key={tone}
+            className={clsx("h-[5px] w-[5px] rounded-full", TONES[tone].solidClassName)}
+          />
         ))}
       </View>
       {termMark && (

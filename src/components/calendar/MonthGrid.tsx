@@ -22,7 +22,14 @@ interface MonthGridProps {
   onSelectDate: (date: string) => void;
 }
 
-export function MonthGrid({ course, range, selectedDate, today, typesByDate, onSelectDate }: MonthGridProps) {
+export function MonthGrid({
+  course,
+  range,
+  selectedDate,
+  today,
+  typesByDate,
+  onSelectDate,
+}: MonthGridProps) {
   const formatter = useFormatter();
   return (
     <View className="gap-0.5 rounded-card bg-surface px-1.5 py-2" style={CARD_SHADOW}>

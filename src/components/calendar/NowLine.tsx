@@ -6,5 +6,10 @@ import { POINTS_PER_MINUTE } from "./calendarStyles";
 
 export function NowLine() {
   const top = getMinuteOfDay(getTimePart(useNow())) * POINTS_PER_MINUTE;
-  return <View className="pointer-events-none absolute inset-x-0 -mt-px h-0.5 bg-action" style={{ top }} />;
+  return (
+    <View
+      className="pointer-events-none absolute inset-x-0 -mt-px h-0.5 bg-action"
+      style={{ top }}
+    />
+  );
 }

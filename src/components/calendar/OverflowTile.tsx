@@ -23,7 +23,13 @@ export function OverflowTile({ itemCount, date, onPress, style }: OverflowTilePr
       style={style}
       className="min-h-6 items-center rounded-md bg-surface-muted py-1 active:opacity-60"
     >
-      <AppText variant="tiny" weight="semibold" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1}>
+      <AppText
+        variant="tiny"
+        weight="semibold"
+        color="textMuted"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1}
+      >
         +{itemCount}
       </AppText>
     </Pressable>

@@ -16,7 +16,13 @@ const PLANNING_STEP_MINUTES = 30;
 const MAX_TAP_DISTANCE = 10;
 const HOURS_BEFORE_NOW = 1;
 const HOUR_LABEL_CLEARANCE = 12;
-const COLUMNS_STYLE = { position: "absolute", top: 0, bottom: 0, left: HOUR_GUTTER_WIDTH, right: 4 } as const;
+const COLUMNS_STYLE = {
+  position: "absolute",
+  top: 0,
+  bottom: 0,
+  left: HOUR_GUTTER_WIDTH,
+  right: 4,
+} as const;
 
 interface WeekGridProps extends WeekHandlers {
   days: WeekDay[];
@@ -74,14 +80,23 @@ export function WeekGrid({ days, today, onPlan, ...handlers }: WeekGridProps) {
               onLayout={(event) => handleLayout(event.nativeEvent.layout.width)}
             >
               {days.map((day, index) => (
-                <View key={index} className={clsx("flex-1 opacity-40", isHoliday(day) && "bg-success-muted")} />
+                <View
+                  key={index}
+                  className={clsx("flex-1 opacity-40", isHoliday(day) && "bg-success-muted")}
+                />
               ))}
             </View>
           </GestureDetector>
           <HourLines />
           <View className="flex-row" style={COLUMNS_STYLE} pointerEvents="box-none">
             {days.map((day, index) => (
-              <DayColumn key={index} day={day} width={columnWidth} isToday={day.date === today} {...handlers} />
+              <DayColumn
+                key={index}
+                day={day}
+                width={columnWidth}
+                isToday={day.date === today}
+                {...handlers}
+              />
             ))}
           </View>
         </View>

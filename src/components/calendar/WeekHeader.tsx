@@ -28,7 +28,11 @@ export function WeekHeader({ days, today, ...handlers }: WeekHeaderProps) {
             onPress={() => handlers.onOpenDay(date)}
             className="flex-1 items-center gap-0.5 pb-0.5 active:opacity-60"
           >
-            <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={GRID_FONT_SCALE_LIMIT}>
+            <AppText
+              variant="caption"
+              numberOfLines={1}
+              maxFontSizeMultiplier={GRID_FONT_SCALE_LIMIT}
+            >
               {formatter.formatWeekday(getWeekday(date), "short")}
             </AppText>
             <DayNumber date={date} isToday={date === today} />

@@ -16,12 +16,15 @@ function getShortName({ firstName, lastName }: Student): string {
 export function getTileLabel(item: CalendarItem): string {
   if (item.kind === "assessment") return getShortName(item.student);
   if (item.activity.title) return item.activity.title;
-  return item.target.kind === "student" ? getShortName(item.target.student) : item.target.group.name;
+  return item.target.kind === "student"
+    ? getShortName(item.target.student)
+    : item.target.group.name;
 }
 
 export function getTileAccessibleName(item: CalendarItem, formatter: Formatter): string {
   const title = getItemTitle(item);
-  if (item.kind === "assessment") return joinDetails(title, formatter.formatDate(item.date, "weekdayLong"));
+  if (item.kind === "assessment")
+    return joinDetails(title, formatter.formatDate(item.date, "weekdayLong"));
   const { start, room, status } = item.activity;
   return joinDetails(
     title,

@@ -2,7 +2,13 @@ import { groupBy } from "es-toolkit";
 
 import type { ActivityItem, AssessmentItem, CalendarItem } from "../../models/calendarItem";
 import type { Course } from "../../models/course";
-import { type DateRange, getMinuteOfDay, getTimePart, getWeekday, listDates } from "../../models/dates";
+import {
+  type DateRange,
+  getMinuteOfDay,
+  getTimePart,
+  getWeekday,
+  listDates,
+} from "../../models/dates";
 import type { TimeSpan } from "../../models/dayLayout";
 import { listPeriodMarks, type PeriodMark } from "../../models/periodMarks";
 import { MINUTES_PER_DAY } from "./calendarStyles";
@@ -51,7 +57,13 @@ export function isHoliday({ marks }: Pick<WeekDay, "marks">): boolean {
 /** An activity that runs past midnight is drawn up to it. */
 function toTimedItem(item: ActivityItem): TimedItem {
   const { start, durationMin } = item.activity;
-  const startMinute = Math.min(getMinuteOfDay(getTimePart(start)), MINUTES_PER_DAY - MIN_TILE_MINUTES);
-  const endMinute = Math.min(startMinute + Math.max(durationMin, MIN_TILE_MINUTES), MINUTES_PER_DAY);
+  const startMinute = Math.min(
+    getMinuteOfDay(getTimePart(start)),
+    MINUTES_PER_DAY - MIN_TILE_MINUTES,
+  );
+  const endMinute = Math.min(
+    startMinute + Math.max(durationMin, MIN_TILE_MINUTES),
+    MINUTES_PER_DAY,
+  );
   return { item, startMinute, endMinute };
 }

@@ -5,7 +5,9 @@ import { createSystemDialogs } from "../common/createSystemDialogs";
 import { createNativeCalendarSync } from "./createNativeCalendarSync";
 
 jest.mock("expo-calendar/legacy", () => {
-  const fakes = jest.requireActual<{ FakeExpoCalendar: new () => object }>("../../../test/fakes/FakeExpoCalendar");
+  const fakes = jest.requireActual<{ FakeExpoCalendar: new () => object }>(
+    "../../../test/fakes/FakeExpoCalendar",
+  );
   return Object.assign(new fakes.FakeExpoCalendar(), { __esModule: true });
 });
 jest.mock("expo-localization", () => ({ getCalendars: () => [{ timeZone: "Europe/Madrid" }] }));
@@ -41,7 +43,9 @@ describe.each(["ios", "android"] as const)("on %s", (platform) => {
   });
 
   test("a new calendar is listed and visible", async () => {
-    expect(await calendarSync.listWritableCalendars()).toMatchObject([{ id: calendarId, title: "Ledgerline", isVisible: true }]);
+    expect(await calendarSync.listWritableCalendars()).toMatchObject([
+      { id: calendarId, title: "Ledgerline", isVisible: true },
+    ]);
   });
 
   test("a read-only calendar is not listed", async () => {
@@ -64,7 +68,14 @@ describe.each(["ios", "android"] as const)("on %s", (platform) => {
     await calendarSync.upsert(calendarId, id, { ...CLASS, title: "Exam" });
 
     expect([...nativeModule.events.values()]).toMatchObject([
-      { id, title: "Exam", location: "Room 12", notes: "marker", timeZone: "Europe/Madrid", alarms: [{ relativeOffset: -30 }] },
+      {
+        id,
+        title: "Exam",
+        location: "Room 12",
+        notes: "marker",
+        timeZone: "Europe/Madrid",
+        alarms: [{ relativeOffset: -30 }],
+      },
     ]);
   });
 
@@ -130,13 +141,19 @@ describe("choosing an iOS account", () => {
   beforeEach(() => nativeModule.reset("ios"));
 
   test("a renamed iCloud account is preferred to the local one", async () => {
-    nativeModule.sources = [local, google, { ...google, id: "icloud", name: "Casa", behavior: "accepts" }];
+    nativeModule.sources = [
+      local,
+      google,
+      { ...google, id: "icloud", name: "Casa", behavior: "accepts" },
+    ];
     expect(await calendarSync.createCalendar("Ledgerline")).toMatchObject({ accountName: "Casa" });
   });
 
   test("the local account is used when the others refuse", async () => {
     nativeModule.sources = [local, google];
-    expect(await calendarSync.createCalendar("Ledgerline")).toMatchObject({ accountName: "Default" });
+    expect(await calendarSync.createCalendar("Ledgerline")).toMatchObject({
+      accountName: "Default",
+    });
   });
 
   test("a calendar that the system hides is deleted again", async () => {

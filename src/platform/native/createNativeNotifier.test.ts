@@ -45,9 +45,11 @@ jest.mock("expo-notifications", () => {
     setNotificationHandler: (handler: typeof mockDevice.handler) => (mockDevice.handler = handler),
     async scheduleNotificationAsync(request: NativeRequest) {
       const isPast = request.trigger.date.getTime() <= Date.now();
-      if (isPast && mockDevice.platform === "ios") throw new Error("ERR_NOTIFICATIONS_FAILED_TO_SCHEDULE");
+      if (isPast && mockDevice.platform === "ios")
+        throw new Error("ERR_NOTIFICATIONS_FAILED_TO_SCHEDULE");
       // A trigger without a type fires at once, so it never becomes pending.
-      if (!isPast && request.trigger.type) mockDevice.pendingRequests.set(request.identifier, request);
+      if (!isPast && request.trigger.type)
+        mockDevice.pendingRequests.set(request.identifier, request);
     },
     cancelScheduledNotificationAsync: async (id: string) => mockDevice.pendingRequests.delete(id),
     getAllScheduledNotificationsAsync: async () => [...mockDevice.pendingRequests.values()],
@@ -87,7 +89,10 @@ describe.each(["ios", "android"] as const)("on %s", (platform) => {
 
   test("a notification is shown while the app is in the foreground", async () => {
     createNotifier();
-    expect(await mockDevice.handler?.handleNotification()).toMatchObject({ shouldShowBanner: true, shouldShowList: true });
+    expect(await mockDevice.handler?.handleNotification()).toMatchObject({
+      shouldShowBanner: true,
+      shouldShowList: true,
+    });
   });
 
   test("the tap that launched the app is reported once", () => {
@@ -104,5 +109,7 @@ test("on Android a notification uses the channel that was created for it", async
   const notifier = createNotifier();
   await notifier.requestPermission("Reminders");
   await notifier.schedule("first", getDateInOneHour(), "Class", "");
-  expect(mockDevice.channelIds).toContain(mockDevice.pendingRequests.get("first")?.trigger.channelId);
+  expect(mockDevice.channelIds).toContain(
+    mockDevice.pendingRequests.get("first")?.trigger.channelId,
+  );
 });

@@ -42,7 +42,11 @@ export function AgendaView({ scope, date, onShowNext }: AgendaViewProps) {
             <EmptyState
               title={t("calendar.nothingPlanned")}
               message={isFiltered ? t("calendar.noMatchHint") : t("calendar.nothingPlannedHint")}
-              action={{ label: t("calendar.planActivity"), variant: "tonal", onPress: () => planActivityOn(date) }}
+              action={{
+                label: t("calendar.planActivity"),
+                variant: "tonal",
+                onPress: () => planActivityOn(date),
+              }}
             />
           }
           footer={<Button variant="text" label={t("calendar.next.agenda")} onPress={onShowNext} />}

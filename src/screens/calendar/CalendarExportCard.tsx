@@ -21,7 +21,9 @@ export function CalendarExportCard() {
     setIsExporting(true);
     try {
       const count = await exportCalendarFile(notebook, services, course);
-      showToast(count > 0 ? t("systemCalendar.exported", { count }) : t("systemCalendar.nothingToExport"));
+      showToast(
+        count > 0 ? t("systemCalendar.exported", { count }) : t("systemCalendar.nothingToExport"),
+      );
     } catch {
       showToast(t("systemCalendar.exportFailed"));
     }

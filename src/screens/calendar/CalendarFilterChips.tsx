@@ -41,7 +41,11 @@ export function CalendarFilterChips({ filter, onChange }: CalendarFilterChipsPro
     () =>
       [...(students ?? [])]
         .sort(createNameComparator(language, nameOrder))
-        .map((student) => ({ value: student.id, label: getFullName(student), description: student.instrument })),
+        .map((student) => ({
+          value: student.id,
+          label: getFullName(student),
+          description: student.instrument,
+        })),
     [students, language, nameOrder],
   );
   const groupOptions = groups
@@ -50,7 +54,9 @@ export function CalendarFilterChips({ filter, onChange }: CalendarFilterChipsPro
 
   function filterByStudent(studentId: string | null) {
     if (studentId === null) return onChange({ type });
-    const groupIds = groups.filter((group) => group.studentIds.includes(studentId)).map((group) => group.id);
+    const groupIds = groups
+      .filter((group) => group.studentIds.includes(studentId))
+      .map((group) => group.id);
     onChange({ type, studentId, targetIds: [studentId, ...groupIds] });
   }
 
@@ -62,12 +68,19 @@ export function CalendarFilterChips({ filter, onChange }: CalendarFilterChipsPro
         value={type ?? null}
         onChange={(value) => onChange({ ...filter, type: value ?? undefined })}
       />
-      <FilterChip label={t("common.student")} options={studentOptions} value={filter.studentId ?? null} onChange={filterByStudent} />
+      <FilterChip
+        label={t("common.student")}
+        options={studentOptions}
+        value={filter.studentId ?? null}
+        onChange={filterByStudent}
+      />
       <FilterChip
         label={t("common.group")}
         options={groupOptions}
         value={filter.groupId ?? null}
-        onChange={(groupId) => onChange(groupId === null ? { type } : { type, groupId, targetIds: [groupId] })}
+        onChange={(groupId) =>
+          onChange(groupId === null ? { type } : { type, groupId, targetIds: [groupId] })
+        }
       />
     </ChipRow>
   );

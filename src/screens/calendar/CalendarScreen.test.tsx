@@ -3,21 +3,42 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 
 import { createFakeServices } from "../../../test/fakes/createFakeServices";
 import { buildHarmonyRecord, SHORT_COURSE } from "../../../test/support/calendarRecords";
-import { buildTestActivity, buildTestGroup, buildTestSlot, buildTestStudent } from "../../../test/support/recordBuilders";
+import {
+  buildTestActivity,
+  buildTestGroup,
+  buildTestSlot,
+  buildTestStudent,
+} from "../../../test/support/recordBuilders";
 import { renderApp } from "../../../test/support/renderApp";
 import { HOUR_HEIGHT } from "../../components/calendar/calendarStyles";
 import { createId } from "../../models/ids";
 import { navigationRef } from "../../routes/navigationRef";
 
 const lucia = buildTestStudent({ classSlots: [buildTestSlot()] });
-const noah = buildTestStudent({ firstName: "Noah", lastName: "Weber", classSlots: [buildTestSlot({ weekday: 2 })] });
+const noah = buildTestStudent({
+  firstName: "Noah",
+  lastName: "Weber",
+  classSlots: [buildTestSlot({ weekday: 2 })],
+});
 const trio = buildTestGroup({ studentIds: [lucia.id], slots: [buildTestSlot({ weekday: 3 })] });
-const holiday = { id: createId(), name: "Winter break", startDate: "2027-01-18", endDate: "2027-01-19" };
+const holiday = {
+  id: createId(),
+  name: "Winter break",
+  startDate: "2027-01-18",
+  endDate: "2027-01-19",
+};
 const RECORDS = {
   course: [{ ...SHORT_COURSE, holidays: [holiday] }],
   student: [lucia, noah],
   group: [trio],
-  activity: [buildTestActivity({ groupId: trio.id, type: "concert", title: "Gala", start: "2027-01-23T19:00" })],
+  activity: [
+    buildTestActivity({
+      groupId: trio.id,
+      type: "concert",
+      title: "Gala",
+      start: "2027-01-23T19:00",
+    }),
+  ],
   subjectRecord: [buildHarmonyRecord(noah, "2027-01-14")],
 };
 
@@ -49,7 +70,10 @@ test("a tap on an empty time plans an activity there", async () => {
   fireGestureHandler(getByGestureTestId("empty-time-tap"), [{ x: 1, y: 10.75 * HOUR_HEIGHT }]);
 
   await waitFor(() =>
-    expect(navigationRef.getCurrentRoute()).toMatchObject({ name: "ActivityForm", params: { start: "2027-01-11T10:30" } }),
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: "ActivityForm",
+      params: { start: "2027-01-11T10:30" },
+    }),
   );
 });
 

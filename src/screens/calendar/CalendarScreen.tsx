@@ -13,7 +13,12 @@ import { useFormatter } from "../../hooks/useFormatter";
 import { useToday } from "../../hooks/useNow";
 import { useServices } from "../../hooks/useServices";
 import { useWindowLayout } from "../../hooks/useWindowLayout";
-import { addPeriods, CALENDAR_VIEWS, type CalendarView, getVisibleRange } from "../../models/calendarPeriod";
+import {
+  addPeriods,
+  CALENDAR_VIEWS,
+  type CalendarView,
+  getVisibleRange,
+} from "../../models/calendarPeriod";
 import { isDateInRange } from "../../models/dates";
 import { useDeviceSettings, useUpdateDeviceSettingsMutation } from "../../store/settingsApi";
 import { AgendaView } from "./AgendaView";
@@ -58,7 +63,11 @@ export function CalendarScreen() {
       action={
         <View className="flex-row items-center">
           {!isOnToday && (
-            <IconButton icon="today" label={t("common.today")} onPress={() => setSelectedDate(null)} />
+            <IconButton
+              icon="today"
+              label={t("common.today")}
+              onPress={() => setSelectedDate(null)}
+            />
           )}
           <IconButton
             icon={filter ? "filter-list-off" : "filter-list"}
@@ -75,15 +84,28 @@ export function CalendarScreen() {
             <View className="flex-1">
               <SegmentedControl
                 label={t("calendar.view")}
-                options={CALENDAR_VIEWS.map((value) => ({ value, label: t(`calendar.views.${value}`) }))}
+                options={CALENDAR_VIEWS.map((value) => ({
+                  value,
+                  label: t(`calendar.views.${value}`),
+                }))}
                 value={view}
                 onChange={showView}
               />
             </View>
             {(isWide || isDesktop) && (
               <>
-                <IconButton icon="chevron-left" variant="surface" label={t(`calendar.previous.${view}`)} onPress={() => movePeriod(-1)} />
-                <IconButton icon="chevron-right" variant="surface" label={t(`calendar.next.${view}`)} onPress={() => movePeriod(1)} />
+                <IconButton
+                  icon="chevron-left"
+                  variant="surface"
+                  label={t(`calendar.previous.${view}`)}
+                  onPress={() => movePeriod(-1)}
+                />
+                <IconButton
+                  icon="chevron-right"
+                  variant="surface"
+                  label={t(`calendar.next.${view}`)}
+                  onPress={() => movePeriod(1)}
+                />
               </>
             )}
           </View>
@@ -94,8 +116,12 @@ export function CalendarScreen() {
       <View className="flex-1 overflow-hidden pb-2.5 pt-1">
         <SwipeArea isEnabled={!isDesktop} onSwipe={movePeriod}>
           {view === "week" && <WeekView scope={scope} date={date} onOpenDay={openDay} />}
-          {view === "month" && <MonthView scope={scope} date={date} onSelectDate={setSelectedDate} />}
-          {view === "agenda" && <AgendaView scope={scope} date={date} onShowNext={() => movePeriod(1)} />}
+          {view === "month" && (
+            <MonthView scope={scope} date={date} onSelectDate={setSelectedDate} />
+          )}
+          {view === "agenda" && (
+            <AgendaView scope={scope} date={date} onShowNext={() => movePeriod(1)} />
+          )}
         </SwipeArea>
       </View>
       <View className="px-4 pb-3">

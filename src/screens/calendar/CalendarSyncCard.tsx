@@ -9,7 +9,10 @@ import { CardList } from "../../components/lists/CardList";
 import { SwitchRow } from "../../components/lists/SwitchRow";
 import { useActionSheet } from "../../hooks/useActionSheet";
 import { useFormatter } from "../../hooks/useFormatter";
-import type { SystemCalendarService, SystemCalendarStatus } from "../../services/calendar/SystemCalendarService";
+import type {
+  SystemCalendarService,
+  SystemCalendarStatus,
+} from "../../services/calendar/SystemCalendarService";
 import { useDeviceSettings } from "../../store/settingsApi";
 import type { Formatter } from "../../translations/formatter";
 import { i18n } from "../../translations/i18n";
@@ -21,9 +24,15 @@ function describeStatus(status: SystemCalendarStatus, formatter: Formatter): str
       return i18n.t("systemCalendar.checking");
     case "writing":
     case "removing":
-      return i18n.t(`systemCalendar.${status.phase}`, { doneCount: status.doneCount, totalCount: status.totalCount });
+      return i18n.t(`systemCalendar.${status.phase}`, {
+        doneCount: status.doneCount,
+        totalCount: status.totalCount,
+      });
     case "upToDate":
-      return i18n.t("systemCalendar.upToDate", { count: status.eventCount, time: formatter.formatTime(status.updatedAt) });
+      return i18n.t("systemCalendar.upToDate", {
+        count: status.eventCount,
+        time: formatter.formatTime(status.updatedAt),
+      });
     default:
       return undefined;
   }
@@ -37,7 +46,8 @@ export function CalendarSyncCard({ service }: { service: SystemCalendarService }
   const status = useSyncExternalStore(service.status.subscribe, service.status.get);
 
   const turnOn = () => void service.turnOn().catch(showSaveError);
-  const turnOff = (shouldRemoveEvents: boolean) => void service.turnOff({ shouldRemoveEvents }).catch(showSaveError);
+  const turnOff = (shouldRemoveEvents: boolean) =>
+    void service.turnOff({ shouldRemoveEvents }).catch(showSaveError);
 
   function confirmTurnOff() {
     showActionSheet({
@@ -74,7 +84,10 @@ export function CalendarSyncCard({ service }: { service: SystemCalendarService }
           />
           {"totalCount" in status && status.doneCount > 0 && (
             <View className="absolute inset-x-0 bottom-0">
-              <ProgressBar label={t("systemCalendar.title")} progress={status.doneCount / status.totalCount} />
+              <ProgressBar
+                label={t("systemCalendar.title")}
+                progress={status.doneCount / status.totalCount}
+              />
             </View>
           )}
         </View>

@@ -5,7 +5,10 @@ import { Banner } from "../../components/feedback/Banner";
 import { showSaveError } from "../../components/feedback/showSaveError";
 import { SelectSheet } from "../../components/sheets/SelectSheet";
 import { useSystemSettingsAction } from "../../hooks/useSystemSettingsAction";
-import type { SystemCalendarService, SystemCalendarStatus } from "../../services/calendar/SystemCalendarService";
+import type {
+  SystemCalendarService,
+  SystemCalendarStatus,
+} from "../../services/calendar/SystemCalendarService";
 
 interface CalendarSyncProblemProps {
   service: SystemCalendarService;
@@ -19,13 +22,17 @@ export function CalendarSyncProblem({ service, status }: CalendarSyncProblemProp
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const retryAction = { label: t("common.retry"), onPress: () => void service.syncNow() };
 
-  if (status.phase === "denied") return <Banner message={t("systemCalendar.denied")} action={settingsAction} />;
-  if (status.phase === "failed") return <Banner tone="danger" message={t("systemCalendar.failed")} action={retryAction} />;
-  if (status.phase === "hidden") return <Banner message={t("systemCalendar.hidden", { name: status.calendar.title })} />;
+  if (status.phase === "denied")
+    return <Banner message={t("systemCalendar.denied")} action={settingsAction} />;
+  if (status.phase === "failed")
+    return <Banner tone="danger" message={t("systemCalendar.failed")} action={retryAction} />;
+  if (status.phase === "hidden")
+    return <Banner message={t("systemCalendar.hidden", { name: status.calendar.title })} />;
   if (status.phase !== "needsCalendar") return null;
 
   const { calendars } = status;
-  if (calendars.length === 0) return <Banner message={t("systemCalendar.noCalendars")} action={retryAction} />;
+  if (calendars.length === 0)
+    return <Banner message={t("systemCalendar.noCalendars")} action={retryAction} />;
 
   function chooseCalendar(calendarId: string) {
     const calendar = calendars.find(({ id }) => id === calendarId);
@@ -41,7 +48,11 @@ export function CalendarSyncProblem({ service, status }: CalendarSyncProblemProp
       {isPickerOpen && (
         <SelectSheet
           title={t("systemCalendar.chooseCalendar")}
-          options={calendars.map(({ id, title, accountName }) => ({ value: id, label: title, description: accountName }))}
+          options={calendars.map(({ id, title, accountName }) => ({
+            value: id,
+            label: title,
+            description: accountName,
+          }))}
           value={null}
           onSelect={chooseCalendar}
           onClose={() => setIsPickerOpen(false)}

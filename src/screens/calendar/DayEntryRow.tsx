@@ -1,6 +1,10 @@
 import { useTranslation } from "react-i18next";
 
-import { getItemTone, ITEM_ICONS, PERIOD_MARK_ICONS } from "../../components/calendar/calendarStyles";
+import {
+  getItemTone,
+  ITEM_ICONS,
+  PERIOD_MARK_ICONS,
+} from "../../components/calendar/calendarStyles";
 import { IconTile } from "../../components/icons/IconTile";
 import { ListRow } from "../../components/lists/ListRow";
 import { MenuRow } from "../../components/lists/MenuRow";
@@ -30,9 +34,17 @@ export function DayEntryRow({ entry }: { entry: DayEntry }) {
   }
   return (
     <ListRow
-      leading={<IconTile icon={PERIOD_MARK_ICONS[entry.kind]} tone={entry.kind === "holiday" ? "success" : "neutral"} />}
+      leading={
+        <IconTile
+          icon={PERIOD_MARK_ICONS[entry.kind]}
+          tone={entry.kind === "holiday" ? "success" : "neutral"}
+        />
+      }
       title={entry.period.name}
-      subtitle={joinDetails(t(`calendar.${entry.kind}`), formatter.formatDateRange(entry.period, "short"))}
+      subtitle={joinDetails(
+        t(`calendar.${entry.kind}`),
+        formatter.formatDateRange(entry.period, "short"),
+      )}
     />
   );
 }

@@ -56,7 +56,10 @@ export function MonthView({ scope, date, onSelectDate }: MonthViewProps) {
         </View>
       }
       emptyState={
-        <SectionHeader title={formatter.formatDateHeading(date)} caption={items && t("calendar.nothingPlanned")} />
+        <SectionHeader
+          title={formatter.formatDateHeading(date)}
+          caption={items && t("calendar.nothingPlanned")}
+        />
       }
       footer={
         items && (

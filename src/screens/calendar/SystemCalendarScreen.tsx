@@ -25,12 +25,18 @@ export function SystemCalendarScreen() {
             title={status.calendar.title}
             value={status.calendar.accountName}
           />
-          <ActionRow icon="refresh" label={t("systemCalendar.updateNow")} onPress={() => void systemCalendar?.syncNow()} />
+          <ActionRow
+            icon="refresh"
+            label={t("systemCalendar.updateNow")}
+            onPress={() => void systemCalendar?.syncNow()}
+          />
         </CardList>
       )}
       <Section
         title={t("systemCalendar.contentTitle")}
-        footnote={systemCalendar ? t("systemCalendar.oneWayHint") : t("systemCalendar.reimportHint")}
+        footnote={
+          systemCalendar ? t("systemCalendar.oneWayHint") : t("systemCalendar.reimportHint")
+        }
       >
         <CardList>
           <ListRow

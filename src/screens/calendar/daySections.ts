@@ -25,7 +25,8 @@ export function buildDaySections(
   const itemsByDate = groupBy(items, (item) => item.date);
   return listDates(range).map((date) => {
     const marks = listPeriodMarks(course, date).filter(
-      ({ kind, period }) => kind !== "holiday" || date === period.startDate || date === range.startDate,
+      ({ kind, period }) =>
+        kind !== "holiday" || date === period.startDate || date === range.startDate,
     );
     return {
       key: date,

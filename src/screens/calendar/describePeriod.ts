@@ -1,4 +1,9 @@
-import { type CalendarView, getDayOfMonth, getVisibleRange, isInSameMonth } from "../../models/calendarPeriod";
+import {
+  type CalendarView,
+  getDayOfMonth,
+  getVisibleRange,
+  isInSameMonth,
+} from "../../models/calendarPeriod";
 import type { Course } from "../../models/course";
 import { addDaysToDate, type DateRange, isDateInRange } from "../../models/dates";
 import type { Formatter } from "../../translations/formatter";
@@ -34,6 +39,9 @@ export function describePeriod(
 function formatDayRange(range: DateRange, formatter: Formatter): string {
   const { startDate, endDate } = range;
   if (!isInSameMonth(startDate, endDate)) return formatter.formatDateRange(range, "short");
-  const days = i18n.t("calendar.dayRange", { start: getDayOfMonth(startDate), end: getDayOfMonth(endDate) });
+  const days = i18n.t("calendar.dayRange", {
+    start: getDayOfMonth(startDate),
+    end: getDayOfMonth(endDate),
+  });
   return formatter.formatDate(endDate, "dayMonth").replace(/\d+/, days);
 }

@@ -17,7 +17,10 @@ export function useCalendarNavigation() {
     /** Suggests the current hour on `date`. For today, the form has its own default. */
     planActivityOn: (date: string) => {
       const time = formatMinuteOfDay(new Date().getHours() * MINUTES_PER_HOUR);
-      navigation.navigate("ActivityForm", date === getToday() ? undefined : { start: joinDateTime(date, time) });
+      navigation.navigate(
+        "ActivityForm",
+        date === getToday() ? undefined : { start: joinDateTime(date, time) },
+      );
     },
   };
 }

@@ -18,7 +18,9 @@ export function usePeriodQuery(
   { courseId, type, targetIds }: CalendarScope,
 ): CalendarQuery {
   const { firstWeekday } = useFormatter();
-  const prefetch = calendarApi.usePrefetch(view === "month" ? "getTypesByDate" : "getCalendarItems");
+  const prefetch = calendarApi.usePrefetch(
+    view === "month" ? "getTypesByDate" : "getCalendarItems",
+  );
 
   useEffect(() => {
     const timer = setTimeout(() => {

@@ -13,7 +13,8 @@ export function useRevokedCalendarToast(): void {
     () =>
       systemCalendar?.status.subscribe(() => {
         const status = systemCalendar.status.get();
-        if (status.phase === "denied" && status.wasRevoked) showToast(i18n.t("systemCalendar.denied"), settingsAction);
+        if (status.phase === "denied" && status.wasRevoked)
+          showToast(i18n.t("systemCalendar.denied"), settingsAction);
       }),
     [systemCalendar, settingsAction],
   );

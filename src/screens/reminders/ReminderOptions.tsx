@@ -23,7 +23,8 @@ export function ReminderOptions() {
   const formatter = useFormatter();
   const { notifyLeadMin, reminderTypes } = useDeviceSettings();
   const [updateSettings] = useUpdateDeviceSettingsMutation();
-  const saveSettings = (fields: Partial<DeviceSettings>) => void updateSettings(fields).unwrap().catch(showSaveError);
+  const saveSettings = (fields: Partial<DeviceSettings>) =>
+    void updateSettings(fields).unwrap().catch(showSaveError);
 
   function describeLead(minuteCount: number): string {
     if (minuteCount === 0) return t("reminders.atStart");
@@ -43,7 +44,10 @@ export function ReminderOptions() {
           onChange={(value) => saveSettings({ notifyLeadMin: value })}
         />
       </CardList>
-      <Section title={t("reminders.types")} footnote={t("reminders.assessmentHint", { time: formatter.formatTime(ASSESSMENT_TIME) })}>
+      <Section
+        title={t("reminders.types")}
+        footnote={t("reminders.assessmentHint", { time: formatter.formatTime(ASSESSMENT_TIME) })}
+      >
         <CardList>
           {REMINDER_TYPES.map((type) => (
             <SwitchRow

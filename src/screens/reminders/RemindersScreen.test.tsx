@@ -5,7 +5,12 @@ import { buildTestActivity, buildTestStudent } from "../../../test/support/recor
 import { renderApp } from "../../../test/support/renderApp";
 
 const student = buildTestStudent();
-const exam = buildTestActivity({ studentId: student.id, type: "exam", start: "2027-02-12T10:00", content: "Scales in thirds" });
+const exam = buildTestActivity({
+  studentId: student.id,
+  type: "exam",
+  start: "2027-02-12T10:00",
+  content: "Scales in thirds",
+});
 const RECORDS = { student: [student], activity: [exam] };
 
 async function turnOnReminders(services = createFakeServices()) {

@@ -29,13 +29,19 @@ export function RemindersScreen() {
   if (!reminders) {
     return (
       <DetailScreen title={t("settings.reminders")}>
-        <EmptyState icon="notifications-off" title={t("reminders.unavailable")} message={t("reminders.unavailableHint")} />
+        <EmptyState
+          icon="notifications-off"
+          title={t("reminders.unavailable")}
+          message={t("reminders.unavailableHint")}
+        />
       </DetailScreen>
     );
   }
 
   const subtitle = nextFireAt
-    ? t("reminders.next", { time: formatter.formatRelativeDateTime(toDateTimeString(nextFireAt), today) })
+    ? t("reminders.next", {
+        time: formatter.formatRelativeDateTime(toDateTimeString(nextFireAt), today),
+      })
     : t("reminders.enableHint");
 
   return (
@@ -51,7 +57,9 @@ export function RemindersScreen() {
         />
       </CardList>
       {areRemindersEnabled && <ReminderOptions />}
-      {areReminderNamesHidden && <Banner tone="neutral" icon="lock" message={t("reminders.namesHidden")} />}
+      {areReminderNamesHidden && (
+        <Banner tone="neutral" icon="lock" message={t("reminders.namesHidden")} />
+      )}
       {isDesktop && <Banner tone="neutral" message={t("reminders.whileOpen")} />}
     </DetailScreen>
   );

@@ -13,7 +13,10 @@ export function useReminderTaps(): void {
       notifier?.subscribeToTaps((reminderId) => {
         const target = parseReminderId(reminderId);
         if (target?.kind === "activity") {
-          navigation.navigate("ActivityDetail", { activityId: target.activityId, date: target.date });
+          navigation.navigate("ActivityDetail", {
+            activityId: target.activityId,
+            date: target.date,
+          });
         } else if (target) {
           navigation.navigate("SubjectDetail", { subjectRecordId: target.subjectRecordId });
         }

@@ -5,6 +5,7 @@ import { CardList } from "../../components/lists/CardList";
 import { MenuRow } from "../../components/lists/MenuRow";
 import { Section } from "../../components/lists/Section";
 import type { ScreenProps } from "../../interfaces/ScreenProps";
+import { ReminderProblem } from "../reminders/ReminderProblem";
 import { DisplaySettings } from "./DisplaySettings";
 
 export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
@@ -35,6 +36,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
             onPress={() => navigation.navigate("SystemCalendar")}
           />
         </CardList>
+        <ReminderProblem />
       </Section>
       <Section title={t("settings.privacy")}>
         <CardList>

@@ -1,13 +1,27 @@
 import { FakeCalendarAccount, FakeCalendarSync } from "../../../test/fakes/FakeCalendarSync";
 import { buildHarmonyRecord, SHORT_COURSE } from "../../../test/support/calendarRecords";
 import { TEST_NOW } from "../../../test/support/clock";
-import { applyTestChanges, createTestNotebook, type TestRecords } from "../../../test/support/createTestNotebook";
-import { buildTestActivity, buildTestSlot, buildTestStudent, COURSE } from "../../../test/support/recordBuilders";
+import {
+  applyTestChanges,
+  createTestNotebook,
+  type TestRecords,
+} from "../../../test/support/createTestNotebook";
+import {
+  buildTestActivity,
+  buildTestSlot,
+  buildTestStudent,
+  COURSE,
+} from "../../../test/support/recordBuilders";
 import { selectDeviceSettings } from "../../database/settings";
 import { toDateTimeString, toInstant } from "../../models/dates";
 import { createId } from "../../models/ids";
 import { getOccurrenceId } from "../../models/occurrences";
-import { createRecord, deleteRecord, type RecordChange, updateRecord } from "../../models/recordChange";
+import {
+  createRecord,
+  deleteRecord,
+  type RecordChange,
+  updateRecord,
+} from "../../models/recordChange";
 import { SystemCalendarService } from "./SystemCalendarService";
 
 const slot = buildTestSlot({ room: "Room 12" });
@@ -19,9 +33,24 @@ const recital = buildTestActivity({
   start: "2027-01-20T19:00",
   content: "Memory lapses",
 });
-const pastClass = buildTestActivity({ studentId: student.id, start: "2026-12-14T10:00", status: "completed", groupGrade: 9.5 });
-const RECORDS: TestRecords = { course: [SHORT_COURSE], student: [student], activity: [recital, pastClass] };
-const ALL_STARTS = ["2026-12-14T10:00", "2027-01-11T17:00", "2027-01-18T17:00", "2027-01-20T19:00", "2027-01-25T17:00"];
+const pastClass = buildTestActivity({
+  studentId: student.id,
+  start: "2026-12-14T10:00",
+  status: "completed",
+  groupGrade: 9.5,
+});
+const RECORDS: TestRecords = {
+  course: [SHORT_COURSE],
+  student: [student],
+  activity: [recital, pastClass],
+};
+const ALL_STARTS = [
+  "2026-12-14T10:00",
+  "2027-01-11T17:00",
+  "2027-01-18T17:00",
+  "2027-01-20T19:00",
+  "2027-01-25T17:00",
+];
 
 async function createDevice(records = RECORDS, account = new FakeCalendarAccount()) {
   const notebook = await createTestNotebook(records);
@@ -32,7 +61,8 @@ async function createDevice(records = RECORDS, account = new FakeCalendarAccount
     account,
     calendarSync,
     service,
-    listStarts: () => account.listEvents().map((event) => toDateTimeString(new Date(event.startTime))),
+    listStarts: () =>
+      account.listEvents().map((event) => toDateTimeString(new Date(event.startTime))),
     async turnOn() {
       await service.turnOn();
       await service.syncNow();
@@ -114,7 +144,10 @@ describe("turning it on", () => {
     const { personalCalendar } = device.account;
     device.calendarSync.acceptsNewCalendars = false;
     await device.turnOn();
-    expect(device.service.status.get()).toEqual({ phase: "needsCalendar", calendars: [personalCalendar] });
+    expect(device.service.status.get()).toEqual({
+      phase: "needsCalendar",
+      calendars: [personalCalendar],
+    });
 
     await device.service.chooseCalendar(personalCalendar);
     await device.service.syncNow();
@@ -148,7 +181,9 @@ describe("following the notebook", () => {
   test("a new name updates every event of the student", async () => {
     const device = await createSyncedDevice();
     await device.edit(updateRecord("student", student.id, { lastName: "Soler" }));
-    expect(device.account.listEvents().filter(({ title }) => title.endsWith("Soler"))).toHaveLength(5);
+    expect(device.account.listEvents().filter(({ title }) => title.endsWith("Soler"))).toHaveLength(
+      5,
+    );
   });
 
   test("an occurrence that becomes a stored activity keeps its event", async () => {
@@ -156,9 +191,17 @@ describe("following the notebook", () => {
     const eventId = device.account.listEvents()[2]!.id;
     const id = getOccurrenceId(slot.id, "2027-W03");
 
-    await device.edit(createRecord("activity", buildTestActivity({ id, studentId: student.id, start: "2027-01-19T12:00" })));
+    await device.edit(
+      createRecord(
+        "activity",
+        buildTestActivity({ id, studentId: student.id, start: "2027-01-19T12:00" }),
+      ),
+    );
 
-    expect(device.account.listEvents()[2]).toMatchObject({ id: eventId, startTime: toInstant("2027-01-19T12:00").getTime() });
+    expect(device.account.listEvents()[2]).toMatchObject({
+      id: eventId,
+      startTime: toInstant("2027-01-19T12:00").getTime(),
+    });
   });
 
   const holiday = { id: createId(), name: "Break", startDate: "2027-01-18", endDate: "2027-01-18" };
@@ -203,13 +246,19 @@ describe("recovery", () => {
   test("a reinstalled app adopts its events without a write", async () => {
     const { account } = await createSyncedDevice();
     const reinstalled = await createSyncedDevice(RECORDS, account);
-    expect([reinstalled.listStarts(), reinstalled.calendarSync.writeCount]).toEqual([ALL_STARTS, 0]);
+    expect([reinstalled.listStarts(), reinstalled.calendarSync.writeCount]).toEqual([
+      ALL_STARTS,
+      0,
+    ]);
   });
 
   test("a reinstalled app removes the classes of a slot that has ended since", async () => {
     const { account } = await createSyncedDevice();
     const classSlots = [{ ...slot, validUntil: "2027-01-11" }];
-    const reinstalled = await createSyncedDevice({ ...RECORDS, student: [{ ...student, classSlots }] }, account);
+    const reinstalled = await createSyncedDevice(
+      { ...RECORDS, student: [{ ...student, classSlots }] },
+      account,
+    );
     expect(reinstalled.listStarts()).toEqual([ALL_STARTS[0], ALL_STARTS[1], ALL_STARTS[3]]);
   });
 
@@ -284,7 +333,9 @@ describe("two devices on one calendar", () => {
     const notes = event.notes.replace(/\/\d+$/, "/1");
     const earlierId = account.storeEvent(event.calendarId, { ...event, notes });
     await service.syncNow();
-    expect(account.listEvents().filter(({ title }) => title === event.title)).toMatchObject([{ id: earlierId }]);
+    expect(account.listEvents().filter(({ title }) => title === event.title)).toMatchObject([
+      { id: earlierId },
+    ]);
   });
 });
 

@@ -4,13 +4,22 @@ import { FakeCalendarAccount, FakeCalendarSync } from "../../../test/fakes/FakeC
 import { SHORT_COURSE } from "../../../test/support/calendarRecords";
 import { TEST_NOW } from "../../../test/support/clock";
 import { applyTestChanges, createTestNotebook } from "../../../test/support/createTestNotebook";
-import { buildTestActivity, buildTestSlot, buildTestStudent } from "../../../test/support/recordBuilders";
+import {
+  buildTestActivity,
+  buildTestSlot,
+  buildTestStudent,
+} from "../../../test/support/recordBuilders";
 import { selectActiveCourse } from "../../database/courses";
 import type { Notebook } from "../../database/Notebook";
 import type { EventDraft } from "../../interfaces/CalendarSync";
 import { createId } from "../../models/ids";
 import { getOccurrenceId } from "../../models/occurrences";
-import { createRecord, deleteRecord, type RecordChange, updateRecord } from "../../models/recordChange";
+import {
+  createRecord,
+  deleteRecord,
+  type RecordChange,
+  updateRecord,
+} from "../../models/recordChange";
 import { readExpectedEvents } from "./expectedEvents";
 import { getFingerprint } from "./planEventChanges";
 import { SystemCalendarService } from "./SystemCalendarService";
@@ -107,24 +116,48 @@ const editArbitrary = fc.oneof(
       updateRecord("activity", id, { start: `${date}T18:00`, status }),
     ]),
   activityIdArbitrary.map((id) => [deleteRecord("activity", id)]),
-  fc.constantFrom("Ferrer", "Soler").map((lastName) => [updateRecord("student", student.id, { lastName })]),
-  fc.option(dayArbitrary).map((withdrawnAt) => [updateRecord("student", student.id, { withdrawnAt })]),
   fc
-    .array(fc.record({ weekday: fc.integer({ min: 1, max: 3 }), room: fc.constantFrom("A", "B") }), { maxLength: 1 })
-    .map((slots) => [updateRecord("student", student.id, { classSlots: slots.map((fields) => ({ ...slot, ...fields })) })]),
+    .constantFrom("Ferrer", "Soler")
+    .map((lastName) => [updateRecord("student", student.id, { lastName })]),
+  fc
+    .option(dayArbitrary)
+    .map((withdrawnAt) => [updateRecord("student", student.id, { withdrawnAt })]),
+  fc
+    .array(
+      fc.record({ weekday: fc.integer({ min: 1, max: 3 }), room: fc.constantFrom("A", "B") }),
+      { maxLength: 1 },
+    )
+    .map((slots) => [
+      updateRecord("student", student.id, {
+        classSlots: slots.map((fields) => ({ ...slot, ...fields })),
+      }),
+    ]),
   dayArbitrary.map((startDate) => [
-    updateRecord("course", SHORT_COURSE.id, { holidays: [{ id: slot.id, name: "Break", startDate, endDate: "2027-01-28" }] }),
+    updateRecord("course", SHORT_COURSE.id, {
+      holidays: [{ id: slot.id, name: "Break", startDate, endDate: "2027-01-28" }],
+    }),
   ]),
 );
 
-const faultsArbitrary = fc.array(fc.constantFrom<Fault>(null, "reject", "rejectAfterWrite", "crash"), { maxLength: 4 });
+const faultsArbitrary = fc.array(
+  fc.constantFrom<Fault>(null, "reject", "rejectAfterWrite", "crash"),
+  { maxLength: 4 },
+);
 
 const stepArbitrary = fc.record({
   deviceIndex: fc.constantFrom(0, 1),
   edit: fc.option(editArbitrary, { freq: 3 }),
   isFullPass: fc.boolean(),
   faults: faultsArbitrary,
-  incident: fc.constantFrom(null, null, "restart", "deleteEvent", "deleteCalendar", "reinstall", "concurrentPasses"),
+  incident: fc.constantFrom(
+    null,
+    null,
+    "restart",
+    "deleteEvent",
+    "deleteCalendar",
+    "reinstall",
+    "concurrentPasses",
+  ),
 });
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(TEST_NOW) }));
@@ -135,7 +168,10 @@ test("two devices on one calendar end with exactly the expected events", async (
     fc.asyncProperty(fc.array(stepArbitrary, { minLength: 5, maxLength: 25 }), async (steps) => {
       const account = new FakeCalendarAccount();
       const changeLog: RecordChange[] = [];
-      const devices = [await Device.install(account, changeLog), await Device.install(account, changeLog)];
+      const devices = [
+        await Device.install(account, changeLog),
+        await Device.install(account, changeLog),
+      ];
       const listOwnEvents = () => account.listEvents().filter((event) => event.notes !== "");
       let userEventId = account.storeEvent(listOwnEvents()[0]!.calendarId, USER_EVENT);
 
@@ -149,9 +185,9 @@ test("two devices on one calendar end with exactly the expected events", async (
         jest.setSystemTime(Date.now() + 1);
         // The other device keeps its older notebook until it edits.
         if (edit) {
-changeLog.push(...edit);
-await device.receiveChanges(changeLog);
-}
+          changeLog.push(...edit);
+          await device.receiveChanges(changeLog);
+        }
         if (incident === "restart") device.restart();
         if (incident === "deleteEvent") account.events.delete(listOwnEvents().at(-1)?.id ?? "");
         if (incident === "deleteCalendar") {
@@ -159,7 +195,8 @@ await device.receiveChanges(changeLog);
           await device.runPass(true, faults);
           userEventId = account.storeEvent([...account.calendars.keys()].at(-1)!, USER_EVENT);
         }
-        if (incident === "concurrentPasses") await Promise.all(devices.map((each) => each.runPass(true)));
+        if (incident === "concurrentPasses")
+          await Promise.all(devices.map((each) => each.runPass(true)));
         await device.runPass(isFullPass, faults);
         if (incident === "reinstall") {
           // Otherwise no device would know the markers of a slot that was deleted meanwhile.
@@ -170,8 +207,13 @@ await device.receiveChanges(changeLog);
 
       for (const device of devices) await catchUp(device);
       const { notebook } = devices[0]!;
-      const expectedEvents = await readExpectedEvents(notebook, (await notebook.read(selectActiveCourse))!);
-      expect(listOwnEvents().map(getFingerprint).sort()).toEqual(expectedEvents.map(getFingerprint).sort());
+      const expectedEvents = await readExpectedEvents(
+        notebook,
+        (await notebook.read(selectActiveCourse))!,
+      );
+      expect(listOwnEvents().map(getFingerprint).sort()).toEqual(
+        expectedEvents.map(getFingerprint).sort(),
+      );
       expect(account.events.get(userEventId)).toMatchObject(USER_EVENT);
 
       const listWriteCounts = () => devices.map((device) => device.calendarSync.writeCount);

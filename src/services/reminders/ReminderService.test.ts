@@ -3,8 +3,17 @@ import { sortBy } from "es-toolkit";
 import { FakeNotifier } from "../../../dev/standIns/FakeNotifier";
 import { buildHarmonyRecord, SHORT_COURSE } from "../../../test/support/calendarRecords";
 import { TEST_NOW } from "../../../test/support/clock";
-import { applyTestChanges, createTestNotebook, type TestRecords } from "../../../test/support/createTestNotebook";
-import { buildTestActivity, buildTestSlot, buildTestStudent, COURSE } from "../../../test/support/recordBuilders";
+import {
+  applyTestChanges,
+  createTestNotebook,
+  type TestRecords,
+} from "../../../test/support/createTestNotebook";
+import {
+  buildTestActivity,
+  buildTestSlot,
+  buildTestStudent,
+  COURSE,
+} from "../../../test/support/recordBuilders";
 import { updateDeviceSettings } from "../../database/settings";
 import { toDateTimeString, toInstant } from "../../models/dates";
 import type { DeviceSettings } from "../../models/deviceSettings";
@@ -12,7 +21,13 @@ import { deleteRecord, updateRecord } from "../../models/recordChange";
 import { ReminderService } from "./ReminderService";
 
 const student = buildTestStudent();
-const exam = buildTestActivity({ studentId: student.id, type: "exam", title: "Scales", room: "Hall", start: "2027-01-12T10:00" });
+const exam = buildTestActivity({
+  studentId: student.id,
+  type: "exam",
+  title: "Scales",
+  room: "Hall",
+  start: "2027-01-12T10:00",
+});
 const RECORDS: TestRecords = { course: [SHORT_COURSE], student: [student], activity: [exam] };
 
 async function startReminders(records = RECORDS, settings: Partial<DeviceSettings> = {}) {
@@ -25,7 +40,14 @@ async function startReminders(records = RECORDS, settings: Partial<DeviceSetting
   service.start();
   await service.setEnabled(true);
   const listReminders = () =>
-    sortBy([...notifier.scheduled.values()].map(({ fireAt, title, body }) => ({ time: toDateTimeString(fireAt), title, body })), ["time"]);
+    sortBy(
+      [...notifier.scheduled.values()].map(({ fireAt, title, body }) => ({
+        time: toDateTimeString(fireAt),
+        title,
+        body,
+      })),
+      ["time"],
+    );
   return { notebook, notifier, service, updateSettings, listReminders };
 }
 
@@ -36,18 +58,31 @@ afterEach(() => jest.useRealTimers());
 
 test("a reminder fires the lead time before its activity", async () => {
   const { listReminders } = await startReminders();
-  expect(listReminders()).toEqual([{ time: "2027-01-12T09:45", title: "Exam · Scales · Lucía Ferrer", body: "Today, 10:00 · Hall" }]);
+  expect(listReminders()).toEqual([
+    {
+      time: "2027-01-12T09:45",
+      title: "Exam · Scales · Lucía Ferrer",
+      body: "Today, 10:00 · Hall",
+    },
+  ]);
 });
 
 test("an assessment's reminder counts from 08:00", async () => {
   const subjectRecord = [buildHarmonyRecord(student, "2027-01-22")];
-  const { listReminders } = await startReminders({ student: [student], subjectRecord }, { notifyLeadMin: 1440 });
-  expect(listReminders()).toEqual([{ time: "2027-01-21T08:00", title: "Assessment · Harmony · Lucía Ferrer", body: "Tomorrow" }]);
+  const { listReminders } = await startReminders(
+    { student: [student], subjectRecord },
+    { notifyLeadMin: 1440 },
+  );
+  expect(listReminders()).toEqual([
+    { time: "2027-01-21T08:00", title: "Assessment · Harmony · Lucía Ferrer", body: "Tomorrow" },
+  ]);
 });
 
 test("the nearest 60 are scheduled, and refilled in the foreground", async () => {
   const classSlots = [2, 3, 4, 5, 6].map((weekday) => buildTestSlot({ weekday }));
-  const { service, listReminders } = await startReminders({ student: [{ ...student, classSlots }] });
+  const { service, listReminders } = await startReminders({
+    student: [{ ...student, classSlots }],
+  });
   expect([listReminders().length, listReminders().at(-1)?.time]).toEqual([60, "2027-04-03T16:45"]);
 
   jest.setSystemTime(toInstant("2027-01-18T09:00"));
@@ -59,7 +94,10 @@ test("the nearest 60 are scheduled, and refilled in the foreground", async () =>
 
 test("moving an activity moves its reminder", async () => {
   const { notebook, listReminders } = await startReminders();
-  await applyTestChanges(notebook, updateRecord("activity", exam.id, { start: "2027-01-13T12:00" }));
+  await applyTestChanges(
+    notebook,
+    updateRecord("activity", exam.id, { start: "2027-01-13T12:00" }),
+  );
   await waitForRefill();
   expect(listReminders()).toMatchObject([{ time: "2027-01-13T11:45" }]);
 });
@@ -76,7 +114,10 @@ test.each([
   ["deleted", deleteRecord("activity", exam.id)],
   ["cancelled", updateRecord("activity", exam.id, { status: "cancelled" })],
   ["completed", updateRecord("activity", exam.id, { status: "completed" })],
-  ["planned for a withdrawn student", updateRecord("student", student.id, { withdrawnAt: "2027-01-11" })],
+  [
+    "planned for a withdrawn student",
+    updateRecord("student", student.id, { withdrawnAt: "2027-01-11" }),
+  ],
   ["in an archived course", updateRecord("course", COURSE.id, { archived: true })],
 ])("an activity that is %s has no reminder", async (_name, change) => {
   const { notebook, listReminders } = await startReminders();

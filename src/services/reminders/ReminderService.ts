@@ -26,7 +26,11 @@ export interface ReminderStatus {
 
 /** Keeps the nearest reminders scheduled while the `areRemindersEnabled` setting is on. */
 export class ReminderService {
-  readonly status = new StatusStore<ReminderStatus>({ isBlocked: false, hasFailed: false, nextFireAt: null });
+  readonly status = new StatusStore<ReminderStatus>({
+    isBlocked: false,
+    hasFailed: false,
+    nextFireAt: null,
+  });
   private readonly task = new BackgroundTask((signal) => this.runPass(signal));
   // Empty at launch, so everything is scheduled again: a force stop clears Android's alarms.
   private readonly scheduledReminders = new Map<string, Reminder>();
