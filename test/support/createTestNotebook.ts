@@ -1,12 +1,12 @@
+import { listCreations, type RecordsByType } from "../../dev/notebooks/storeNotebook";
 import type { Notebook } from "../../src/database/Notebook";
 import { openNotebook } from "../../src/database/openNotebook";
 import { writeChanges } from "../../src/database/writeChanges";
-import { type Entity, ENTITY_TYPES, type EntityType } from "../../src/models/entities";
-import { createRecord, type RecordChange } from "../../src/models/recordChange";
+import type { RecordChange } from "../../src/models/recordChange";
 import { createSqliteConnection } from "../fakes/createSqliteConnection";
 import { COURSE } from "./recordBuilders";
 
-export type TestRecords = { [Type in EntityType]?: Entity<Type>[] };
+export type TestRecords = RecordsByType;
 
 export function applyTestChanges(notebook: Notebook, ...changes: RecordChange[]): Promise<void> {
   return notebook.write((transaction) => writeChanges(transaction, changes));
@@ -14,10 +14,7 @@ export function applyTestChanges(notebook: Notebook, ...changes: RecordChange[])
 
 /** Stores `records`, with `COURSE` unless they name their own courses. */
 export function storeTestRecords(notebook: Notebook, records: TestRecords): Promise<void> {
-  const recordsWithCourse: TestRecords = { course: [COURSE], ...records };
-  const changes = ENTITY_TYPES.flatMap((type) =>
-    (recordsWithCourse[type] ?? []).map((record) => createRecord(type, record)),
-  );
+  const changes = listCreations({ course: [COURSE], ...records });
   return notebook.write((transaction) => writeChanges(transaction, changes));
 }
 

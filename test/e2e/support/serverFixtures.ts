@@ -5,7 +5,7 @@ import { TestServer } from "./TestServer";
 export { expect } from "@playwright/test";
 
 export const test = appTest.extend<{ server: TestServer }>({
-  // Playwright reads a fixture's dependencies from this pattern, so it cannot be left out.
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from it.
   server: async ({}, provide) => {
     const server = new TestServer(await createTemporaryDatabase());
     try {

@@ -34,7 +34,11 @@ export async function scaleText(page: Page, fontScale: number): Promise<void> {
         const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
         return { element, fontFamily, fontSize, lineHeight };
       })
-      .filter(({ fontFamily }) => !fontFamily.includes("Material"));
+      .filter(({ fontFamily }) => !fontFamily.includes("Material"))
+      // The small labels of the phone's tab bar do not scale on a device.
+      .filter(
+        ({ element, fontSize }) => !element.closest("[role=tab]") || parseFloat(fontSize) >= 12,
+      );
 
     for (const { element, fontSize, lineHeight } of textStyles) {
       element.dataset.scaled = "true";
