@@ -1,9 +1,10 @@
-import { randomBytes, randomUUID } from "node:crypto";
+import { randomUUID } from "node:crypto";
 import { beforeEach, expect, test } from "vitest";
 import { MAX_RECORD_BYTES } from "../../src/config/limits";
 import type { SyncRecord } from "../../src/schemas/sync";
 import {
   createRecord,
+  createRecords,
   expectError,
   pullRecords,
   pullToEnd,
@@ -13,11 +14,6 @@ import {
   type Device,
 } from "../support/client";
 import { describeContract } from "./describeContract";
-
-function createRecords(count: number, byteLength = 100): SyncRecord[] {
-  const ciphertext = randomBytes(byteLength).toString("base64");
-  return Array.from({ length: count }, () => createRecord({ ciphertext }));
-}
 
 describeContract((api) => {
   let device: Device;

@@ -21,6 +21,11 @@ export function createRecord(overrides: Partial<SyncRecord> = {}): SyncRecord {
   return { id: randomUUID(), updatedAt: 1_800_000_000_000, ciphertext, ...overrides };
 }
 
+export function createRecords(count: number, byteLength = 100): SyncRecord[] {
+  const ciphertext = randomBytes(byteLength).toString("base64");
+  return Array.from({ length: count }, () => createRecord({ ciphertext }));
+}
+
 export function createQuestion(text = "Which fingering in bar 12?") {
   return { id: randomUUID(), kind: "question", payload: { date: "2027-01-10", text } };
 }

@@ -1,3 +1,4 @@
+import { afterAll, beforeAll, onTestFinished } from "vitest";
 import { createTemporaryDatabase, dropDatabase } from "../../dev/database";
 import { DEV_RATE_LIMITS } from "../../dev/rateLimits";
 import { DEFAULT_STORAGE_QUOTA_BYTES } from "../../src/config/limits";
@@ -51,4 +52,24 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
       if (!overrides.databaseUrl) await dropDatabase(databaseUrl);
     },
   };
+}
+
+/** Shares one server among the tests of a file. The object is filled in before the first test. */
+export function useTestServer(overrides: Partial<ServerOptions> = {}): TestServer {
+  const server = {} as TestServer;
+  beforeAll(async () => void Object.assign(server, await startTestServer(overrides)));
+  afterAll(() => server.close());
+  return server;
+}
+
+/** Starts another instance on the database of `server`, until the current test ends. */
+export async function startSecondInstance(server: TestServer, overrides: Partial<ServerOptions>) {
+  const instance = await startTestServer({ databaseUrl: server.databaseUrl, ...overrides });
+  onTestFinished(() => instance.close());
+  return instance;
+}
+
+export async function countRows({ pool }: TestServer, table: string, accountId: string) {
+  const { rowCount } = await pool.query(`SELECT FROM ${table} WHERE account_id = $1`, [accountId]);
+  return rowCount;
 }
