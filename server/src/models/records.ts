@@ -11,7 +11,7 @@ interface RecordRow {
   ciphertext: Buffer;
 }
 
-const SELECT_PAGE = `
+export const SELECT_PAGE = `
   SELECT id, updated_at AS "updatedAt", sequence, ciphertext
   FROM (
     SELECT id, updated_at, sequence, ciphertext,
