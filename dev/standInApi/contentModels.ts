@@ -19,7 +19,10 @@ export function createRecordModel(state: State): RecordModel {
   return {
     async listRecords(accountId, afterSequence, limit) {
       const rows = selectPage(getAccount(state, accountId).records, afterSequence, limit);
-      return { entries: rows.map((row) => row.record), lastSequence: rows.at(-1)?.sequence };
+      return {
+        entries: JSON.stringify(rows.map((row) => row.record)),
+        lastSequence: rows.at(-1)?.sequence ?? null,
+      };
     },
 
     async applyPush(accountId, { pushId, cursor, records }) {
@@ -117,7 +120,7 @@ export function createInboxModel(state: State): InboxModel {
       const rows = selectPage(inbox, afterSequence, limit);
       return {
         entries: rows.map(({ item }) => ({ ...item, hasReply: replies.has(item.id) })),
-        lastSequence: rows.at(-1)?.sequence,
+        lastSequence: rows.at(-1)?.sequence ?? null,
       };
     },
 

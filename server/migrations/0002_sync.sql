@@ -10,7 +10,9 @@ CREATE TABLE records (
   PRIMARY KEY (account_id, id)
 );
 
-CREATE UNIQUE INDEX records_by_sequence ON records (account_id, sequence);
+-- The predicate is always true. It keeps lookups by id off this index: for an account that is not
+-- in the statistics yet, the planner would choose it and scan the whole account for each id.
+CREATE UNIQUE INDEX records_by_sequence ON records (account_id, sequence) WHERE sequence > 0;
 
 -- The first response to each push, replayed when its pushId is sent again.
 CREATE TABLE push_receipts (

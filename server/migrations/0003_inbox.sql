@@ -18,7 +18,9 @@ CREATE TABLE inbox_items (
   PRIMARY KEY (account_id, id)
 );
 
-CREATE UNIQUE INDEX inbox_items_by_sequence ON inbox_items (account_id, sequence);
+-- Partial for the same reason as records_by_sequence.
+CREATE UNIQUE INDEX inbox_items_by_sequence ON inbox_items (account_id, sequence)
+WHERE sequence > 0;
 
 -- Down Migration
 

@@ -12,10 +12,12 @@ export function pullInbox({ models }: Services): RequestHandler {
   return async (request, response) => {
     const { since } = validateInput(inboxQuerySchema, request.query);
     const { accountId, epoch, inboxSequence } = getSession(response);
-    const { entries, cursor, hasMore } = await readPage(
-      since,
-      { epoch, sequence: inboxSequence },
-      (afterSequence) => models.inbox.listItems(accountId, afterSequence, MAX_INBOX_PAGE_ITEMS),
+    const {
+      entries = [],
+      cursor,
+      hasMore,
+    } = await readPage(since, { epoch, sequence: inboxSequence }, (afterSequence) =>
+      models.inbox.listItems(accountId, afterSequence, MAX_INBOX_PAGE_ITEMS),
     );
     response.json({ items: entries, cursor, hasMore } satisfies InboxResponse);
   };

@@ -7,7 +7,6 @@ import { formatCursor, parseCursor } from "../models/cursor";
 import {
   pullQuerySchema,
   pushRequestSchema,
-  type PullResponse,
   type PushResponse,
   type SyncRecord,
 } from "../schemas/sync";
@@ -40,17 +39,18 @@ export function pullRecords({ models }: Services): RequestHandler {
   return async (request, response) => {
     const { since, limit } = validateInput(pullQuerySchema, request.query);
     const { accountId, epoch, recordSequence, recordCount } = getSession(response);
-    const { entries, cursor, hasMore } = await readPage(
-      since,
-      { epoch, sequence: recordSequence },
-      (afterSequence) => models.records.listRecords(accountId, afterSequence, limit),
-    );
-    response.json({
-      records: entries,
+    const {
+      entries = "[]",
       cursor,
       hasMore,
-      totalCount: recordCount,
-    } satisfies PullResponse);
+    } = await readPage(since, { epoch, sequence: recordSequence }, (afterSequence) =>
+      models.records.listRecords(accountId, afterSequence, limit),
+    );
+    response
+      .type("json")
+      .send(
+        `{"records":${entries},"cursor":"${cursor}","hasMore":${hasMore},"totalCount":${recordCount}}`,
+      );
   };
 }
 

@@ -37,7 +37,7 @@ export function createInboxModel(database: Database): InboxModel {
           ...item,
           ciphertext: ciphertext.toString("base64"),
         })),
-        lastSequence: rows.at(-1)?.sequence,
+        lastSequence: rows.at(-1)?.sequence ?? null,
       };
     },
 

@@ -6,6 +6,9 @@ import type { MediaSummary } from "../schemas/media";
 import { runWithAccountLock, type Database } from "./accountLock";
 import type { MediaModel } from "./types";
 
+/** pg receives bytea as hex text, so reading a part of a row at a time lowers peak memory. */
+const READ_BYTES = MEDIA_CHUNK_BYTES / 4;
+
 export interface Upload {
   accountId: string;
   uploadId: string;
@@ -72,11 +75,19 @@ async function findCompleteUpload(pool: Pool, accountId: string, id: string) {
 }
 
 async function* readChunks(pool: Pool, { accountId, uploadId }: Upload, byteLength: number) {
-  for (let chunkIndex = 0; chunkIndex * MEDIA_CHUNK_BYTES < byteLength; chunkIndex++) {
-    const result = await pool.query<{ content: Buffer }>(
-      "SELECT content FROM media_chunks WHERE account_id = $1 AND upload_id = $2 AND chunk_index = $3",
-      [accountId, uploadId, chunkIndex],
-    );
+  for (let offset = 0; offset < byteLength; offset += READ_BYTES) {
+    const result = await pool.query<{ content: Buffer }>({
+      name: "read-media",
+      text: `SELECT substring(content FROM $4::int + 1 FOR $5::int) AS content FROM media_chunks
+             WHERE account_id = $1 AND upload_id = $2 AND chunk_index = $3`,
+      values: [
+        accountId,
+        uploadId,
+        Math.floor(offset / MEDIA_CHUNK_BYTES),
+        offset % MEDIA_CHUNK_BYTES,
+        READ_BYTES,
+      ],
+    });
     yield getFirstRow(result).content;
   }
 }

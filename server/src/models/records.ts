@@ -2,26 +2,26 @@ import { MAX_PULL_BYTES, ROW_OVERHEAD_BYTES } from "../config/limits";
 import { getFirstRow } from "../database/rows";
 import { runWithAccountLock, type AccountLock, type Database } from "./accountLock";
 import { assertCursorAtHead, assertSameHistory } from "./cursor";
-import type { Push, PushReceipt, RecordModel } from "./types";
+import type { Page, Push, PushReceipt, RecordModel } from "./types";
 
-interface RecordRow {
-  id: string;
-  updatedAt: number;
-  sequence: number;
-  ciphertext: Buffer;
-}
-
+// Building the JSON here spares the process from decoding and re-encoding every row, which was
+// most of its work in a pull. UUIDs, integers and base64 need no escaping.
 export const SELECT_PAGE = `
-  SELECT id, updated_at AS "updatedAt", sequence, ciphertext
+  SELECT max(sequence) AS "lastSequence",
+         concat('[', string_agg(concat(
+           '{"id":"', id, '","updatedAt":', updated_at,
+           ',"ciphertext":"', replace(encode(ciphertext, 'base64'), chr(10), ''), '"}'
+         ), ','), ']') AS entries
   FROM (
     SELECT id, updated_at, sequence, ciphertext,
-           sum(octet_length(ciphertext)) OVER (ORDER BY sequence ROWS UNBOUNDED PRECEDING) AS page_bytes
+           sum(octet_length(ciphertext))
+             OVER (ORDER BY sequence ROWS UNBOUNDED PRECEDING) AS page_bytes
     FROM records WHERE account_id = $1 AND sequence > $2 ORDER BY sequence LIMIT $3
   ) page
-  WHERE page_bytes <= $4 ORDER BY sequence`;
+  WHERE page_bytes <= $4`;
 
 // The account's lock excludes other writers, so "incoming" can decide what is stale.
-const WRITE_PUSH = `
+export const WRITE_PUSH = `
   WITH incoming AS (
     SELECT pushed.id, pushed.updated_at, $3::bigint + pushed.position AS sequence,
            decode(pushed.base64, 'base64') AS ciphertext,
@@ -85,20 +85,8 @@ async function writePush(lock: AccountLock, accountId: string, { pushId, records
 export function createRecordModel(database: Database): RecordModel {
   return {
     async listRecords(accountId, afterSequence, limit) {
-      const { rows } = await database.pool.query<RecordRow>(SELECT_PAGE, [
-        accountId,
-        afterSequence,
-        limit,
-        MAX_PULL_BYTES,
-      ]);
-      return {
-        entries: rows.map(({ id, updatedAt, ciphertext }) => ({
-          id,
-          updatedAt,
-          ciphertext: ciphertext.toString("base64"),
-        })),
-        lastSequence: rows.at(-1)?.sequence,
-      };
+      const values = [accountId, afterSequence, limit, MAX_PULL_BYTES];
+      return getFirstRow(await database.pool.query<Page<string>>(SELECT_PAGE, values));
     },
 
     applyPush(accountId, push) {

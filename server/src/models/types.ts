@@ -24,10 +24,10 @@ export interface Session {
   recordCount: number;
 }
 
-export interface Page<Entry> {
-  entries: Entry[];
-  /** Undefined for an empty page. */
-  lastSequence: number | undefined;
+export interface Page<Entries> {
+  entries: Entries;
+  /** Null for an empty page. */
+  lastSequence: number | null;
 }
 
 export interface Push {
@@ -82,7 +82,8 @@ export interface SessionModel {
 }
 
 export interface RecordModel {
-  listRecords(accountId: string, afterSequence: number, limit: number): Promise<Page<SyncRecord>>;
+  /** `entries` is the JSON text of a SyncRecord array. */
+  listRecords(accountId: string, afterSequence: number, limit: number): Promise<Page<string>>;
   applyPush(accountId: string, push: Push): Promise<PushReceipt>;
 }
 
@@ -104,7 +105,7 @@ export interface ShareCodeModel {
 export interface InboxModel {
   /** Ignores an id that is already stored. */
   addItem(accountId: string, item: NewInboxItem): Promise<void>;
-  listItems(accountId: string, afterSequence: number, limit: number): Promise<Page<InboxItem>>;
+  listItems(accountId: string, afterSequence: number, limit: number): Promise<Page<InboxItem[]>>;
   /** Returns whether the item exists. */
   saveReply(accountId: string, id: string, ciphertext: Buffer): Promise<boolean>;
   /** Null for an unanswered item, undefined for an unknown one. */

@@ -8,7 +8,12 @@ export const idSchema = z
 
 export const timestampSchema = z.int().min(0).meta({ description: "Epoch milliseconds" });
 
-export const ciphertextSchema = z.base64().min(1);
+/** A round trip takes half the time of `z.base64()`, and a push validates megabytes of base64. */
+export const ciphertextSchema = z
+  .string()
+  .min(1)
+  .refine((text) => Buffer.from(text, "base64").toString("base64") === text, "Expected base64")
+  .meta({ contentEncoding: "base64" });
 
 export const cursorSchema = z.string().max(100).meta({ description: "Opaque" });
 
