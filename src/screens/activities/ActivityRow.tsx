@@ -62,6 +62,7 @@ export const ActivityRow = memo(function ActivityRow({
       t("common.studentCount", { count: memberCount }),
     !result && layout !== "date" && activity.room,
   );
+  const tutoringNotes = layout === "target" && activity.type === "tutoring" && activity.content;
   const canComplete =
     status === "planned" && !course.archived && getDatePart(activity.start) <= today;
   const hasCheck = canComplete || status === "completed";
@@ -70,7 +71,9 @@ export const ActivityRow = memo(function ActivityRow({
     <ListRow
       title={title}
       titleColor={status === "cancelled" ? "textMuted" : "text"}
-      subtitle={details || getActivityLabel(t, activity)}
+      subtitle={[details || getActivityLabel(t, activity), tutoringNotes]
+        .filter(Boolean)
+        .join("\n")}
       leading={
         layout === "time" ? (
           <ActivityTime activity={activity} />

@@ -107,7 +107,7 @@ export function GroupsScreen() {
         renderItem={(entry) => (
           <GroupListRow
             entry={entry}
-            isUnderWeekday={groupSort === "schedule"}
+            sort={groupSort}
             onPress={() => navigation.navigate("GroupDetail", { groupId: entry.group.id })}
           />
         )}

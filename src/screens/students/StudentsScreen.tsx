@@ -10,6 +10,7 @@ import { TextButton } from "../../components/buttons/TextButton";
 import { SearchBox } from "../../components/inputs/SearchBox";
 import { TabScreen } from "../../components/layout/TabScreen";
 import { SectionedCardList } from "../../components/lists/SectionedCardList";
+import { EmptyState } from "../../components/states/EmptyState";
 import { NoResultsState } from "../../components/states/NoResultsState";
 import { QueryContent } from "../../components/states/QueryContent";
 import { useCourse } from "../../hooks/useCourse";
@@ -104,7 +105,21 @@ export function StudentsScreen() {
             <StudentFilters roster={roster} filter={list.filter} onChange={list.setFilter} />
           </View>
         }
-        emptyState={<NoResultsState onClear={list.clearSearchAndFilter} />}
+        emptyState={
+          list.hasOnlyWithdrawnMatches ? (
+            <EmptyState
+              icon="person-off"
+              title={t("students.onlyWithdrawn")}
+              action={{
+                label: t("students.showWithdrawn"),
+                variant: "tonal",
+                onPress: () => list.setFilter({ ...list.filter, isWithdrawn: true }),
+              }}
+            />
+          ) : (
+            <NoResultsState onClear={list.clearSearchAndFilter} />
+          )
+        }
         renderItem={(entry) => (
           <StudentListRow
             entry={entry}

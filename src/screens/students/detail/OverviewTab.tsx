@@ -25,7 +25,7 @@ export function OverviewTab({ student }: { student: Student }) {
           groupIds={groups.map((group) => group.id)}
         />
       )}
-      <FamilySection guardians={student.guardians} />
+      <FamilySection student={student} />
       <PersonalSection student={student} />
       <StudentGroupsSection student={student} groups={groups} />
       {student.notes !== "" && (

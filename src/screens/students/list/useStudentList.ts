@@ -43,11 +43,23 @@ export function useStudentList({ students, groups }: Roster) {
     [sortedSections, searchText, filter, formatter, sort, t],
   );
 
+  const hasOnlyWithdrawnMatches =
+    sections.length === 0 &&
+    entries.some(createStudentMatcher(searchText, { ...filter, isWithdrawn: true }));
+
   function clearSearchAndFilter() {
     setSearchText("");
-    const areAllWithdrawn = students.every((student) => student.withdrawnAt !== null);
-    setFilter({ ...EMPTY_STUDENT_FILTER, isWithdrawn: areAllWithdrawn });
+    setFilter(EMPTY_STUDENT_FILTER);
   }
 
-  return { sections, sort, searchText, setSearchText, filter, setFilter, clearSearchAndFilter };
+  return {
+    sections,
+    hasOnlyWithdrawnMatches,
+    sort,
+    searchText,
+    setSearchText,
+    filter,
+    setFilter,
+    clearSearchAndFilter,
+  };
 }

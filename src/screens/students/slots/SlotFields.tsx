@@ -1,5 +1,7 @@
+import type { ReactNode } from "react";
 import { Controller, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { DateTimeField } from "../../../components/fields/DateTimeField";
 import { NumberField } from "../../../components/fields/NumberField";
@@ -12,10 +14,12 @@ import { WeekdayPicker } from "./WeekdayPicker";
 
 interface SlotFieldsProps {
   path: `${SlotListName}.${number}`;
+  /** Shown under the time. */
+  warning: ReactNode;
   onRemove: () => void;
 }
 
-export function SlotFields({ path, onRemove }: SlotFieldsProps) {
+export function SlotFields({ path, warning, onRemove }: SlotFieldsProps) {
   const { t } = useTranslation();
   const { control } = useFormContext<SlotFormValues>();
   const roomSuggestions = useSuggestions("room");
@@ -26,13 +30,16 @@ export function SlotFields({ path, onRemove }: SlotFieldsProps) {
         name={`${path}.weekday`}
         render={({ field }) => <WeekdayPicker value={field.value} onChange={field.onChange} />}
       />
-      <DateTimeField
-        control={control}
-        name={`${path}.startTime`}
-        mode="time"
-        icon="schedule"
-        label={t("common.time")}
-      />
+      <View>
+        <DateTimeField
+          control={control}
+          name={`${path}.startTime`}
+          mode="time"
+          icon="schedule"
+          label={t("common.time")}
+        />
+        {warning}
+      </View>
       <NumberField
         control={control}
         name={`${path}.durationMin`}

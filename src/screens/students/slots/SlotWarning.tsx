@@ -1,5 +1,6 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Banner } from "../../../components/feedback/Banner";
 import { useFormatter } from "../../../hooks/useFormatter";
@@ -27,7 +28,11 @@ export function SlotWarning({ name, index, timetable }: SlotWarningProps) {
   const slot = slots[index];
   if (!slot) return null;
   if (hasSlotEnded(slot, today))
-    return <Banner tone="neutral" message={t("students.slot.ended")} />;
+    return (
+      <View className="px-2.5 pb-2.5">
+        <Banner tone="neutral" message={t("students.slot.ended")} />
+      </View>
+    );
 
   const siblings = slots.flatMap((sibling) =>
     sibling && !hasSlotEnded(sibling, today)
@@ -46,9 +51,11 @@ export function SlotWarning({ name, index, timetable }: SlotWarningProps) {
     names.push(t("students.moreCount", { count: overlaps.length - names.length }));
   }
   return (
-    <Banner
-      icon="warning-amber"
-      message={t("students.slot.overlap", { names: names.join(", ") })}
-    />
+    <View className="px-2.5 pb-2.5">
+      <Banner
+        icon="warning-amber"
+        message={t("students.slot.overlap", { names: names.join(", ") })}
+      />
+    </View>
   );
 }

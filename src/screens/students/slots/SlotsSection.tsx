@@ -1,4 +1,3 @@
-import { Fragment } from "react";
 import { useFieldArray, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -35,10 +34,12 @@ export function SlotsSection({ name, timetable, footnote }: SlotsSectionProps) {
   return (
     <Section title={t("common.schedule")} footnote={footnote}>
       {fields.map((field, index) => (
-        <Fragment key={field.id}>
-          <SlotFields path={`${name}.${index}`} onRemove={() => remove(index)} />
-          <SlotWarning name={name} index={index} timetable={timetable} />
-        </Fragment>
+        <SlotFields
+          key={field.id}
+          path={`${name}.${index}`}
+          warning={<SlotWarning name={name} index={index} timetable={timetable} />}
+          onRemove={() => remove(index)}
+        />
       ))}
       <CardList>
         <ActionRow label={t("students.slot.add")} onPress={addSlot} />
