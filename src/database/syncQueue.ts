@@ -62,6 +62,11 @@ export async function countQueueEntries(reader: SqlReader): Promise<number> {
   return row?.count ?? 0;
 }
 
+export async function countSyncedRecords(reader: SqlReader): Promise<number> {
+  const [row] = await reader.query<{ count: number }>("SELECT count(*) AS count FROM records");
+  return (row?.count ?? 0) - (await countQueueEntries(reader));
+}
+
 /**
  * Courses come first, so that another device receives both courses of a course change together.
  * A record whose server version only a newer app can read waits for that app: pushing it would

@@ -12,7 +12,8 @@ async function addStudentInAirplaneMode() {
   getApi().setInterceptor(dropRequest);
   act(() => app.services.connectivity.setOnline(false));
   await app.openTab("Students");
-  await app.press("Add");
+  await screen.findByText("No students yet");
+  await app.user.press(screen.getByText("Add"));
   await app.user.type(await screen.findByLabelText("First name"), "Noah");
   await app.press("Save");
   await screen.findAllByText("Noah");

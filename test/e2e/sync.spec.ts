@@ -9,7 +9,11 @@ async function editStudent(app: AppDriver, label: string, text: string) {
   await app.press("Save");
 }
 
-test("two browser profiles share one notebook and merge their offline edits", async ({ app, secondApp, server }) => {
+test("two browser profiles share one notebook and merge their offline edits", async ({
+  app,
+  secondApp,
+  server,
+}) => {
   const student = buildTestStudent();
   await app.open({ records: { student: [student] }, apiUrl: server.url });
   await app.press("Sign in to sync");

@@ -4,9 +4,18 @@ import { createId } from "../../src/models/ids";
 import { createRecord, deleteRecord, updateRecord } from "../../src/models/recordChange";
 import { DEMO } from "../e2e/support/demoNotebook";
 import { test as serverTest } from "../e2e/support/serverFixtures";
-import { createRemoteDevice, enterEmailAndCode, enterRecoveryKey } from "../e2e/support/signInSteps";
+import {
+  createRemoteDevice,
+  enterEmailAndCode,
+  enterRecoveryKey,
+} from "../e2e/support/signInSteps";
 import { TEST_EMAIL } from "../support/createTestDevice";
-import { buildTestActivity, buildTestSlot, buildTestStudent, COURSE } from "../support/recordBuilders";
+import {
+  buildTestActivity,
+  buildTestSlot,
+  buildTestStudent,
+  COURSE,
+} from "../support/recordBuilders";
 import { test as screenshotTest } from "./support/fixtures";
 
 const test = mergeTests(screenshotTest, serverTest);
@@ -90,7 +99,9 @@ test("conflicts", async ({ app, capture, server }) => {
   await tablet.sync();
   const changes = [
     updateRecord("student", removed.id, { level: "Grade 4" }),
-    updateRecord("student", student.id, { classSlots: student.classSlots.map((slot) => ({ ...slot, room: "Room 12" })) }),
+    updateRecord("student", student.id, {
+      classSlots: student.classSlots.map((slot) => ({ ...slot, room: "Room 12" })),
+    }),
     updateRecord("activity", activity.id, { tasks: "Bars 16–34 slowly, with the metronome" }),
   ];
   await app.open({ records, changes, apiUrl: server.url });

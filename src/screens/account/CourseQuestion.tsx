@@ -36,8 +36,10 @@ export function CourseQuestion({ openCourses }: { openCourses: OpenCourse[] }) {
             icon="date-range"
             tone="concert"
             title={openCourse.course.name}
-            subtitle={formatDateRange(openCourse.course)}
-            value={t("common.studentCount", { count: openCourse.studentCount })}
+            subtitle={[
+              t("common.studentCount", { count: openCourse.studentCount }),
+              formatDateRange(openCourse.course),
+            ].join("\n")}
             onPress={() => chooseCourse(openCourse)}
           />
         ))}

@@ -35,9 +35,9 @@ export class Account {
     const account = await this.notebook.read(selectLinkedAccount);
     if (account?.status !== "signedIn") return this.state.setValue(account);
 
-    const token = await secrets.get(SESSION_TOKEN_NAME);
-    const key = await this.recoveryKeys.getSavedKey();
-    // A device restored from a system backup has the database without the secrets.
+    // Missing or unreadable secrets, as after restoring a system backup, must not lock the notebook.
+    const token = await secrets.get(SESSION_TOKEN_NAME).catch(() => null);
+    const key = await this.recoveryKeys.getSavedKey().catch(() => null);
     if (!token || !key) return this.state.setValue({ ...account, status: "expired" });
 
     this.abortController = new AbortController();

@@ -1,5 +1,5 @@
 import { Mutex } from "async-mutex";
-import { isEqual, omit } from "es-toolkit";
+import { isEqual, omit, pick } from "es-toolkit";
 
 import type { Notebook } from "../../database/Notebook";
 import {
@@ -95,6 +95,7 @@ export class MediaService implements SyncStep {
     if (isEqual(referencedIds, this.syncedIds)) return;
     // Assigned first, so that a `reset` during this pass is not overwritten at its end.
     this.syncedIds = referencedIds;
+    this.transfers.setValue(pick(this.transfers.getValue(), [...referencedIds]));
     try {
       const serverIds = new Set((await session.api.listMedia()).media.map(({ id }) => id));
       for (const id of await this.findExpiredIds("server", [...serverIds])) {

@@ -7,6 +7,7 @@ import {
   storeUnreadableRecords,
   type UnreadableRecord,
 } from "../../database/sync/unreadableRecords";
+import { countSyncedRecords } from "../../database/syncQueue";
 import type { Cipher } from "../../interfaces/Cipher";
 import type { RecordVersion } from "../../models/recordVersion";
 import type { EncryptedRecord } from "../../models/sync/encryptedRecord";
@@ -39,6 +40,8 @@ export async function pullRecords(
   while (true) {
     const page = await api.pullRecords(cursor, PAGE_RECORD_COUNT);
     if (page.cursor === cursor) return cursor;
+    const isResumedDownload = recordCount === 0 && cursor !== null && page.hasMore;
+    if (isResumedDownload) recordCount = await notebook.read(countSyncedRecords);
     const decryptedPage = await decryptPage(cipher, page.records);
     await notebook.write(async (transaction) => {
       await storePage(transaction, decryptedPage);

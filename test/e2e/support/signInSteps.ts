@@ -1,10 +1,19 @@
-import { createTestDevice, TEST_EMAIL, TEST_RECOVERY_KEY, type TestDevice } from "../../support/createTestDevice";
+import {
+  createTestDevice,
+  TEST_EMAIL,
+  TEST_RECOVERY_KEY,
+  type TestDevice,
+} from "../../support/createTestDevice";
 import type { TestRecords } from "../../support/createTestNotebook";
 import type { AppDriver } from "./AppDriver";
 import type { TestServer } from "./TestServer";
 
 /** A device in the test process that has uploaded `records` to the real server. */
-export function createRemoteDevice(server: TestServer, records?: TestRecords, email = TEST_EMAIL): Promise<TestDevice> {
+export function createRemoteDevice(
+  server: TestServer,
+  records?: TestRecords,
+  email = TEST_EMAIL,
+): Promise<TestDevice> {
   const getSignInCode = (address: string) => server.readSignInCode(address);
   return createTestDevice({ url: server.url, getSignInCode }, { records, email });
 }

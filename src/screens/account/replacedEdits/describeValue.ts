@@ -26,6 +26,7 @@ export const HIDDEN_FIELDS = [
   "termId",
   "kind",
   "receivedAt",
+  "validFrom",
 ];
 
 /** A newer app version can sync fields that have no translation here. */

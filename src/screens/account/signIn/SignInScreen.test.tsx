@@ -1,7 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createFakeServices } from "../../../../test/fakes/createFakeServices";
-import { createTestDevice, TEST_EMAIL, TEST_RECOVERY_KEY } from "../../../../test/support/createTestDevice";
+import {
+  createTestDevice,
+  TEST_EMAIL,
+  TEST_RECOVERY_KEY,
+} from "../../../../test/support/createTestDevice";
 import type { TestRecords } from "../../../../test/support/createTestNotebook";
 import { buildTestStudent } from "../../../../test/support/recordBuilders";
 import { type RenderedApp, renderApp } from "../../../../test/support/renderApp";
@@ -49,7 +53,10 @@ test("a wrong code is explained under the boxes", async () => {
   await app.press("Send code");
 
   const input = await screen.findByLabelText("Sign-in code");
-  fireEvent.changeText(input, getApi().getSignInCode(TEST_EMAIL) === "000000" ? "111111" : "000000");
+  fireEvent.changeText(
+    input,
+    getApi().getSignInCode(TEST_EMAIL) === "000000" ? "111111" : "000000",
+  );
 
   expect(await screen.findByText(/That code is not right/)).toBeOnTheScreen();
 });

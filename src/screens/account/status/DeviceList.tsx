@@ -1,3 +1,4 @@
+import { sortBy } from "es-toolkit";
 import { useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -42,7 +43,7 @@ export function DeviceList() {
     const isConfirmed = await confirm({
       title: t("account.devices.removeTitle", { name: getName(device) }),
       message: t("account.devices.removeMessage"),
-      confirmLabel: t("common.remove"),
+      confirmLabel: t("account.devices.removeConfirm"),
       isDestructive: true,
     });
     if (!isConfirmed) return;
@@ -63,7 +64,7 @@ export function DeviceList() {
   }
   return (
     <CardList>
-      {result.map((device) => (
+      {sortBy(result, [({ isCurrent }) => (isCurrent ? 0 : 1)]).map((device) => (
         <MenuRow
           key={device.id}
           icon="devices"

@@ -72,7 +72,7 @@ test("removing another device signs it out", async () => {
   await openSyncStatus(app);
 
   await app.press("Remove Test tablet");
-  await app.press("Remove");
+  await app.press("Remove device");
 
   await waitFor(() => expect(screen.queryByText("Test tablet")).toBeNull());
   await tablet.trySync();
