@@ -3,6 +3,7 @@ import { registerRootComponent } from "expo";
 import type { Services } from "../src/interfaces/Services";
 import { createWebServices } from "../src/platform/web/createWebServices";
 import { WebApp } from "../src/platform/web/WebApp";
+import { navigationRef } from "../src/routes/navigationRef";
 import { createDeveloperMenu } from "./developerMenu/createDeveloperMenu";
 import { getDevApiUrl } from "./getDevApiUrl";
 import { applyStandInState, createStandIns } from "./standIns/createStandIns";
@@ -17,13 +18,20 @@ const isTablet = window.innerWidth >= MIN_TABLET_WIDTH;
 const standIns = createStandIns();
 applyStandInState(standIns, launchOptions.standIns ?? {});
 window.standIns = standIns;
+const developerMenu = createDeveloperMenu(standIns);
 
 const services: Services = {
   ...webServices,
   ...standIns,
   appInfo: { ...webServices.appInfo, formFactor: isTablet ? "tablet" : "phone" },
   scoreReaders: isTablet ? standIns.scoreReaders : null,
-  extraScreens: [createDeveloperMenu(standIns)],
+  extraScreens: [developerMenu],
+  device: {
+    ...webServices.device,
+    // The developer menu holds the stand-ins' permissions.
+    openSystemSettings: async () =>
+      navigationRef.navigate("ExtraScreen", { title: developerMenu.title }),
+  },
   async openDatabase() {
     const connection = await webServices.openDatabase();
     await storeInitialData(connection, launchOptions);
