@@ -102,7 +102,7 @@ function selectActivities(reader: SqlReader, query: AgendaQuery): Promise<Activi
 }
 
 /** A stored activity replaces its week's occurrence even after it is moved or deleted. */
-async function omitReplacedOccurrences(
+export async function omitReplacedOccurrences(
   reader: SqlReader,
   occurrences: AgendaItem[],
 ): Promise<AgendaItem[]> {
