@@ -5,7 +5,7 @@ import { createId } from "./ids";
 import type { Slot } from "./slot";
 
 const DEFAULT_START_TIME = "17:00";
-const DEFAULT_DURATION_MINUTES = 60;
+export const DEFAULT_DURATION_MINUTES = 60;
 
 /** A slot whose day or time changed. */
 export interface SlotMove {

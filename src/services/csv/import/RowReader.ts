@@ -1,0 +1,58 @@
+import { MAX_TEXT_LENGTH } from "../../../models/fields";
+import { InvalidRowError, type InvalidRowReason } from "./importErrors";
+import type { ColumnMapping, ColumnTarget } from "./importFields";
+
+// Left by a program that decoded the text wrongly before this file was saved.
+const REPLACEMENT_CHARACTER = "\uFFFD";
+
+/** Reads one row's cells by target. Its methods throw `InvalidRowError`. */
+export class RowReader {
+  private readonly cellsByTarget = new Map<ColumnTarget, string[]>();
+
+  constructor(cells: string[], mapping: ColumnMapping) {
+    mapping.forEach((target, columnIndex) => {
+      const cell = cells[columnIndex];
+      if (!target || !cell) return;
+      if (cell.includes(REPLACEMENT_CHARACTER)) throw new InvalidRowError("damagedText", cell);
+      this.cellsByTarget.set(target, [...(this.cellsByTarget.get(target) ?? []), cell]);
+    });
+  }
+
+  /** Joins the cells of `targets` with line breaks. */
+  readLines(...targets: ColumnTarget[]): string {
+    const text = targets.flatMap((target) => this.cellsByTarget.get(target) ?? []).join("\n");
+    if (text.length > MAX_TEXT_LENGTH) throw new InvalidRowError("textTooLong");
+    return text;
+  }
+
+  /** Joins the cells of `targets` into one line, as two surname columns need. */
+  readText(...targets: ColumnTarget[]): string {
+    return this.readLines(...targets).replace(/ ?[\n\t]\s*/g, " ");
+  }
+
+  /** Parses the first non-empty cell of `target`. `parse` returns undefined to reject it. */
+  parseFirstCell<Value>(
+    target: ColumnTarget,
+    parse: (text: string) => Value | undefined,
+    reason: InvalidRowReason,
+  ): Value {
+    const text = this.cellsByTarget.get(target)?.[0] ?? "";
+    if (text.length > MAX_TEXT_LENGTH) throw new InvalidRowError("textTooLong");
+    return requireValue(parse(text), reason, text);
+  }
+
+  /** Parses the lines of every cell of `target`. */
+  parseLines<Value>(
+    target: ColumnTarget,
+    parse: (text: string) => Value | undefined,
+    reason: InvalidRowReason,
+  ): Value {
+    const text = this.readLines(target);
+    return requireValue(parse(text), reason, text);
+  }
+}
+
+function requireValue<Value>(value: Value | undefined, reason: InvalidRowReason, text: string) {
+  if (value === undefined) throw new InvalidRowError(reason, text);
+  return value;
+}

@@ -1,0 +1,36 @@
+import { uniq } from "es-toolkit";
+
+import { buildContact, type Contact } from "../../../models/contact";
+import type { Student } from "../../../models/student";
+import { getFullName } from "../../../models/studentName";
+import { buildTextKey } from "./importedRecord";
+import { InvalidRowError } from "./importErrors";
+import { parseEmail, parsePhone, parseRole } from "./parseValues";
+import type { RowReader } from "./RowReader";
+
+/** A contact is linked to each named student who is the only one of that name in `students`. */
+export function createContactReader(students: Student[]): (row: RowReader) => Contact {
+  const studentIdsByName = new Map<string, string | null>();
+  for (const student of students) {
+    const nameKey = buildTextKey(getFullName(student));
+    studentIdsByName.set(nameKey, studentIdsByName.has(nameKey) ? null : student.id);
+  }
+
+  function findStudentIds(names: string): string[] {
+    return uniq(
+      names.split(/[;,\n]/).flatMap((name) => studentIdsByName.get(buildTextKey(name)) ?? []),
+    );
+  }
+
+  return (row) => {
+    const name = row.readText("fullName") || row.readText("firstName", "lastName");
+    if (!name) throw new InvalidRowError("missingName");
+    return buildContact({
+      name,
+      role: parseRole(row.readText("role")),
+      email: row.parseFirstCell("email", parseEmail, "invalidEmail"),
+      phone: row.parseFirstCell("phone", parsePhone, "invalidPhone"),
+      studentIds: findStudentIds(row.readLines("students")),
+    });
+  };
+}
