@@ -71,6 +71,10 @@ export function ContactsScreen({ navigation }: ScreenProps<"Contacts">) {
               title={t("contacts.emptyTitle")}
               message={t("contacts.emptyMessage")}
               action={{ label: t("common.add"), icon: "add", onPress: addContact }}
+              secondaryAction={{
+                label: t("students.importCsv"),
+                onPress: () => navigation.navigate("CsvImport", { entity: "contacts" }),
+              }}
             />
           )
         }

@@ -1,7 +1,9 @@
+import { useNavigation } from "@react-navigation/native";
 import { partition } from "es-toolkit";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Button } from "../../components/buttons/Button";
 import { SegmentedControl } from "../../components/inputs/SegmentedControl";
 import { Section } from "../../components/lists/Section";
 import { useCourse } from "../../hooks/useCourse";
@@ -19,6 +21,7 @@ const MEMBER_SORTS = ["name", "instrument"] as const;
 
 export function MembersSection({ group }: { group: Group }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const formatter = useFormatter();
   const course = useCourse();
   const [sort, setSort] = useState<(typeof MEMBER_SORTS)[number]>("name");
@@ -58,6 +61,15 @@ export function MembersSection({ group }: { group: Group }) {
       {sections.map(({ key, title, items }) => (
         <MemberList key={key} title={title} students={items} summaries={summaries} />
       ))}
+      {!course.archived && (
+        <Button
+          variant="text"
+          label={t("students.importCsv")}
+          onPress={() =>
+            navigation.navigate("CsvImport", { entity: "students", groupId: group.id })
+          }
+        />
+      )}
       {isSheetOpen && <MembersSheet group={group} onClose={() => setIsSheetOpen(false)} />}
     </Section>
   );
