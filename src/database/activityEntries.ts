@@ -8,7 +8,13 @@ import { addDaysToDate } from "../models/dates";
 import type { AgendaItem } from "../models/occurrences";
 import type { Participation } from "../models/participation";
 import { getReferencedId, type TargetReference } from "../models/target";
-import { AGENDA_TOPICS, type AgendaQuery, attachTargets, selectAgenda } from "./agenda";
+import {
+  AGENDA_TOPICS,
+  type AgendaQuery,
+  attachTargets,
+  isClassAfterWithdrawal,
+  selectAgenda,
+} from "./agenda";
 import { selectRecords, selectRecordsByIds, selectRecordsWhere } from "./selectRecords";
 
 export const ACTIVITY_ENTRY_TOPICS = [...AGENDA_TOPICS, "participation"] as const;
@@ -51,7 +57,7 @@ export async function selectTargetActivities(
     : await selectRecords(reader, "activity", { groupId: targetId });
   const items = uniqBy(
     [
-      ...(await attachTargets(reader, activities)),
+      ...(await attachTargets(reader, activities)).filter((item) => !isClassAfterWithdrawal(item)),
       ...agenda.filter(({ activity }) => activity.status !== "completed"),
     ],
     (item) => item.activity.id,

@@ -75,7 +75,7 @@ export async function attachTargets(
 }
 
 /** Such a class stays stored, so reinstating the student brings its plan back. */
-function isClassAfterWithdrawal({ activity, target }: AgendaItem): boolean {
+export function isClassAfterWithdrawal({ activity, target }: AgendaItem): boolean {
   return (
     activity.type === "class" &&
     activity.status === "planned" &&

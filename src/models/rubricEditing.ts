@@ -16,7 +16,7 @@ const POINTS_MESSAGE = "rubrics.errors.points";
 
 const boundedPointsSchema = z
   .number(POINTS_MESSAGE)
-  .min(0, POINTS_MESSAGE)
+  .min(0, { error: POINTS_MESSAGE, abort: true })
   .max(MAX_POINTS, { error: POINTS_MESSAGE, abort: true });
 
 const editedCriterionSchema = criterionSchema.extend({

@@ -1,4 +1,4 @@
-import { selectRecords } from "../database/selectRecords";
+import { selectRecord, selectRecords } from "../database/selectRecords";
 import { writeChanges } from "../database/writeChanges";
 import { deleteRecord, type RecordEdit, saveRecord } from "../models/recordChange";
 import { defineMutation, defineQuery, notebookApi } from "./notebookApi";
@@ -6,6 +6,9 @@ import { defineMutation, defineQuery, notebookApi } from "./notebookApi";
 export const rubricApi = notebookApi.injectEndpoints({
   endpoints: (build) => ({
     getRubrics: build.query(defineQuery((reader) => selectRecords(reader, "rubric"), ["rubric"])),
+    getRubric: build.query(
+      defineQuery((reader, id: string) => selectRecord(reader, "rubric", id), ["rubric"]),
+    ),
     saveRubric: build.mutation(
       defineMutation((transaction, edit: RecordEdit<"rubric">) =>
         writeChanges(transaction, [saveRecord("rubric", edit)]),
@@ -20,4 +23,9 @@ export const rubricApi = notebookApi.injectEndpoints({
   }),
 });
 
-export const { useGetRubricsQuery, useSaveRubricMutation, useDeleteRubricMutation } = rubricApi;
+export const {
+  useGetRubricsQuery,
+  useGetRubricQuery,
+  useSaveRubricMutation,
+  useDeleteRubricMutation,
+} = rubricApi;

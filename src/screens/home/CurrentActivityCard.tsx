@@ -2,7 +2,6 @@ import { differenceInMinutes } from "date-fns";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
-import { Button } from "../../components/buttons/Button";
 import { Badge } from "../../components/chips/Badge";
 import { Icon } from "../../components/icons/Icon";
 import { Card } from "../../components/lists/Card";
@@ -13,6 +12,7 @@ import { toInstant } from "../../models/dates";
 import type { AgendaItem } from "../../models/occurrences";
 import { getTargetName } from "../../models/target";
 import { joinDetails } from "../../translations/joinDetails";
+import { CompleteButton } from "../activities/CompleteButton";
 import { describeResult, describeTarget } from "../activities/describeActivity";
 import { LastTasks } from "../activities/LastTasks";
 import { TargetAvatar } from "../activities/TargetAvatar";
@@ -80,16 +80,11 @@ export function CurrentActivityCard({ entry, now, onCompleted }: CurrentActivity
           </View>
         ) : null}
       </Pressable>
-      {status === "planned" ? (
-        <Button icon="check" label={t("activities.complete")} onPress={complete} />
-      ) : (
-        <View className="min-h-12 flex-row items-center justify-center gap-1.5 rounded-button bg-success-muted px-3 py-2">
-          <Icon name="check-circle" color="success" />
-          <AppText variant="rowTitle" color="success" className="shrink text-center">
-            {activity.status === "completed" ? result : t("common.activityStatus.completed")}
-          </AppText>
-        </View>
-      )}
+      <CompleteButton
+        isCompleted={status !== "planned"}
+        result={activity.status === "completed" ? result : undefined}
+        onComplete={complete}
+      />
     </Card>
   );
 }

@@ -31,14 +31,14 @@ export function HomeRow({ row, today, onCompleted }: HomeRowProps) {
         />
       );
     case "subjectAssessment": {
-      const { student, subject, date } = row.assessment;
+      const { student, subject, date, subjectRecordId } = row.assessment;
       return (
         <MenuRow
           icon="assignment"
           tone="exam"
           title={getFullName(student)}
           subtitle={joinDetails(formatRelativeDay(date, today), subject)}
-          onPress={() => navigation.navigate("StudentDetail", { studentId: student.id })}
+          onPress={() => navigation.navigate("SubjectDetail", { subjectRecordId })}
         />
       );
     }

@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useState } from "react";
 import { useFieldArray, useForm, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -18,10 +17,9 @@ import { describeFieldError } from "../../translations/describeError";
 import { CriterionFields } from "./CriterionFields";
 import { buildDefaultLevels } from "./starterRubrics";
 
-export function RubricForm({ rubric }: { rubric: Rubric | null }) {
+export function RubricForm({ original }: { original: Rubric | null }) {
   const { t } = useTranslation();
   const [saveRubric] = useSaveRubricMutation();
-  const [original] = useState(rubric);
   const form = useForm<Rubric>({
     resolver: zodResolver(editedRubricSchema),
     defaultValues: original ?? {

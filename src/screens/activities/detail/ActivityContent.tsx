@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
+import { useState } from "react";
 
-import { Button } from "../../../components/buttons/Button";
 import { DetailScreen } from "../../../components/layout/DetailScreen";
 import { Card } from "../../../components/lists/Card";
 import type { ActivityDetail } from "../../../database/activityDetail";
 import { useCourse } from "../../../hooks/useCourse";
 import { getDatePart } from "../../../models/dates";
+import { CompleteButton } from "../CompleteButton";
 import { LastTasks } from "../LastTasks";
 import { useCompletion } from "../useCompletion";
 import { useLastClass } from "../useLastClass";
@@ -24,12 +24,12 @@ interface ActivityContentProps {
 }
 
 export function ActivityContent({ detail, onDeleted }: ActivityContentProps) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isEditable = !useCourse().archived;
   const { item } = detail;
   const { activity, target } = item;
-  const { status, complete } = useCompletion(item);
+  const [wasCompletedHere, setWasCompletedHere] = useState(false);
+  const { status, complete } = useCompletion(item, () => setWasCompletedHere(true));
   const lastClass = useLastClass(activity);
   const isCancelled = status === "cancelled";
 
@@ -47,8 +47,8 @@ export function ActivityContent({ detail, onDeleted }: ActivityContentProps) {
       actions={isEditable && <ActivityMenu detail={detail} onDeleted={onDeleted} />}
       footer={
         isEditable &&
-        status === "planned" && (
-          <Button icon="check" label={t("activities.complete")} onPress={complete} />
+        (status === "planned" || (status === "completed" && wasCompletedHere)) && (
+          <CompleteButton isCompleted={status === "completed"} onComplete={complete} />
         )
       }
     >
