@@ -3,7 +3,7 @@ import { difference, sortBy, uniq } from "es-toolkit";
 import type { SqlReader } from "../interfaces/SqlConnection";
 import type { Activity } from "../models/activity";
 import { type DateRange, getDatePart, joinDateTime } from "../models/dates";
-import { type AgendaItem, listOccurrences } from "../models/occurrences";
+import { type AgendaItem, listOccurrences, listWeekdays } from "../models/occurrences";
 import { isEnrolledOn } from "../models/student";
 import { getReferencedId, getTargetId, type Target } from "../models/target";
 import { selectRecord, selectRecordsWhere } from "./selectRecords";
@@ -32,7 +32,7 @@ export async function selectAgenda(reader: SqlReader, query: AgendaQuery): Promi
   if (!course) return [];
   const targets = query.targetIds
     ? await selectTargets(reader, query.targetIds)
-    : await selectTimetableTargets(reader, course.id);
+    : await selectTimetableTargets(reader, course.id, listWeekdays(query));
 
   const occurrences = await omitReplacedOccurrences(
     reader,

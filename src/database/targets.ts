@@ -4,23 +4,27 @@ import type { Student } from "../models/student";
 import type { Target } from "../models/target";
 import { selectRecordsByIds, selectRecordsWhere } from "./selectRecords";
 
-/** Returns the students and groups that have at least one slot. */
+/** Returns the students and groups that have a slot on one of `weekdays`. */
 export async function selectTimetableTargets(
   reader: SqlReader,
   courseId: string,
+  weekdays: number[],
 ): Promise<Target[]> {
-  const students = await selectRecordsWhere(
-    reader,
-    "student",
-    "course_id = ? AND json_array_length(data, '$.classSlots') > 0",
-    [courseId],
-  );
-  const groups = await selectRecordsWhere(
-    reader,
-    "group",
-    "course_id = ? AND json_array_length(data, '$.slots') > 0",
-    [courseId],
-  );
+  const clause = `course_id = ? AND EXISTS (
+    SELECT 1 FROM json_each(data, ?) AS slot
+    WHERE slot.value ->> 'weekday' IN (SELECT value FROM json_each(?))
+  )`;
+  const weekdayList = JSON.stringify(weekdays);
+  const students = await selectRecordsWhere(reader, "student", clause, [
+    courseId,
+    "$.classSlots",
+    weekdayList,
+  ]);
+  const groups = await selectRecordsWhere(reader, "group", clause, [
+    courseId,
+    "$.slots",
+    weekdayList,
+  ]);
   return buildTargets(students, groups);
 }
 

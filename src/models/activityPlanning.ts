@@ -58,12 +58,20 @@ export function findOccurrenceToTakeOver(
   placement: ActivityPlacement,
   agenda: AgendaItem[],
 ): AgendaItem | undefined {
-  if (placement.type !== "class") return undefined;
+  return agenda.find((item) => !item.isStored && isSamePlacement(item.activity, placement));
+}
+
+/** Returns the stored activity that the new activity `placement` would repeat. */
+export function findDuplicate(
+  placement: ActivityPlacement,
+  agenda: AgendaItem[],
+): AgendaItem | undefined {
   return agenda.find(
     ({ activity, isStored }) =>
-      !isStored &&
-      activity.start === placement.start &&
-      getReferencedId(activity) === getReferencedId(placement),
+      isStored &&
+      activity.id !== placement.id &&
+      activity.status !== "cancelled" &&
+      isSamePlacement(activity, placement),
   );
 }
 
@@ -76,6 +84,14 @@ export function listOverlaps(placement: ActivityPlacement, agenda: AgendaItem[])
       activity.status !== "cancelled" &&
       activity.start < end &&
       placement.start < getActivityEnd(activity),
+  );
+}
+
+function isSamePlacement(left: ActivityPlacement, right: ActivityPlacement): boolean {
+  return (
+    left.type === right.type &&
+    left.start === right.start &&
+    getReferencedId(left) === getReferencedId(right)
   );
 }
 

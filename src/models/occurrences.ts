@@ -1,6 +1,15 @@
+import { memoize } from "es-toolkit";
+
 import { type Activity, buildActivity } from "./activity";
 import { type Course, findHoliday } from "./course";
-import { type DateRange, getIsoWeek, getWeekday, joinDateTime, listDates } from "./dates";
+import {
+  addDaysToDate,
+  type DateRange,
+  getIsoWeek,
+  getWeekday,
+  joinDateTime,
+  listDates,
+} from "./dates";
 import { deriveId } from "./ids";
 import { isSlotValidOn, type Slot } from "./slot";
 import { isEnrolledOn } from "./student";
@@ -13,8 +22,20 @@ export interface AgendaItem {
   isStored: boolean;
 }
 
+// Every write lists the occurrences on screen again, and each id costs a SHA-1.
+const getSlotIdResolver = memoize((slotId: string) =>
+  memoize((isoWeek: string) => deriveId("occurrence", slotId, isoWeek)),
+);
+
 export function getOccurrenceId(slotId: string, isoWeek: string): string {
-  return deriveId("occurrence", slotId, isoWeek);
+  return getSlotIdResolver(slotId)(isoWeek);
+}
+
+export function listWeekdays({ startDate, endDate }: DateRange): number[] {
+  const weekEndDate = addDaysToDate(startDate, 6);
+  return listDates({ startDate, endDate: endDate < weekEndDate ? endDate : weekEndDate }).map(
+    getWeekday,
+  );
 }
 
 /** Returns one class a week for each slot of `targets`, inside the course and outside holidays. */

@@ -13,7 +13,7 @@ test("completing a planned activity of 3 members stores 3 participations, all pr
 
   await app.press("Complete");
 
-  expect(await screen.findByText("3 present")).toBeOnTheScreen();
+  expect(await screen.findByText("Completed · 3 present")).toBeOnTheScreen();
   const participations = await app
     .getNotebook()
     .read((reader) => selectRecords(reader, "participation", { activityId: activity.id }));

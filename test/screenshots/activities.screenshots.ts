@@ -80,7 +80,8 @@ test("A group class", async ({ app, capture }) => {
   await app.press(app.t("activities.cancel"));
   await app.waitForText(app.t("activities.reinstate"));
   await capture("cancelled");
-  await app.goTo(`groups/${quartet.id}?tab=activities`);
+  await app.goTo(`groups/${quartet.id}`);
+  await app.press(app.t("students.tabs.activities"), "tab");
   await app.waitForText(app.t("activities.makeUpsOwed"));
   await capture("group-activities");
 });
@@ -135,6 +136,6 @@ test("Rubrics and the course", async ({ app, capture }) => {
   await app.goTo("course/edit");
   await app.waitForText(app.t("course.scaleLocked"));
   await capture("course");
-  await scrollToText(app, app.t("course.scaleLocked"));
+  await app.page.getByText(app.t("course.scaleLocked")).scrollIntoViewIfNeeded();
   await capture("course-end");
 });

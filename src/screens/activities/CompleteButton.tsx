@@ -4,10 +4,11 @@ import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
 import { Icon } from "../../components/icons/Icon";
 import { AppText } from "../../components/text/AppText";
+import { joinDetails } from "../../translations/joinDetails";
 
 interface CompleteButtonProps {
   isCompleted: boolean;
-  /** Replaces "Completed" once the result is known. */
+  /** Follows "Completed" once the result is known. */
   result?: string;
   onComplete: () => void;
 }
@@ -22,7 +23,7 @@ export function CompleteButton({ isCompleted, result, onComplete }: CompleteButt
     <View className="min-h-12 flex-row items-center justify-center gap-1.5 rounded-button bg-success-muted px-3 py-2">
       <Icon name="check-circle" color="success" />
       <AppText variant="rowTitle" color="success" className="shrink text-center">
-        {result ?? t("common.activityStatus.completed")}
+        {joinDetails(t("common.activityStatus.completed"), result)}
       </AppText>
     </View>
   );

@@ -6,6 +6,7 @@ import { useCourse } from "../../hooks/useCourse";
 import { useFormatter } from "../../hooks/useFormatter";
 import {
   type ActivityPlacement,
+  findDuplicate,
   findOccurrenceToTakeOver,
   listOverlaps,
 } from "../../models/activityPlanning";
@@ -14,6 +15,7 @@ import { addDaysToDate, getDatePart } from "../../models/dates";
 import { dateTimeSchema, durationSchema } from "../../models/fields";
 import { getTargetName } from "../../models/target";
 import { useGetAgendaQuery } from "../../store/agendaApi";
+import { useOpenActivity } from "./useOpenActivity";
 
 interface ScheduleWarningsProps {
   /** As typed so far: its start and duration can be invalid. */
@@ -27,6 +29,7 @@ export function ScheduleWarnings({ placement, isNew }: ScheduleWarningsProps) {
   const { t } = useTranslation();
   const { formatTimeRange } = useFormatter();
   const course = useCourse();
+  const openActivity = useOpenActivity();
   const isValid =
     dateTimeSchema.safeParse(placement.start).success &&
     durationSchema.safeParse(placement.durationMin).success;
@@ -44,6 +47,12 @@ export function ScheduleWarnings({ placement, isNew }: ScheduleWarningsProps) {
   const [overlap, ...otherOverlaps] = listOverlaps(placement, agenda).filter(
     (item) => item !== takenOver,
   );
+  const duplicate = isNew ? findDuplicate(placement, agenda) : undefined;
+  if (duplicate) {
+    const action = { label: t("activities.open"), onPress: () => openActivity(duplicate.activity) };
+    return <Banner icon="warning-amber" message={t("activities.alreadyPlanned")} action={action} />;
+  }
+
   const overlapMessage =
     overlap &&
     t(otherOverlaps.length > 0 ? "activities.overlapSeveral" : "activities.overlap", {

@@ -40,6 +40,8 @@ export function CurrentActivityCard({ entry, now, onCompleted }: CurrentActivity
       ? t("home.startsIn", { duration: formatter.formatDuration(minutesUntilStart) })
       : t("home.now");
   const result = describeResult(t, formatter, entry);
+  const hasResult =
+    activity.status === "completed" && (entry.participation ?? entry.attendanceCounts);
   const description = activity.title || activity.content || describeTarget(t, target);
   const subtitle = status === "planned" ? joinDetails(result, description) : description;
 
@@ -82,7 +84,7 @@ export function CurrentActivityCard({ entry, now, onCompleted }: CurrentActivity
       </Pressable>
       <CompleteButton
         isCompleted={status !== "planned"}
-        result={activity.status === "completed" ? result : undefined}
+        result={hasResult ? result : undefined}
         onComplete={complete}
       />
     </Card>

@@ -95,7 +95,7 @@ export function HomeAgenda({ today, todayEntries }: HomeAgendaProps) {
             <Banner
               tone="danger"
               message={t("common.loadFailed")}
-              action={{ label: t("common.retry"), onPress: failedQuery.refetch }}
+              action={{ label: t("common.retry"), onPress: () => void failedQuery.refetch() }}
             />
           )}
         </View>

@@ -44,7 +44,7 @@ export function RubricRow({ rubric }: { rubric: Rubric }) {
           icon: "delete-outline",
           label: t("common.delete"),
           isDestructive: true,
-          onPress: confirmDeletion,
+          onPress: () => void confirmDeletion(),
         },
       ],
     });

@@ -13,7 +13,7 @@ export function useRubricList() {
   const data = rubrics && {
     rubrics: [...rubrics].sort((left, right) => compareText(left.name, right.name)),
     starters: buildStarterRubrics(t).filter(
-      (starter) => !rubrics.some(({ id }) => id === starter.id),
+      (starter) => !rubrics.some(({ id, name }) => id === starter.id || name === starter.name),
     ),
   };
   return { data, isError, refetch };

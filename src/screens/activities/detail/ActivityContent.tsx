@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 
 import { DetailScreen } from "../../../components/layout/DetailScreen";
 import { Card } from "../../../components/lists/Card";
@@ -18,6 +18,9 @@ import { GroupResults } from "./GroupResults";
 import { NotesSection } from "./NotesSection";
 import { StudentResults } from "./StudentResults";
 
+// The footer outlasts a double tap, whose second tap would otherwise hit an attendance button.
+const COMPLETED_FOOTER_DURATION_MS = 1200;
+
 interface ActivityContentProps {
   detail: ActivityDetail;
   onDeleted: () => void;
@@ -28,10 +31,16 @@ export function ActivityContent({ detail, onDeleted }: ActivityContentProps) {
   const isEditable = !useCourse().archived;
   const { item } = detail;
   const { activity, target } = item;
-  const [wasCompletedHere, setWasCompletedHere] = useState(false);
-  const { status, complete } = useCompletion(item, () => setWasCompletedHere(true));
+  const [isJustCompleted, setIsJustCompleted] = useState(false);
+  const { status, complete } = useCompletion(item, () => setIsJustCompleted(true));
   const lastClass = useLastClass(activity);
   const isCancelled = status === "cancelled";
+
+  useEffect(() => {
+    if (!isJustCompleted) return;
+    const timer = setTimeout(() => setIsJustCompleted(false), COMPLETED_FOOTER_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isJustCompleted]);
 
   function openEditor() {
     navigation.navigate("ActivityForm", {
@@ -47,7 +56,7 @@ export function ActivityContent({ detail, onDeleted }: ActivityContentProps) {
       actions={isEditable && <ActivityMenu detail={detail} onDeleted={onDeleted} />}
       footer={
         isEditable &&
-        (status === "planned" || (status === "completed" && wasCompletedHere)) && (
+        (status === "planned" || (status === "completed" && isJustCompleted)) && (
           <CompleteButton isCompleted={status === "completed"} onComplete={complete} />
         )
       }

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { IconButton } from "../../../components/buttons/IconButton";
 import { showSaveError } from "../../../components/feedback/showSaveError";
-import { showToast } from "../../../components/feedback/showToast";
+import { hideToast, showToast } from "../../../components/feedback/showToast";
 import type { ActivityDetail } from "../../../database/activityDetail";
 import { type SheetAction, useActionSheet } from "../../../hooks/useActionSheet";
 import { useConfirm } from "../../../hooks/useConfirm";
@@ -73,25 +73,25 @@ export function ActivityMenu({ detail: { item, isGraded }, onDeleted }: Activity
   const reopenAction: SheetAction = {
     icon: "undo",
     label: t(activity.status === "cancelled" ? "activities.reinstate" : "activities.reopen"),
-    onPress: () => reopenActivity(item).unwrap().catch(showSaveError),
+    onPress: () => void reopenActivity(item).unwrap().catch(showSaveError),
   };
   const cancelActions: SheetAction[] = [
     {
       icon: "event-busy",
       label: t("activities.cancel"),
-      onPress: () => confirmCancellation(false).catch(showSaveError),
+      onPress: () => void confirmCancellation(false).catch(showSaveError),
     },
     {
       icon: "event-repeat",
       label: t("activities.cancelWithMakeUp"),
-      onPress: () => confirmCancellation(true).catch(showSaveError),
+      onPress: () => void confirmCancellation(true).catch(showSaveError),
     },
   ];
   const deleteAction: SheetAction = {
     icon: "delete-outline",
     label: t("common.delete"),
     isDestructive: true,
-    onPress: () => confirmDeletion().catch(showSaveError),
+    onPress: () => void confirmDeletion().catch(showSaveError),
   };
   const actionsByStatus: Record<ActivityStatus, SheetAction[]> = {
     planned: [moveAction, ...cancelActions, deleteAction],
@@ -99,18 +99,18 @@ export function ActivityMenu({ detail: { item, isGraded }, onDeleted }: Activity
     cancelled: [reopenAction, deleteAction],
   };
 
+  function showActions() {
+    // A completion's Undo must not outlive a cancellation or a deletion.
+    hideToast();
+    showActionSheet({
+      title: getActivityLabel(t, activity),
+      actions: actionsByStatus[activity.status],
+    });
+  }
+
   return (
     <>
-      <IconButton
-        icon="more-horiz"
-        label={t("common.moreActions")}
-        onPress={() =>
-          showActionSheet({
-            title: getActivityLabel(t, activity),
-            actions: actionsByStatus[activity.status],
-          })
-        }
-      />
+      <IconButton icon="more-horiz" label={t("common.moreActions")} onPress={showActions} />
       {isMoving && <MoveSheet item={item} onClose={() => setIsMoving(false)} />}
     </>
   );

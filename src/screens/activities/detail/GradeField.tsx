@@ -51,12 +51,13 @@ export function GradeField({
   const { gradeScale, archived } = useCourse();
   const [setGrade] = useSetGradeMutation();
 
+  const storedText = grade === null ? "" : formatGrade(grade);
   const validateText = (text: string) =>
     describeFieldError(
       createGradeSchema(gradeScale).safeParse(parseDecimal(text)).error?.issues[0],
     );
-  const { inputProps, error, retrySave } = useAutosavedText({
-    storedText: grade === null ? "" : formatGrade(grade),
+  const { inputProps, isFocused, error, retrySave } = useAutosavedText({
+    storedText,
     onSave: (text) => setGrade({ ...recipient, grade: parseDecimal(text) }).unwrap(),
     validateText,
   });
@@ -80,9 +81,12 @@ export function GradeField({
           readOnly={archived}
           maxFontSizeMultiplier={1.2}
           placeholder={formatGrade(fallbackGrade)}
-          className="min-h-11 w-[84px] rounded-control border border-background bg-background py-0 focus:border-action"
+          className="min-h-11 w-[84px] rounded-control border border-background bg-background py-0 focus:border-text-muted"
           style={FIGURE_STYLE}
           {...inputProps}
+          value={
+            !isFocused && parseDecimal(inputProps.value) === grade ? storedText : inputProps.value
+          }
           onChangeText={(text) => {
             inputProps.onChangeText(text);
             onValidityChange?.(!validateText(text));

@@ -40,7 +40,11 @@ export function NotesSection({ item }: { item: AgendaItem }) {
   return (
     <Section
       title={t("activities.notes")}
-      action={tasks.trim() ? { label: t("activities.shareTasks"), onPress: shareTasks } : undefined}
+      action={
+        tasks.trim()
+          ? { label: t("activities.shareTasks"), onPress: () => void shareTasks() }
+          : undefined
+      }
     >
       <CardList>
         <AutosavedTextField

@@ -64,6 +64,7 @@ export function useAutosavedText({ storedText, onSave, validateText }: AutosaveO
         scheduleSave.flush();
       },
     },
+    isFocused,
     error: validationError ?? saveError,
     /** Null unless the last save failed. */
     retrySave: saveError && !validationError ? () => saveText(value) : null,
