@@ -40,11 +40,20 @@ export async function updateCalendarState(
   await storeDeviceValue(transaction, CALENDAR_STATE_KEY, state);
 }
 
-export function selectEventLinks(reader: SqlReader): Promise<EventLink[]> {
+/** Returns every link unless `itemIds` is given. */
+export function selectEventLinks(reader: SqlReader, itemIds?: string[]): Promise<EventLink[]> {
   return reader.query<EventLink>(
     `SELECT item_id AS itemId, event_id AS calendarEventId, fingerprint, end_time AS endTime
-     FROM calendar_events`,
+     FROM calendar_events ${itemIds ? "WHERE item_id IN (SELECT value FROM json_each(?))" : ""}`,
+    itemIds ? [JSON.stringify(itemIds)] : [],
   );
+}
+
+export async function countLinkedEvents(reader: SqlReader): Promise<number> {
+  const [row] = await reader.query<{ count: number }>(
+    "SELECT count(event_id) AS count FROM calendar_events",
+  );
+  return row?.count ?? 0;
 }
 
 export function storeEventLinks(transaction: Transaction, links: EventLink[]): Promise<void> {

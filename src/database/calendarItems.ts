@@ -1,12 +1,12 @@
-import { groupBy, mapValues, sortBy, union, uniq } from "es-toolkit";
+import { sortBy, union } from "es-toolkit";
 
 import type { SqlReader } from "../interfaces/SqlConnection";
 import {
   type ActivityItem,
+  type AssessmentItem,
   type CalendarItem,
   type CalendarItemType,
   getItemType,
-  isTakingPlace,
   toActivityItem,
   toAssessmentItem,
 } from "../models/calendarItem";
@@ -26,25 +26,21 @@ export async function selectCalendarItems(
   reader: SqlReader,
   query: CalendarQuery,
 ): Promise<CalendarItem[]> {
-  const assessments = (await selectSubjectAssessments(reader, query)).filter(
-    ({ student }) => query.targetIds?.includes(student.id) ?? true,
-  );
+  const assessments = await selectAssessmentItems(reader, query);
   const agendaItems = await selectAgenda(reader, query);
-  const items = [...assessments.map(toAssessmentItem), ...agendaItems.map(toActivityItem)];
+  const items = [...assessments, ...agendaItems.map(toActivityItem)];
   const matchingItems = items.filter((item) => !query.type || getItemType(item) === query.type);
   return sortBy(matchingItems, ["date"]);
 }
 
-/** Returns, for each date that has any, the types of the items that take place on it. */
-export async function selectTypesByDate(
+export async function selectAssessmentItems(
   reader: SqlReader,
-  query: CalendarQuery,
-): Promise<Record<string, CalendarItemType[]>> {
-  const items = (await selectCalendarItems(reader, query)).filter(isTakingPlace);
-  return mapValues(
-    groupBy(items, (item) => item.date),
-    (dayItems) => uniq(dayItems.map(getItemType)),
-  );
+  query: AgendaQuery,
+): Promise<AssessmentItem[]> {
+  const assessments = await selectSubjectAssessments(reader, query);
+  return assessments
+    .filter(({ student }) => query.targetIds?.includes(student.id) ?? true)
+    .map(toAssessmentItem);
 }
 
 export async function selectActivityIds(reader: SqlReader, courseId: string): Promise<string[]> {
@@ -61,4 +57,22 @@ export async function selectActivityItems(
 ): Promise<ActivityItem[]> {
   const activities = await selectRecordsByIds(reader, "activity", activityIds);
   return (await attachTargets(reader, activities)).map(toActivityItem);
+}
+
+/** `updated_at` of the courses and of what yields the items of `courseId`, by record id. */
+export type CalendarVersions = Map<string, { type: string; updatedAt: number }>;
+
+export async function selectCalendarVersions(
+  reader: SqlReader,
+  courseId: string,
+): Promise<CalendarVersions> {
+  const rows = await reader.query<{ id: string; type: string; updatedAt: number }>(
+    `SELECT id, type, updated_at AS updatedAt FROM live_records
+     WHERE type IN ('student', 'group', 'subjectRecord', 'activity') AND course_id = ?
+     UNION ALL SELECT id, type, updated_at FROM live_records WHERE type = 'course'
+     UNION ALL SELECT id, type, updated_at FROM records
+     WHERE is_deleted = 1 AND type = 'activity' AND course_id = ?`,
+    [courseId, courseId],
+  );
+  return new Map(rows.map((row) => [row.id, row]));
 }

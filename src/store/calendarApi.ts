@@ -1,4 +1,5 @@
-import { CALENDAR_TOPICS, selectCalendarItems, selectTypesByDate } from "../database/calendarItems";
+import { CALENDAR_TOPICS, selectCalendarItems } from "../database/calendarItems";
+import { selectTypesByDate } from "../database/calendarMonth";
 import { defineQuery, notebookApi } from "./notebookApi";
 
 export const calendarApi = notebookApi.injectEndpoints({

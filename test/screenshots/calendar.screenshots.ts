@@ -1,4 +1,3 @@
-import { DEMO } from "../e2e/support/demoNotebook";
 import { test } from "./support/fixtures";
 
 test("views", async ({ app, capture }) => {
@@ -18,9 +17,16 @@ test("views", async ({ app, capture }) => {
 });
 
 test("holiday", async ({ app, capture }) => {
-  const now = `${DEMO.course?.[0]?.holidays[0]?.startDate}T10:00:00+01:00`;
-  await app.open({ notebook: "demo", path: "calendar", now });
+  await app.open({ notebook: "demo", path: "calendar", deviceSettings: { calendarView: "month" } });
+  await app.press(app.t("calendar.holiday"), "radio");
+  await capture("holiday in the month");
+  await app.press(app.t("calendar.views.week"), "radio");
   await capture("holiday week");
+});
+
+test("overlapping classes", async ({ app, capture }) => {
+  await app.open({ notebook: "usual", path: "calendar" });
+  await capture("overlaps");
 });
 
 test("empty and denied", async ({ app, capture }) => {

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { useFormatter } from "../../hooks/useFormatter";
-import { getItemTone, ITEM_ICONS, PERIOD_MARK_ICONS } from "./calendarStyles";
+import { getItemTone, PERIOD_MARK_ICONS } from "./calendarStyles";
 import { describePeriodMark, getTileAccessibleName, getTileLabel } from "./describeGridItem";
 import { GridTile } from "./GridTile";
 import { OverflowTile } from "./OverflowTile";
@@ -28,6 +28,7 @@ export function AllDayTiles({ day, onOpenItem, onOpenDay }: WeekHandlers & { day
             tone="neutral"
             icon={PERIOD_MARK_ICONS[mark.kind]}
             label={mark.period.name}
+            lineCount={2}
             aria-label={describePeriodMark(mark)}
             onPress={() => onOpenDay(date)}
           />
@@ -36,7 +37,6 @@ export function AllDayTiles({ day, onOpenItem, onOpenDay }: WeekHandlers & { day
         <GridTile
           key={item.id}
           tone={getItemTone("assessment")}
-          icon={ITEM_ICONS.assessment}
           label={getTileLabel(item)}
           aria-label={getTileAccessibleName(item, formatter)}
           onPress={() => onOpenItem(item)}

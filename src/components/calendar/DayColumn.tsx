@@ -18,6 +18,7 @@ const MIN_LANE_COUNT = 2;
 const MAX_LANE_COUNT = 4;
 const MIN_DETAIL_WIDTH = 84;
 const TILE_GAP = 2;
+const COLUMN_GAP = 3;
 const TILE_PADDING = 8;
 const LINE_HEIGHT = 14;
 
@@ -42,8 +43,8 @@ export function DayColumn({ day, width, isToday, onOpenItem, onOpenDay }: DayCol
       position: "absolute",
       top: block.startMinute * POINTS_PER_MINUTE + TILE_GAP / 2,
       height: (block.endMinute - block.startMinute) * POINTS_PER_MINUTE - TILE_GAP,
-      left: block.laneIndex * laneWidth + TILE_GAP / 2,
-      width: laneWidth - TILE_GAP,
+      left: block.laneIndex * laneWidth + COLUMN_GAP / 2,
+      width: laneWidth - COLUMN_GAP,
     } as const;
     const item = block.items[0]?.item;
     if (block.isOverflow || !item) {
@@ -70,7 +71,7 @@ export function DayColumn({ day, width, isToday, onOpenItem, onOpenDay }: DayCol
         detail={
           hasDetail ? joinDetails(formatter.formatTime(activity.start), activity.room) : undefined
         }
-        icon={getTileIcon(activity)}
+        icon={lineCount > 1 || laneWidth >= MIN_DETAIL_WIDTH ? getTileIcon(activity) : undefined}
         tone={isCancelled ? "neutral" : activity.type}
         isStruckThrough={isCancelled}
         lineCount={hasDetail ? lineCount - 1 : lineCount}

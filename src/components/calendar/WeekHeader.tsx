@@ -18,7 +18,10 @@ interface WeekHeaderProps extends WeekHandlers {
 export function WeekHeader({ days, today, ...handlers }: WeekHeaderProps) {
   const formatter = useFormatter();
   return (
-    <View className="gap-0.5 pb-1 pr-1 pt-2" style={{ paddingLeft: HOUR_GUTTER_WIDTH }}>
+    <View
+      className="gap-0.5 border-b border-border pb-1 pr-1 pt-2"
+      style={{ paddingLeft: HOUR_GUTTER_WIDTH }}
+    >
       <View className="flex-row">
         {days.map(({ date }, index) => (
           <Pressable

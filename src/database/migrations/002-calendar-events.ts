@@ -6,4 +6,6 @@ export const createCalendarEventTable = `
     fingerprint TEXT,
     end_time INTEGER NOT NULL
   ) WITHOUT ROWID;
+
+  CREATE INDEX deleted_activities ON records (course_id) WHERE is_deleted = 1 AND type = 'activity';
 `;

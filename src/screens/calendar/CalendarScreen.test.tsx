@@ -67,7 +67,10 @@ test("a tap on an empty time plans an activity there", async () => {
   await openCalendar();
   await screen.findByText("Lucía F.");
 
-  fireGestureHandler(getByGestureTestId("empty-time-tap"), [{ x: 1, y: 10.75 * HOUR_HEIGHT }]);
+  fireGestureHandler(getByGestureTestId("empty-time-tap"), [
+    { x: 1, y: 10.75 * HOUR_HEIGHT },
+    { x: 1, y: 10.75 * HOUR_HEIGHT },
+  ]);
 
   await waitFor(() =>
     expect(navigationRef.getCurrentRoute()).toMatchObject({

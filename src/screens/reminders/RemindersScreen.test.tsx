@@ -52,5 +52,5 @@ test("a tap on the reminder that launches the app opens its activity", async () 
   notifier.tapNotification(reminderId!);
   await renderApp({ records: null, services: app.services });
 
-  expect(await screen.findByText("Scales in thirds")).toBeOnTheScreen();
+  expect(await screen.findByDisplayValue("Scales in thirds")).toBeOnTheScreen();
 });

@@ -204,6 +204,30 @@ describe("following the notebook", () => {
     });
   });
 
+  test("deleting an occurrence removes its event", async () => {
+    const device = await createSyncedDevice();
+    const id = getOccurrenceId(slot.id, "2027-W03");
+    await device.edit(
+      createRecord("activity", buildTestActivity({ id, studentId: student.id })),
+      deleteRecord("activity", id),
+    );
+    expect(device.listStarts()).toEqual(ALL_STARTS.filter((start) => start !== "2027-01-18T17:00"));
+  });
+
+  test("a new activity adds one event and leaves the others", async () => {
+    const device = await createSyncedDevice();
+    await device.edit(
+      createRecord(
+        "activity",
+        buildTestActivity({ studentId: student.id, start: "2027-01-30T09:00" }),
+      ),
+    );
+    expect([device.listStarts(), device.calendarSync.writeCount]).toEqual([
+      [...ALL_STARTS, "2027-01-30T09:00"],
+      6,
+    ]);
+  });
+
   const holiday = { id: createId(), name: "Break", startDate: "2027-01-18", endDate: "2027-01-18" };
 
   test.each([

@@ -1,9 +1,15 @@
 import {
   type CalendarState,
+  countLinkedEvents,
   selectCalendarState,
   updateCalendarState,
 } from "../../database/calendarEvents";
-import { CALENDAR_TOPICS } from "../../database/calendarItems";
+import {
+  CALENDAR_TOPICS,
+  type CalendarVersions,
+  selectCalendarVersions,
+} from "../../database/calendarItems";
+import { selectActiveCourse } from "../../database/courses";
 import type { Notebook } from "../../database/Notebook";
 import { selectDeviceSettings, updateDeviceSettings } from "../../database/settings";
 import type { CalendarSync, SystemCalendar } from "../../interfaces/CalendarSync";
@@ -11,8 +17,9 @@ import { toDateTimeString } from "../../models/dates";
 import { i18n } from "../../translations/i18n";
 import { BackgroundTask } from "../BackgroundTask";
 import { StatusStore } from "../StatusStore";
-import type { Progress } from "./applyEventChanges";
-import { reconcileCalendar, type ReconciliationMode } from "./reconcileCalendar";
+import type { Progress, ReconciliationContext } from "./applyEventChanges";
+import { listChangedActivities } from "./listChangedActivities";
+import { reconcileAllEvents, reconcileChangedEvents, removeAllEvents } from "./reconcileCalendar";
 
 const OWN_CALENDAR_TITLE = "Ledgerline";
 const CHANGE_DELAY_MILLISECONDS = 1000;
@@ -35,7 +42,8 @@ export type SystemCalendarStatus =
 export class SystemCalendarService {
   readonly status = new StatusStore<SystemCalendarStatus>({ phase: "off" });
   private readonly task = new BackgroundTask((signal) => this.runPass(signal));
-  private needsFullPass = true;
+  /** The notebook as the calendar reflects it. Null makes the next pass compare the whole calendar. */
+  private syncedVersions: CalendarVersions | null = null;
 
   constructor(
     private readonly notebook: Notebook,
@@ -44,22 +52,23 @@ export class SystemCalendarService {
 
   /** Returns the function that stops the service. */
   start(): () => void {
-    const schedulePass = () => this.task.schedule(CHANGE_DELAY_MILLISECONDS);
     const unsubscribe = this.notebook.subscribe((topics) => {
-      if (CALENDAR_TOPICS.some((topic) => topics.has(topic))) schedulePass();
+      const isAffected = CALENDAR_TOPICS.some((topic) => topics.has(topic));
+      if (isAffected) this.task.schedule(CHANGE_DELAY_MILLISECONDS);
     });
-    i18n.on("languageChanged", schedulePass);
-    this.handleForeground();
+    const scheduleFullPass = () => this.handleForeground();
+    i18n.on("languageChanged", scheduleFullPass);
+    scheduleFullPass();
     return () => {
       unsubscribe();
-      i18n.off("languageChanged", schedulePass);
+      i18n.off("languageChanged", scheduleFullPass);
       this.task.cancel();
     };
   }
 
   /** The user may have changed the calendar or the permission while the app was away. */
   handleForeground(): void {
-    this.needsFullPass = true;
+    this.syncedVersions = null;
     this.task.schedule(FOREGROUND_DELAY_MILLISECONDS);
   }
 
@@ -74,7 +83,7 @@ export class SystemCalendarService {
 
   /** Also restores deleted events and removes duplicates. */
   syncNow(): Promise<void> {
-    this.needsFullPass = true;
+    this.syncedVersions = null;
     return this.task.run();
   }
 
@@ -115,7 +124,7 @@ export class SystemCalendarService {
       const status = await this.updateCalendar(signal);
       if (status && !signal.aborted) this.status.set(status);
     } catch (error) {
-      this.needsFullPass = true;
+      this.syncedVersions = null;
       if (!signal.aborted) this.status.set({ phase: "failed" });
       throw error;
     }
@@ -148,36 +157,52 @@ export class SystemCalendarService {
       (await this.calendarSync.createCalendar(OWN_CALENDAR_TITLE));
     if (!calendar) return { phase: "needsCalendar", calendars };
     if (calendar.id !== state.calendar?.id) {
-      this.needsFullPass = true;
+      this.syncedVersions = null;
       await this.notebook.write((transaction) => updateCalendarState(transaction, { calendar }));
     }
 
-    const eventCount = await this.reconcile(
-      calendar,
-      this.needsFullPass ? "full" : "changes",
-      signal,
-    );
-    if (!signal.aborted) this.needsFullPass = false;
+    await this.reconcile(this.createContext(calendar, "writing", signal));
+    const eventCount = await this.notebook.read(countLinkedEvents);
     const phase = calendar.isVisible ? "upToDate" : "hidden";
     return { phase, calendar, eventCount, updatedAt: toDateTimeString(new Date()) };
   }
 
   private async removeEvents(state: CalendarState, signal: AbortSignal): Promise<void> {
     const calendar = findCalendar(await this.calendarSync.listWritableCalendars(), state.calendar);
-    if (calendar) await this.reconcile(calendar, "removal", signal);
+    const course = await this.notebook.read(selectActiveCourse);
+    if (calendar) await removeAllEvents(this.createContext(calendar, "removing", signal), course);
     if (signal.aborted) return;
     await this.notebook.write((transaction) =>
       updateCalendarState(transaction, { isRemovalPending: false }),
     );
   }
 
-  private reconcile(calendar: SystemCalendar, mode: ReconciliationMode, signal: AbortSignal) {
+  private async reconcile(context: ReconciliationContext): Promise<void> {
+    const course = await this.notebook.read(selectActiveCourse);
+    const versions =
+      course && (await this.notebook.read((reader) => selectCalendarVersions(reader, course.id)));
+    if (course && versions && this.syncedVersions) {
+      await reconcileChangedEvents(
+        context,
+        course,
+        listChangedActivities(this.syncedVersions, versions),
+      );
+    } else {
+      await reconcileAllEvents(context, course);
+    }
+    if (!context.signal.aborted) this.syncedVersions = context.calendar.isVisible ? versions : null;
+  }
+
+  private createContext(
+    calendar: SystemCalendar,
+    phase: "writing" | "removing",
+    signal: AbortSignal,
+  ): ReconciliationContext {
     const { notebook, calendarSync } = this;
-    const phase = mode === "removal" ? "removing" : "writing";
     const onProgress = (progress: Progress) => {
       if (!signal.aborted) this.status.set({ phase, ...progress });
     };
-    return reconcileCalendar({ notebook, calendarSync, calendar, signal, onProgress }, mode);
+    return { notebook, calendarSync, calendar, signal, onProgress };
   }
 }
 

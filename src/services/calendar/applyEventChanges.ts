@@ -37,8 +37,10 @@ export async function applyEventChanges(
 ): Promise<void> {
   const { notebook, calendarSync, calendar, signal } = context;
   const now = Date.now();
+  // A hidden calendar lists no events, so a new one could duplicate an existing one.
+  const creates = calendar.isVisible ? changes.creates : [];
   const writes = sortBy<EventWrite>(
-    [...changes.updates, ...changes.creates.map((expected) => ({ expected, event: null }))],
+    [...changes.updates, ...creates.map((expected) => ({ expected, event: null }))],
     [({ expected }) => Math.abs(expected.startTime - now)],
   );
   const totalCount = changes.removes.length + writes.length;

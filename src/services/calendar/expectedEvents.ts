@@ -1,8 +1,11 @@
 import { chunk, memoize } from "es-toolkit";
 
 import { selectAgenda } from "../../database/agenda";
-import { selectSubjectAssessments } from "../../database/assessments";
-import { selectActivityIds, selectActivityItems } from "../../database/calendarItems";
+import {
+  selectActivityIds,
+  selectActivityItems,
+  selectAssessmentItems,
+} from "../../database/calendarItems";
 import type { Notebook } from "../../database/Notebook";
 import type { EventContent } from "../../interfaces/CalendarSync";
 import {
@@ -10,7 +13,6 @@ import {
   getItemType,
   isTakingPlace,
   toActivityItem,
-  toAssessmentItem,
 } from "../../models/calendarItem";
 import { splitIntoWeeks } from "../../models/calendarPeriod";
 import type { Course } from "../../models/course";
@@ -46,10 +48,20 @@ export async function readExpectedEvents(
   return [...events.values()];
 }
 
+/** Returns the events of those of `activityIds` that are stored and take place. */
+export async function readActivityEvents(
+  notebook: Notebook,
+  activityIds: string[],
+): Promise<ExpectedEvent[]> {
+  const items = await notebook.read((reader) => selectActivityItems(reader, activityIds));
+  return items
+    .filter(isTakingPlace)
+    .map((item) => toExpectedEvent(item, getItemTypeLabel(getItemType(item))));
+}
+
 async function* readItemPages(notebook: Notebook, course: Course): AsyncGenerator<CalendarItem[]> {
   const upcoming = { courseId: course.id, startDate: getToday(), endDate: MAX_DATE };
-  const assessments = await notebook.read((reader) => selectSubjectAssessments(reader, upcoming));
-  yield assessments.map(toAssessmentItem);
+  yield await notebook.read((reader) => selectAssessmentItems(reader, upcoming));
 
   for (const week of splitIntoWeeks({ ...upcoming, endDate: course.endDate })) {
     const agenda = await notebook.read((reader) => selectAgenda(reader, { ...upcoming, ...week }));

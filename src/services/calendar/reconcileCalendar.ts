@@ -6,12 +6,12 @@ import {
   selectKnownIds,
   selectRetractedIds,
 } from "../../database/calendarEvents";
-import { selectActiveCourse } from "../../database/courses";
+import type { Notebook } from "../../database/Notebook";
 import type { Course } from "../../models/course";
 import { toInstant } from "../../models/dates";
 import { applyEventChanges, type ReconciliationContext } from "./applyEventChanges";
 import { type MarkedEvent, toMarkedEvent } from "./eventMarker";
-import { readExpectedEvents } from "./expectedEvents";
+import { type ExpectedEvent, readActivityEvents, readExpectedEvents } from "./expectedEvents";
 import {
   type EventChanges,
   type LocalState,
@@ -22,39 +22,55 @@ import {
 // Above this, listing the calendar is cheaper than fetching each changed event.
 const MAX_INDIVIDUAL_LOOKUPS = 50;
 
-/**
- * "changes" looks only at what changed in the notebook. "full" also finds deleted and duplicated
- * events. "removal" removes every event that this device recognizes.
- */
-export type ReconciliationMode = "changes" | "full" | "removal";
-
-/** Resolves to the number of expected events. */
-export async function reconcileCalendar(
+/** Compares the whole calendar, which also finds deleted and duplicated events. */
+export async function reconcileAllEvents(
   context: ReconciliationContext,
-  mode: ReconciliationMode,
-): Promise<number> {
+  course: Course | null,
+): Promise<void> {
   const { notebook, signal } = context;
-  const course = await notebook.read(selectActiveCourse);
-  const expectedEvents =
-    course && mode !== "removal" ? await readExpectedEvents(notebook, course, signal) : [];
-  if (signal.aborted) return 0;
+  const expectedEvents = course ? await readExpectedEvents(notebook, course, signal) : [];
+  const state = await readLocalState(notebook, expectedEvents, Date.now());
+  await applyEventChanges(context, await planFromListing(context, state, course));
+}
 
-  const links = await notebook.read(selectEventLinks);
-  const unexpectedIds = difference(listItemIds(links), listItemIds(expectedEvents));
-  const state: LocalState = {
-    expectedEvents,
-    links,
-    cutoffTime: mode === "removal" ? -Infinity : Date.now(),
-    retractedIds: await notebook.read((reader) => selectRetractedIds(reader, unexpectedIds)),
-  };
+/** Looks only at changed items. With `activityIds`, no other item has changed. */
+export async function reconcileChangedEvents(
+  context: ReconciliationContext,
+  course: Course,
+  activityIds?: string[],
+): Promise<void> {
+  const { notebook, signal } = context;
+  const expectedEvents = activityIds
+    ? await readActivityEvents(notebook, activityIds)
+    : await readExpectedEvents(notebook, course, signal);
+  const state = await readLocalState(notebook, expectedEvents, Date.now(), activityIds);
   const changes =
-    (mode === "changes" ? await planFromLinks(context, state) : null) ??
-    (await planFromListing(context, state, course));
+    (await planFromLinks(context, state)) ??
+    (await planFromListing(context, state, course, activityIds));
+  await applyEventChanges(context, changes);
+}
 
-  // A hidden calendar lists no events, so a new one could duplicate an existing one.
-  const creates = context.calendar.isVisible ? changes.creates : [];
-  await applyEventChanges(context, { ...changes, creates });
-  return expectedEvents.length;
+/** Removes every event that this device recognizes, past ones too. */
+export async function removeAllEvents(
+  context: ReconciliationContext,
+  course: Course | null,
+): Promise<void> {
+  const state = await readLocalState(context.notebook, [], -Infinity);
+  await applyEventChanges(context, await planFromListing(context, state, course));
+}
+
+function readLocalState(
+  notebook: Notebook,
+  expectedEvents: ExpectedEvent[],
+  cutoffTime: number,
+  itemIds?: string[],
+): Promise<LocalState> {
+  return notebook.read(async (reader) => {
+    const links = await selectEventLinks(reader, itemIds);
+    const unexpectedIds = difference(listItemIds(links), listItemIds(expectedEvents));
+    const retractedIds = await selectRetractedIds(reader, unexpectedIds);
+    return { expectedEvents, links, cutoffTime, retractedIds };
+  });
 }
 
 /** Null when a changed item has no linked event: the calendar must then be searched for one. */
@@ -72,10 +88,12 @@ async function planFromLinks(
   return planEventChanges({ ...changedState, observedEvents, knownIds: new Set() });
 }
 
+/** With `itemIds`, `state` covers only those items, and the events of all others are ignored. */
 async function planFromListing(
   context: ReconciliationContext,
   state: LocalState,
   course: Course | null,
+  itemIds?: string[],
 ): Promise<EventChanges> {
   const { notebook } = context;
   const expectedIds = new Set(listItemIds(state.expectedEvents));
@@ -84,7 +102,9 @@ async function planFromListing(
       expectedIds.has(itemId) || endTime > state.cutoffTime || state.retractedIds.has(itemId),
   );
   const years = listYears([...state.expectedEvents, ...relevantLinks], course);
-  const listedEvents = await listMarkedEvents(context, years);
+  const listedEvents = (await listMarkedEvents(context, years)).filter(
+    ({ marker }) => itemIds?.includes(marker.itemId) ?? true,
+  );
 
   // An event's absence from the listing does not prove that it was deleted.
   const listedIds = new Set(listedEvents.map((event) => event.id));
@@ -117,9 +137,10 @@ function listYears(events: { endTime: number }[], course: Course | null): number
 }
 
 async function listMarkedEvents(
-  { calendarSync, calendar }: ReconciliationContext,
+  { calendarSync, calendar, signal }: ReconciliationContext,
   years: number[],
 ): Promise<MarkedEvent[]> {
+  if (signal.aborted) return [];
   const listings = await Promise.all(
     years.map((year) => calendarSync.listEvents(calendar.id, year)),
   );
