@@ -4,6 +4,8 @@ import { buildTestSlot, buildTestStudent } from "../support/recordBuilders";
 import { test } from "./support/fixtures";
 import { swipeTouch } from "./support/swipeTouch";
 
+test.use({ hasTouch: true });
+
 const student = buildTestStudent({ classSlots: [buildTestSlot()] });
 
 test("the week follows a sideways swipe, and a tap beside a class plans at its time", async ({
