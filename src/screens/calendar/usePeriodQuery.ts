@@ -26,7 +26,7 @@ export function usePeriodQuery(
     const timer = setTimeout(() => {
       for (const direction of [1, -1]) {
         const range = getVisibleRange(view, addPeriods(view, date, direction), firstWeekday);
-        prefetch({ courseId, type, targetIds, ...range });
+        void prefetch({ courseId, type, targetIds, ...range });
       }
     }, PREFETCH_DELAY_MS);
     return () => clearTimeout(timer);
