@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { ACTIVITY_TYPES } from "./activity";
+import { PIECE_SORTS } from "./pieceList";
 
 export const LANGUAGES = ["en", "es", "fr", "de", "it"] as const;
 export type Language = (typeof LANGUAGES)[number];
@@ -18,6 +19,7 @@ export const deviceSettingsSchema = z.object({
   theme: z.enum(THEME_PREFERENCES).default("system"),
   studentSort: z.enum(["name", "level", "schedule"]).default("name"),
   groupSort: z.enum(["name", "subject", "level", "schedule"]).default("name"),
+  pieceSort: z.enum(PIECE_SORTS).default("composer"),
   calendarView: z.enum(["month", "week", "agenda"]).default("week"),
   calendarSync: z.boolean().default(false),
   areRemindersEnabled: z.boolean().default(false),

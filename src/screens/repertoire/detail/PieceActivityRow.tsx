@@ -1,0 +1,46 @@
+import { useTranslation } from "react-i18next";
+
+import { IconButton } from "../../../components/buttons/IconButton";
+import { Badge } from "../../../components/chips/Badge";
+import { ACTIVITY_TYPE_ICONS } from "../../../components/icons/activityTypeIcons";
+import { IconTile } from "../../../components/icons/IconTile";
+import { ListRow } from "../../../components/lists/ListRow";
+import type { PieceActivity } from "../../../database/pieces";
+import { useFormatter } from "../../../hooks/useFormatter";
+import { useOpenUrl } from "../../../hooks/useOpenUrl";
+import { getTargetName } from "../../../models/target";
+import { joinDetails } from "../../../translations/joinDetails";
+import { getActivityLabel } from "../../activities/describeActivity";
+import { useOpenActivity } from "../../activities/useOpenActivity";
+
+const OUTCOME_TONES = { planned: "tutoring", played: "success", missed: "neutral" } as const;
+
+export function PieceActivityRow({ item }: { item: PieceActivity }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const openActivity = useOpenActivity();
+  const openUrl = useOpenUrl();
+  const { activity, target, outcome } = item;
+  const isPlainClass = activity.type === "class" && activity.title === "";
+  const targetName = getTargetName(target);
+
+  return (
+    <ListRow
+      title={isPlainClass ? targetName : getActivityLabel(t, activity)}
+      subtitle={joinDetails(formatDate(activity.start, "short"), !isPlainClass && targetName)}
+      leading={<IconTile icon={ACTIVITY_TYPE_ICONS[activity.type]} tone={activity.type} />}
+      trailing={<Badge label={t(`repertoire.outcomes.${outcome}`)} tone={OUTCOME_TONES[outcome]} />}
+      actions={
+        activity.recordingUrl !== "" && (
+          <IconButton
+            icon="play-arrow"
+            variant="tonal"
+            label={t("activities.openRecording")}
+            onPress={() => openUrl(activity.recordingUrl)}
+          />
+        )
+      }
+      onPress={() => openActivity(activity)}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { ListRow } from "../../../components/lists/ListRow";
+import { AppText } from "../../../components/text/AppText";
+import type { Piece } from "../../../models/piece";
+import type { PieceSort } from "../../../models/pieceList";
+import { joinDetails } from "../../../translations/joinDetails";
+import { DifficultyDots } from "../DifficultyDots";
+import { PieceTile } from "../PieceTile";
+
+const SUBTITLE_ATTRIBUTES = ["composer", "style", "genre"] as const;
+
+interface PieceRowProps {
+  piece: Piece;
+  studentCount: number;
+  /** The subtitle leaves out the attribute that heads the section. */
+  sort: PieceSort;
+}
+
+export const PieceRow = memo(function PieceRow({ piece, studentCount, sort }: PieceRowProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const details = SUBTITLE_ATTRIBUTES.filter((name) => name !== sort && piece[name]).slice(0, 2);
+  return (
+    <ListRow
+      title={piece.title}
+      subtitle={joinDetails(...details.map((name) => piece[name]))}
+      leading={<PieceTile piece={piece} size="portrait" />}
+      trailing={
+        <View className="max-w-[30%] items-end gap-0.5">
+          {piece.difficulty !== null && <DifficultyDots difficulty={piece.difficulty} />}
+          {studentCount > 0 && (
+            <AppText variant="caption" maxFontSizeMultiplier={1.3} className="text-right">
+              {t("common.studentCount", { count: studentCount })}
+            </AppText>
+          )}
+        </View>
+      }
+      onPress={() => navigation.navigate("PieceDetail", { pieceId: piece.id })}
+    />
+  );
+});
