@@ -30,7 +30,7 @@ export function RepertoireScreen() {
               title={t("repertoire.emptyTitle")}
               message={t("repertoire.emptyMessage")}
               action={{ label: t("common.add"), icon: "add", onPress: addPiece }}
-              secondaryAction={{ label: t("repertoire.import"), onPress: importPieces }}
+              secondaryAction={{ label: t("students.importCsv"), onPress: importPieces }}
             />
           )
         }
