@@ -1,33 +1,24 @@
-import { Pressable, View } from "react-native";
-import Toast from "react-native-toast-message";
+import { View } from "react-native";
 
 import { FLOATING_SHADOW } from "../../theme/colors";
 import { AppText } from "../text/AppText";
-import type { ToastAction } from "./showToast";
+import type { ToastActions } from "./showToast";
+import { ToastButton } from "./ToastButton";
 
-export function ToastMessage({ message, action }: { message?: string; action?: ToastAction }) {
+export function ToastMessage({ message, action, followUp }: ToastActions & { message?: string }) {
   return (
     <View className="w-full max-w-lg px-4">
-      <View
-        className="min-h-12 flex-row items-center rounded-button bg-text"
-        style={FLOATING_SHADOW}
-      >
-        <AppText role="status" color="surface" weight="medium" className="flex-1 px-4 py-3">
-          {message}
-        </AppText>
-        {action && (
-          <Pressable
-            role="button"
-            className="min-h-12 justify-center px-4 active:opacity-60"
-            onPress={() => {
-              Toast.hide();
-              action.onPress();
-            }}
-          >
-            <AppText color="surface" weight="semibold">
-              {action.label}
-            </AppText>
-          </Pressable>
+      <View className="rounded-button bg-text" style={FLOATING_SHADOW}>
+        <View className="min-h-12 flex-row items-center">
+          <AppText role="status" color="surface" weight="medium" className="flex-1 px-4 py-3">
+            {message}
+          </AppText>
+          {action && <ToastButton {...action} />}
+        </View>
+        {followUp && (
+          <View className="border-t border-text-muted">
+            <ToastButton {...followUp} />
+          </View>
         )}
       </View>
     </View>
