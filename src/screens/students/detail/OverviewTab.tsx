@@ -5,6 +5,7 @@ import { Section } from "../../../components/lists/Section";
 import { AppText } from "../../../components/text/AppText";
 import { useCourse } from "../../../hooks/useCourse";
 import type { Student } from "../../../models/student";
+import { CurrentRepertoireSection } from "../../repertoire/assignments/CurrentRepertoireSection";
 import { useStudentGroups } from "../useStudentGroups";
 import { EnrolmentActions } from "./EnrolmentActions";
 import { FamilySection } from "./FamilySection";
@@ -25,6 +26,7 @@ export function OverviewTab({ student }: { student: Student }) {
           groupIds={groups.map((group) => group.id)}
         />
       )}
+      <CurrentRepertoireSection target={{ kind: "student", student }} />
       <FamilySection student={student} />
       <PersonalSection student={student} />
       <StudentGroupsSection student={student} groups={groups} />

@@ -9,6 +9,7 @@ import type { Student } from "../../../models/student";
 import { getFullName } from "../../../models/studentName";
 import { useGetResultSummariesQuery } from "../../../store/rosterApi";
 import { joinDetails } from "../../../translations/joinDetails";
+import { usePieceStat } from "../../repertoire/assignments/useRepertoire";
 import { useResultStats } from "./useResultStats";
 import { WithdrawalBanner } from "./WithdrawalBanner";
 
@@ -17,6 +18,7 @@ export function StudentHeader({ student }: { student: Student }) {
   const today = useToday();
   const { data: summaries } = useGetResultSummariesQuery({ studentIds: [student.id] });
   const resultStats = useResultStats(summaries?.[student.id]);
+  const pieceStat = usePieceStat({ studentId: student.id, groupId: null });
   const { instrument, level, birthDate, withdrawnAt } = student;
   const age = birthDate && t("students.age", { count: calculateAge(birthDate, today) });
 
@@ -28,7 +30,7 @@ export function StudentHeader({ student }: { student: Student }) {
         leading={<StudentAvatar student={student} size="header" />}
       />
       {withdrawnAt && <WithdrawalBanner student={student} withdrawnAt={withdrawnAt} />}
-      <StatTiles stats={resultStats} />
+      <StatTiles stats={[...resultStats, pieceStat]} />
     </>
   );
 }
