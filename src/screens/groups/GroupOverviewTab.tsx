@@ -6,6 +6,7 @@ import { useToday } from "../../hooks/useNow";
 import type { Group } from "../../models/group";
 import { buildTimetable } from "../../models/timetable";
 import { useDeleteGroupMutation, useLazyGetGroupDependentCountsQuery } from "../../store/groupsApi";
+import { CurrentRepertoireSection } from "../repertoire/assignments/CurrentRepertoireSection";
 import { describeDependents } from "../students/describeDependents";
 import { DeleteAction } from "../students/detail/DeleteAction";
 import { NextClassSection } from "../students/detail/NextClassSection";
@@ -29,6 +30,7 @@ export function GroupOverviewTab({ group }: { group: Group }) {
   return (
     <>
       {!course.archived && <NextClassSection target={{ kind: "group", group }} />}
+      <CurrentRepertoireSection target={{ kind: "group", group }} />
       <ScheduleSection
         title={t("common.schedule")}
         timetable={buildTimetable({ groups: [group] }, today)}
