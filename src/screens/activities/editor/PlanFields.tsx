@@ -6,6 +6,7 @@ import { TextField } from "../../../components/fields/TextField";
 import { CardList } from "../../../components/lists/CardList";
 import { Section } from "../../../components/lists/Section";
 import type { Activity } from "../../../models/activity";
+import { PiecesField } from "../../repertoire/activities/PiecesField";
 import { useLastClass } from "../useLastClass";
 
 const PLAN_FIELDS = ["content", "pieceIds", "exercises", "tasks"] as const;
@@ -53,6 +54,7 @@ export function PlanFields() {
           label={t("activities.content")}
           placeholder={t("activities.contentPlaceholder")}
         />
+        <PiecesField />
         <TextField
           control={control}
           name="exercises"
