@@ -7,6 +7,7 @@ import type { ActivityDetail } from "../../../database/activityDetail";
 import { useCourse } from "../../../hooks/useCourse";
 import { getDatePart } from "../../../models/dates";
 import { CompleteButton } from "../CompleteButton";
+import { ActivityPiecesSection } from "../../repertoire/activities/ActivityPiecesSection";
 import { LastTasks } from "../LastTasks";
 import { useCompletion } from "../useCompletion";
 import { useLastClass } from "../useLastClass";
@@ -70,6 +71,7 @@ export function ActivityContent({ detail, onDeleted }: ActivityContentProps) {
       {isCancelled && isEditable && <CancellationCard item={item} />}
       {!isCancelled && target.kind === "group" && <GroupResults detail={detail} />}
       {!isCancelled && target.kind === "student" && <StudentResults detail={detail} />}
+      <ActivityPiecesSection item={item} />
       <NotesSection item={item} />
       <ActivityLinks item={item} />
     </DetailScreen>
