@@ -19,6 +19,7 @@ import { TargetAvatar } from "../activities/TargetAvatar";
 import { useCompletion } from "../activities/useCompletion";
 import { useLastClass } from "../activities/useLastClass";
 import { useOpenActivity } from "../activities/useOpenActivity";
+import { useUpcomingPieces } from "../repertoire/activities/useUpcomingPieces";
 
 interface CurrentActivityCardProps {
   entry: ActivityEntry;
@@ -34,6 +35,7 @@ export function CurrentActivityCard({ entry, now, onCompleted }: CurrentActivity
   const { status, complete } = useCompletion(entry, onCompleted);
   const lastClass = useLastClass(activity);
 
+  const pieces = useUpcomingPieces(activity);
   const minutesUntilStart = differenceInMinutes(toInstant(activity.start), toInstant(now));
   const countdown =
     minutesUntilStart > 0
@@ -42,7 +44,8 @@ export function CurrentActivityCard({ entry, now, onCompleted }: CurrentActivity
   const result = describeResult(t, formatter, entry);
   const hasResult =
     activity.status === "completed" && (entry.participation ?? entry.attendanceCounts);
-  const description = activity.title || activity.content || describeTarget(t, target);
+  const description =
+    activity.title || activity.content || (pieces ? "" : describeTarget(t, target));
   const subtitle = status === "planned" ? joinDetails(result, description) : description;
 
   return (
@@ -71,6 +74,11 @@ export function CurrentActivityCard({ entry, now, onCompleted }: CurrentActivity
             {subtitle ? (
               <AppText variant="caption" numberOfLines={2}>
                 {subtitle}
+              </AppText>
+            ) : null}
+            {pieces ? (
+              <AppText variant="caption" numberOfLines={2}>
+                {pieces}
               </AppText>
             ) : null}
           </View>
