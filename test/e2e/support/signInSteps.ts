@@ -29,3 +29,11 @@ export async function enterRecoveryKey(app: AppDriver, key: string = TEST_RECOVE
   await app.fill(app.t("account.key.title"), key);
   await app.press(app.t("common.continue"));
 }
+
+/** Launches a fresh install and signs in to the account that `createRemoteDevice` made. */
+export async function signInFreshInstall(app: AppDriver, server: TestServer) {
+  await app.open({ apiUrl: server.url });
+  await app.press("I already have a notebook");
+  await enterEmailAndCode(app, server);
+  await enterRecoveryKey(app);
+}
