@@ -122,11 +122,7 @@ test("a field of a newer app version survives a merge", () => {
 });
 
 test("a later record with only default values takes the other device's version", () => {
-  const remote = buildVersion(
-    "participation",
-    { ...participation, attendance: "absent" } as Entity,
-    1,
-  );
+  const remote = buildVersion("participation", { ...participation, attendance: "absent" }, 1);
 
   const merge = mergeVersions(null, buildVersion("participation", participation, 2), remote);
 
