@@ -23,6 +23,7 @@ export async function selectQueueEntries(
   reader: SqlReader,
   recordIds: string[],
 ): Promise<Map<string, QueueEntry>> {
+  if (recordIds.length === 0) return new Map();
   const rows = await reader.query<QueueRow>(
     "SELECT * FROM sync_queue WHERE record_id IN (SELECT value FROM json_each(?))",
     [JSON.stringify(recordIds)],

@@ -22,6 +22,7 @@ export async function selectVersions(
   reader: SqlReader,
   ids: string[],
 ): Promise<Map<string, RecordVersion>> {
+  if (ids.length === 0) return new Map();
   const rows = await reader.query<VersionRow>(
     `SELECT id, type, data, is_deleted, updated_at FROM records
      WHERE id IN (SELECT value FROM json_each(?))`,

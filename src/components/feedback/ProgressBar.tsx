@@ -10,9 +10,11 @@ interface ProgressBarProps {
   label: string;
   /** From 0 to 1; omit while the total is unknown. */
   progress?: number;
+  /** The animation runs on the JavaScript thread: turn it off beside work on that thread. */
+  isAnimated?: boolean;
 }
 
-export function ProgressBar({ label, progress }: ProgressBarProps) {
+export function ProgressBar({ label, progress, isAnimated = true }: ProgressBarProps) {
   const colors = useThemeColors();
   const isMotionReduced = useReducedMotion();
   const percent = progress === undefined ? undefined : Math.round(clamp(progress, 0, 1) * 100);
@@ -29,7 +31,7 @@ export function ProgressBar({ label, progress }: ProgressBarProps) {
       <Bar
         progress={progress}
         indeterminate={progress === undefined}
-        animated={!isMotionReduced}
+        animated={isAnimated && !isMotionReduced}
         width={null}
         height={6}
         borderWidth={0}

@@ -22,8 +22,9 @@ export async function storePulledVersions(
   if (pulledVersions.length === 0) return;
   const ids = pulledVersions.map(({ id }) => id);
   const localVersions = await selectVersions(transaction, ids);
-  const entries = await selectQueueEntries(transaction, ids);
-  const unconfirmedIds = await selectUnconfirmedIds(transaction, ids);
+  const localIds = [...localVersions.keys()];
+  const entries = await selectQueueEntries(transaction, localIds);
+  const unconfirmedIds = await selectUnconfirmedIds(transaction, localIds);
 
   const resolutions = pulledVersions.flatMap((pulled) => {
     const version = localVersions.get(pulled.id) ?? pulled;
@@ -53,7 +54,9 @@ export async function storePulledVersions(
   );
   await confirmRecords(
     transaction,
-    resolutions.filter(({ isUnconfirmed }) => !isUnconfirmed).map(({ version }) => version.id),
+    resolutions
+      .filter(({ version, isUnconfirmed }) => unconfirmedIds.has(version.id) && !isUnconfirmed)
+      .map(({ version }) => version.id),
   );
   await deleteUnreadableRecords(transaction, ids);
 }

@@ -2,6 +2,7 @@ import type { SqlReader } from "../../interfaces/SqlConnection";
 import type { Transaction } from "../Notebook";
 
 export async function selectUnconfirmedIds(reader: SqlReader, ids: string[]): Promise<Set<string>> {
+  if (ids.length === 0) return new Set();
   const rows = await reader.query<{ id: string }>(
     "SELECT id FROM unconfirmed_records WHERE id IN (SELECT value FROM json_each(?))",
     [JSON.stringify(ids)],
@@ -9,8 +10,9 @@ export async function selectUnconfirmedIds(reader: SqlReader, ids: string[]): Pr
   return new Set(rows.map((row) => row.id));
 }
 
-export function confirmRecords(transaction: Transaction, ids: string[]): Promise<void> {
-  return transaction.run(
+export async function confirmRecords(transaction: Transaction, ids: string[]): Promise<void> {
+  if (ids.length === 0) return;
+  await transaction.run(
     "DELETE FROM unconfirmed_records WHERE id IN (SELECT value FROM json_each(?))",
     [JSON.stringify(ids)],
   );

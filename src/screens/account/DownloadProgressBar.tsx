@@ -5,7 +5,7 @@ import { ProgressBar } from "../../components/feedback/ProgressBar";
 import { AppText } from "../../components/text/AppText";
 import type { DownloadProgress } from "../../services/sync/pullRecords";
 
-/** Indeterminate until the first page has arrived. */
+/** `download` is null until the first page has arrived. */
 export function DownloadProgressBar({ download }: { download: DownloadProgress | null }) {
   const { t } = useTranslation();
   const hasTotal = download !== null && download.totalCount > 0;
@@ -13,13 +13,12 @@ export function DownloadProgressBar({ download }: { download: DownloadProgress |
     <View className="gap-2">
       <ProgressBar
         label={t("sync.syncing")}
-        progress={hasTotal ? download.recordCount / download.totalCount : undefined}
+        progress={hasTotal ? download.recordCount / download.totalCount : 0}
+        isAnimated={false}
       />
-      {hasTotal && (
-        <AppText variant="caption" isTabular className="text-center">
-          {t("sync.downloadProgress", { ...download })}
-        </AppText>
-      )}
+      <AppText variant="caption" isTabular className="text-center">
+        {hasTotal ? t("sync.downloadProgress", { ...download }) : t("sync.syncing")}
+      </AppText>
     </View>
   );
 }

@@ -49,8 +49,8 @@ export function createApiClient({ apiUrl, token, signal }: ApiClientOptions) {
     listSessions: () => send<ApiSchemas["SessionList"]>("GET", "/sessions"),
     deleteSession: (sessionId: string) => send("DELETE", `/sessions/${sessionId}`),
 
-    pullRecords: (since: string | null, limit: number) =>
-      send<ApiSchemas["PullResponse"]>("GET", "/sync", { params: { since, limit } }),
+    pullRecords: (since: string | null) =>
+      send<ApiSchemas["PullResponse"]>("GET", "/sync", { params: { since } }),
     pushRecords: (data: ApiSchemas["PushRequest"]) =>
       send<ApiSchemas["PushResponse"]>("POST", "/sync", { data }),
 

@@ -1,3 +1,6 @@
+import { chunk, sumBy } from "es-toolkit";
+
+import { selectActiveCourse } from "../../database/courses";
 import type { Transaction } from "../../database/Notebook";
 import { storePulledVersions } from "../../database/sync/storePulledVersions";
 import { selectCursor, storeCursor } from "../../database/sync/syncState";
@@ -12,59 +15,108 @@ import type { Cipher } from "../../interfaces/Cipher";
 import type { RecordVersion } from "../../models/recordVersion";
 import type { EncryptedRecord } from "../../models/sync/encryptedRecord";
 import { isValidVersion } from "../../models/sync/mergeVersions";
+import type { ApiSchemas } from "../api/createApiClient";
 import { DecryptionError } from "../crypto/ciphertextFormat";
 import { decryptRecord } from "../crypto/recordEncryption";
 import type { SyncContext } from "./SyncStep";
 
-/** A page is merged in one transaction, so its size bounds how long a save or a screen waits. */
-const PAGE_RECORD_COUNT = 500;
+/** Records that are decrypted at once. Screens update between two such groups. */
+const DECRYPTION_GROUP_SIZE = 200;
+const BATCH_GROWTH_RECORD_COUNT = 3_000;
+const MAX_BATCH_PAGE_COUNT = 10;
 
 export interface DownloadProgress {
   recordCount: number;
   totalCount: number;
 }
 
-interface DecryptedPage {
+interface DecryptedRecords {
   versions: RecordVersion[];
   unreadableRecords: UnreadableRecord[];
 }
 
+/** Consecutive pages, which are stored in one transaction, and the position after the last. */
+interface PulledBatch extends Omit<ApiSchemas["PullResponse"], "records"> {
+  pages: DecryptedRecords[];
+}
+
 /** Pulls and merges every page after the stored cursor. Returns the new cursor. */
 export async function pullRecords(
-  { notebook, api, cipher }: SyncContext,
-  onPage: (progress: DownloadProgress) => void,
+  context: SyncContext,
+  onProgress: (progress: DownloadProgress) => void,
 ): Promise<string> {
-  let cursor = await notebook.read(selectCursor);
-  let recordCount = 0;
+  const { notebook } = context;
+  const startCursor = await notebook.read(selectCursor);
+  let batch = await fetchBatch(context, startCursor, 1);
+  if (batch.cursor === startCursor) return startCursor;
+  const isNewDevice = batch.hasMore && (await notebook.read(selectActiveCourse)) === null;
+  const isResumed = batch.hasMore && startCursor !== null;
+  let recordCount = isResumed ? await notebook.read(countSyncedRecords) : 0;
 
   while (true) {
-    const page = await api.pullRecords(cursor, PAGE_RECORD_COUNT);
-    if (page.cursor === cursor) return cursor;
-    const isResumedDownload = recordCount === 0 && cursor !== null && page.hasMore;
-    if (isResumedDownload) recordCount = await notebook.read(countSyncedRecords);
-    const decryptedPage = await decryptPage(cipher, page.records);
-    await notebook.write(async (transaction) => {
-      await storePage(transaction, decryptedPage);
-      await storeCursor(transaction, page.cursor);
-      if (!page.hasMore) await queueUnconfirmedRecords(transaction);
-    });
-    recordCount += page.records.length;
-    onPage({ recordCount, totalCount: Math.max(recordCount, page.totalCount) });
-    if (!page.hasMore) return page.cursor;
-    cursor = page.cursor;
+    // On a device in use, one page a transaction bounds how long a save waits.
+    const pageCount = isNewDevice ? calculateBatchPageCount(recordCount) : 1;
+    // The next batch is fetched and decrypted while SQLite stores this one.
+    const nextBatch = batch.hasMore ? fetchBatch(context, batch.cursor, pageCount) : null;
+    // Its rejection is handled where it is awaited, or is irrelevant after a failed write.
+    nextBatch?.catch(() => undefined);
+    await notebook.write((transaction) => storeBatch(transaction, batch));
+
+    recordCount += sumBy(
+      batch.pages,
+      (page) => page.versions.length + page.unreadableRecords.length,
+    );
+    onProgress({ recordCount, totalCount: Math.max(recordCount, batch.totalCount) });
+    if (!nextBatch) return batch.cursor;
+    batch = await nextBatch;
   }
+}
+
+/** With random ids a commit rewrites much of each index, so batches grow with the table. */
+function calculateBatchPageCount(storedRecordCount: number): number {
+  return Math.min(
+    MAX_BATCH_PAGE_COUNT,
+    1 + Math.floor(storedRecordCount / BATCH_GROWTH_RECORD_COUNT),
+  );
+}
+
+async function fetchBatch(
+  context: SyncContext,
+  since: string | null,
+  pageCount: number,
+): Promise<PulledBatch> {
+  const { records, ...position } = await context.api.pullRecords(since);
+  const [page, remainder] = await Promise.all([
+    decryptRecords(context.cipher, records),
+    position.hasMore && pageCount > 1
+      ? fetchBatch(context, position.cursor, pageCount - 1)
+      : { ...position, pages: [] },
+  ]);
+  return { ...remainder, pages: [page, ...remainder.pages] };
+}
+
+async function storeBatch(transaction: Transaction, batch: PulledBatch): Promise<void> {
+  for (const page of batch.pages) await storeRecords(transaction, page);
+  await storeCursor(transaction, batch.cursor);
+  if (!batch.hasMore) await queueUnconfirmedRecords(transaction);
 }
 
 /** Merges the records that were set aside, if an update has made them readable. */
 export async function retryUnreadableRecords({ notebook, cipher }: SyncContext): Promise<void> {
   const records = await notebook.read(selectUnreadableRecords);
   if (records.length === 0) return;
-  const page = await decryptPage(cipher, records);
-  await notebook.write((transaction) => storePage(transaction, page));
+  const decrypted = await decryptRecords(cipher, records);
+  await notebook.write((transaction) => storeRecords(transaction, decrypted));
 }
 
-async function decryptPage(cipher: Cipher, records: EncryptedRecord[]): Promise<DecryptedPage> {
-  const results = await Promise.all(records.map((record) => readRecord(cipher, record)));
+async function decryptRecords(
+  cipher: Cipher,
+  records: EncryptedRecord[],
+): Promise<DecryptedRecords> {
+  const results: (RecordVersion | UnreadableRecord)[] = [];
+  for (const group of chunk(records, DECRYPTION_GROUP_SIZE)) {
+    results.push(...(await Promise.all(group.map((record) => readRecord(cipher, record)))));
+  }
   return {
     versions: results.filter((result) => "data" in result),
     unreadableRecords: results.filter((result) => "ciphertext" in result),
@@ -83,7 +135,10 @@ async function readRecord(
   }
 }
 
-async function storePage(transaction: Transaction, page: DecryptedPage): Promise<void> {
-  await storePulledVersions(transaction, page.versions);
-  await storeUnreadableRecords(transaction, page.unreadableRecords);
+async function storeRecords(
+  transaction: Transaction,
+  { versions, unreadableRecords }: DecryptedRecords,
+): Promise<void> {
+  await storePulledVersions(transaction, versions);
+  await storeUnreadableRecords(transaction, unreadableRecords);
 }
