@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { AppText } from "../../../components/text/AppText";
@@ -14,12 +13,11 @@ interface SlotSummaryProps {
 
 /** The first slot at the end of a list row, above its room or the other slots' weekdays. */
 export function SlotSummary({ slots: [slot, ...otherSlots], isUnderWeekday }: SlotSummaryProps) {
-  const { t } = useTranslation();
   const { formatTime, formatWeekday } = useFormatter();
   if (!slot) return null;
   const time = formatTime(slot.startTime);
   const weekdays = otherSlots.map(({ weekday }) => formatWeekday(weekday, "short")).join(", ");
-  const detail = weekdays ? t("students.slot.alsoOn", { weekdays }) : slot.room;
+  const detail = weekdays ? `+ ${weekdays}` : slot.room;
   return (
     <View className="max-w-[36%] items-end gap-px">
       <AppText variant={isUnderWeekday ? "body" : "label"} weight="semibold" isTabular>
