@@ -25,6 +25,8 @@ export interface ActivityDetail {
   /** Null unless the evaluation method is a rubric that exists. */
   rubric: Rubric | null;
   isGraded: boolean;
+  /** Loaded with the rest, because arriving later would shift the attendance buttons. */
+  lastClass: Activity | null;
 }
 
 export async function selectActivityDetail(
@@ -40,6 +42,7 @@ export async function selectActivityDetail(
     participants: await selectParticipants(reader, activity, participations),
     rubric: await selectActivityRubric(reader, activity),
     isGraded: isActivityGraded(activity, participations),
+    lastClass: await selectLastClass(reader, { ...activity, before: activity.start }),
   };
 }
 

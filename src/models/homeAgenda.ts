@@ -8,7 +8,7 @@ import type { AgendaItem } from "./occurrences";
 export function findCurrentItem<Item extends AgendaItem>(
   todayItems: Item[],
   now: string,
-  retainedIds: ReadonlySet<string> = new Set(),
+  retainedIds: ReadonlySet<string>,
 ): Item | undefined {
   return todayItems.find(
     ({ activity }) =>
@@ -16,6 +16,24 @@ export function findCurrentItem<Item extends AgendaItem>(
       (activity.status === "planned" ||
         (activity.status === "completed" && retainedIds.has(activity.id))),
   );
+}
+
+/** Shortens a day of more than `maxCount` items to the first of those that still need the teacher. */
+export function listOpenItems<Item extends AgendaItem>(
+  items: Item[],
+  maxCount: number,
+  now: string,
+  retainedIds: ReadonlySet<string>,
+): Item[] {
+  if (items.length <= maxCount) return items;
+  return items
+    .filter(
+      ({ activity }) =>
+        activity.status === "planned" ||
+        retainedIds.has(activity.id) ||
+        getActivityEnd(activity) > now,
+    )
+    .slice(0, maxCount);
 }
 
 /** Cancelled activities count in neither figure. */

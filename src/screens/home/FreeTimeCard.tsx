@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -14,6 +14,7 @@ import { findHoliday } from "../../models/course";
 import { getTargetName } from "../../models/target";
 import { useGetNextItemQuery } from "../../store/homeApi";
 import { ActivityRow } from "../activities/ActivityRow";
+import { useLatestData } from "./useLatestData";
 
 interface FreeTimeCardProps {
   today: string;
@@ -27,7 +28,9 @@ export function FreeTimeCard({ today, hadActivities }: FreeTimeCardProps) {
   const navigation = useNavigation();
   const { formatDate, formatRelativeDateTime } = useFormatter();
   const course = useCourse();
-  const { data: nextItem } = useGetNextItemQuery({ courseId: course.id, today });
+  const nextItem = useLatestData(
+    useGetNextItemQuery({ courseId: course.id, today }, { skip: !useIsFocused() }),
+  );
 
   if (hadActivities) {
     return (

@@ -1,13 +1,14 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Banner } from "../../components/feedback/Banner";
-import { type CardSection, SectionedCardList } from "../../components/lists/SectionedCardList";
+import { SectionedCardList } from "../../components/lists/SectionedCardList";
 import { useCourse } from "../../hooks/useCourse";
 import { useNow } from "../../hooks/useNow";
 import type { ActivityEntry } from "../../models/activityEntry";
-import { countCompletedItems, findCurrentItem } from "../../models/homeAgenda";
+import { countCompletedItems, findCurrentItem, listOpenItems } from "../../models/homeAgenda";
 import { useGetUncompletedItemsQuery, useGetUpcomingAssessmentsQuery } from "../../store/homeApi";
 import { SignInOffer } from "../account/SignInOffer";
 import { SyncNotices } from "../account/SyncNotices";
@@ -20,9 +21,11 @@ import {
   listAssessmentRows,
   listUncompletedRows,
 } from "./homeRows";
+import { useLatestData } from "./useLatestData";
 import { useRetainedItems } from "./useRetainedItems";
 
 const COLLAPSED_ROW_COUNT = 4;
+const COLLAPSED_SCHEDULE_ROW_COUNT = 12;
 
 interface HomeAgendaProps {
   today: string;
@@ -34,54 +37,70 @@ export function HomeAgenda({ today, todayEntries }: HomeAgendaProps) {
   const { t } = useTranslation();
   const courseId = useCourse().id;
   const now = useNow();
-  const uncompletedQuery = useGetUncompletedItemsQuery({ courseId, today });
-  const assessmentsQuery = useGetUpcomingAssessmentsQuery({ courseId, today });
+  const queryOptions = { skip: !useIsFocused() };
+  const uncompletedQuery = useGetUncompletedItemsQuery({ courseId, today }, queryOptions);
+  const assessmentsQuery = useGetUpcomingAssessmentsQuery({ courseId, today }, queryOptions);
+  const uncompletedItems = useLatestData(uncompletedQuery) ?? [];
+  const assessments = useLatestData(assessmentsQuery);
   const { retainedItems, retainItem } = useRetainedItems();
   const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
 
-  function collapseSection(section: CardSection<HomeRowData>): CardSection<HomeRowData> {
-    const { key, items } = section;
-    if (expandedKeys.includes(key) || items.length <= COLLAPSED_ROW_COUNT + 1) return section;
-    const showAllRow: HomeRowData = {
-      kind: "showAll",
-      key: "showAll",
-      totalCount: items.length,
-      onPress: () => setExpandedKeys([...expandedKeys, key]),
-    };
-    return { ...section, items: [...items.slice(0, COLLAPSED_ROW_COUNT), showAllRow] };
+  /** Shows `visibleRows` and a row that reveals the others, unless that would hide only one. */
+  function collapseRows(
+    key: string,
+    rows: HomeRowData[],
+    visibleRows = rows.slice(0, COLLAPSED_ROW_COUNT),
+  ): HomeRowData[] {
+    if (expandedKeys.includes(key) || rows.length <= visibleRows.length + 1) return rows;
+    const onPress = () => setExpandedKeys([...expandedKeys, key]);
+    return [...visibleRows, { kind: "showAll", key: "showAll", totalCount: rows.length, onPress }];
   }
 
   const retainedIds = new Set(retainedItems.map((item) => item.activity.id));
   const currentEntry = findCurrentItem(todayEntries, now, retainedIds);
   const counts = countCompletedItems(todayEntries);
   const failedQuery = [uncompletedQuery, assessmentsQuery].find((query) => query.isError);
+  const scheduleEntries = todayEntries.filter((entry) => entry !== currentEntry);
+  const openEntries = listOpenItems(
+    scheduleEntries,
+    COLLAPSED_SCHEDULE_ROW_COUNT,
+    now,
+    retainedIds,
+  );
+  const buildScheduleRows = (entries: ActivityEntry[]) =>
+    entries.map((entry) => buildActivityRow(entry, "time"));
   const sections = [
     {
       key: "schedule",
       title: t("home.schedule"),
       caption: counts.totalCount > 0 ? t("home.progress", counts) : undefined,
-      items: todayEntries
-        .filter((entry) => entry !== currentEntry)
-        .map((entry) => buildActivityRow(entry, "time")),
+      items: collapseRows(
+        "schedule",
+        buildScheduleRows(scheduleEntries),
+        buildScheduleRows(openEntries),
+      ),
     },
-    collapseSection({
+    {
       key: "uncompleted",
       title: t("home.toComplete"),
       caption: t("home.toCompletePeriod"),
-      items: listUncompletedRows(uncompletedQuery.data ?? [], retainedItems, today),
-    }),
-    collapseSection({
+      items: collapseRows(
+        "uncompleted",
+        listUncompletedRows(uncompletedItems, retainedItems, today),
+      ),
+    },
+    {
       key: "assessments",
       title: t("home.nextDays"),
-      items: assessmentsQuery.data ? listAssessmentRows(assessmentsQuery.data) : [],
-    }),
+      items: collapseRows("assessments", assessments ? listAssessmentRows(assessments) : []),
+    },
   ];
 
   return (
     <SectionedCardList
       sections={sections}
       getItemKey={(row) => row.key}
-      renderItem={(row) => <HomeRow row={row} today={today} onCompleted={retainItem} />}
+      renderItem={(row) => <HomeRow row={row} now={now} onCompleted={retainItem} />}
       header={
         <View className="gap-3 pb-2 pt-1">
           <SyncNotices />

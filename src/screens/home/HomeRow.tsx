@@ -4,6 +4,8 @@ import { useTranslation } from "react-i18next";
 import { ActionRow } from "../../components/lists/ActionRow";
 import { MenuRow } from "../../components/lists/MenuRow";
 import { useFormatter } from "../../hooks/useFormatter";
+import { getActivityEnd } from "../../models/activity";
+import { getDatePart } from "../../models/dates";
 import type { AgendaItem } from "../../models/occurrences";
 import { getFullName } from "../../models/studentName";
 import { joinDetails } from "../../translations/joinDetails";
@@ -12,11 +14,12 @@ import type { HomeRowData } from "./homeRows";
 
 interface HomeRowProps {
   row: HomeRowData;
-  today: string;
+  now: string;
+  /** Called for an activity that has ended: only such a row leaves its list when completed. */
   onCompleted: (item: AgendaItem) => void;
 }
 
-export function HomeRow({ row, today, onCompleted }: HomeRowProps) {
+export function HomeRow({ row, now, onCompleted }: HomeRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatRelativeDay } = useFormatter();
@@ -27,7 +30,7 @@ export function HomeRow({ row, today, onCompleted }: HomeRowProps) {
         <ActivityRow
           entry={row.entry}
           layout={row.layout}
-          onCompleted={row.layout === "date" ? onCompleted : undefined}
+          onCompleted={getActivityEnd(row.entry.activity) <= now ? onCompleted : undefined}
         />
       );
     case "subjectAssessment": {
@@ -37,7 +40,7 @@ export function HomeRow({ row, today, onCompleted }: HomeRowProps) {
           icon="assignment"
           tone="exam"
           title={getFullName(student)}
-          subtitle={joinDetails(formatRelativeDay(date, today), subject)}
+          subtitle={joinDetails(formatRelativeDay(date, getDatePart(now)), subject)}
           onPress={() => navigation.navigate("SubjectDetail", { subjectRecordId })}
         />
       );

@@ -85,3 +85,33 @@ test("only the exams of the next 7 days are listed", async () => {
   expect(await screen.findByText(/Scales/)).toBeOnTheScreen();
   expect(screen.queryByText(/Studies/)).toBeNull();
 });
+
+test("a crowded day hides the finished classes until Show all", async () => {
+  const morningClasses = Array.from({ length: 14 }, (_, index) =>
+    buildTestActivity({
+      studentId: noah.id,
+      start: `2027-01-11T09:${10 + index}`,
+      status: "completed",
+      title: `Lesson ${index}`,
+    }),
+  );
+  const app = await renderApp({ records: { student: [lucia, noah], activity: morningClasses } });
+  await screen.findByRole("button", { name: "Complete Noah Weber" });
+  expect(screen.queryByText(/Lesson 0/)).toBeNull();
+
+  await app.press("Show all 15");
+
+  expect(await screen.findByText(/Lesson 0/)).toBeOnTheScreen();
+});
+
+test("Home shows an absence on return from the class", async () => {
+  const app = await renderApp({ records: { student: [lucia] } });
+  await app.press("Complete");
+  await app.press(/Lucía Ferrer/);
+  await app.press("Lucía Ferrer: Absent", "radio");
+
+  await app.press("Back");
+
+  expect(await screen.findByText("Absent")).toBeOnTheScreen();
+  expect(await screen.findByText("No more classes today")).toBeOnTheScreen();
+});

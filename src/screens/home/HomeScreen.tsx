@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { AddButton } from "../../components/buttons/AddButton";
@@ -9,6 +9,7 @@ import { useFormatter } from "../../hooks/useFormatter";
 import { useToday } from "../../hooks/useNow";
 import { useGetActivityEntriesQuery } from "../../store/activityApi";
 import { HomeAgenda } from "./HomeAgenda";
+import { useLatestData } from "./useLatestData";
 
 export function HomeScreen() {
   const { t } = useTranslation();
@@ -16,11 +17,15 @@ export function HomeScreen() {
   const { formatDateHeading } = useFormatter();
   const course = useCourse();
   const today = useToday();
-  const query = useGetActivityEntriesQuery({
-    courseId: course.id,
-    startDate: today,
-    endDate: today,
-  });
+  const query = useGetActivityEntriesQuery(
+    {
+      courseId: course.id,
+      startDate: today,
+      endDate: today,
+    },
+    { skip: !useIsFocused() },
+  );
+  const data = useLatestData(query);
 
   return (
     <TabScreen
@@ -34,7 +39,7 @@ export function HomeScreen() {
       }
       isScrollable={false}
     >
-      <QueryContent query={query}>
+      <QueryContent query={{ ...query, data }}>
         {(todayEntries) => <HomeAgenda today={today} todayEntries={todayEntries} />}
       </QueryContent>
     </TabScreen>

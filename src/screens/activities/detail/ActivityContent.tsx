@@ -10,7 +10,6 @@ import { CompleteButton } from "../CompleteButton";
 import { ActivityPiecesSection } from "../../repertoire/activities/ActivityPiecesSection";
 import { LastTasks } from "../LastTasks";
 import { useCompletion } from "../useCompletion";
-import { useLastClass } from "../useLastClass";
 import { ActivityHeading } from "./ActivityHeading";
 import { ActivityLinks } from "./ActivityLinks";
 import { ActivityMenu } from "./ActivityMenu";
@@ -30,11 +29,10 @@ interface ActivityContentProps {
 export function ActivityContent({ detail, onDeleted }: ActivityContentProps) {
   const navigation = useNavigation();
   const isEditable = !useCourse().archived;
-  const { item } = detail;
+  const { item, lastClass } = detail;
   const { activity, target } = item;
   const [isJustCompleted, setIsJustCompleted] = useState(false);
   const { status, complete } = useCompletion(item, () => setIsJustCompleted(true));
-  const lastClass = useLastClass(activity);
   const isCancelled = status === "cancelled";
 
   useEffect(() => {

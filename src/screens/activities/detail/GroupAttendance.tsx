@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -16,6 +16,8 @@ import { getFullName } from "../../../models/studentName";
 import { describeAttendanceCounts } from "../describeActivity";
 import { ParticipantRow } from "./ParticipantRow";
 
+const FIRST_RENDER_ROW_COUNT = 9;
+
 interface GroupAttendanceProps {
   detail: ActivityDetail;
   sections: ParticipantSection[];
@@ -30,8 +32,19 @@ export function GroupAttendance({ detail, sections, onOpenParticipant }: GroupAt
   const matchesSearch = createSearchMatcher(searchText);
   const isMatch = ({ student }: Participant) =>
     matchesSearch(normalizeSearchText(`${getFullName(student)} ${student.instrument}`));
+  // The screen opens with the rows that fit on it; an orchestra's others follow in the background.
+  const rowLimit = useDeferredValue(Infinity, FIRST_RENDER_ROW_COUNT);
+  const visibleParticipants = new Set(
+    sections
+      .flatMap((section) => section.participants)
+      .filter(isMatch)
+      .slice(0, rowLimit),
+  );
   const visibleSections = sections
-    .map((section) => ({ ...section, matches: section.participants.filter(isMatch) }))
+    .map((section) => ({
+      ...section,
+      matches: section.participants.filter((participant) => visibleParticipants.has(participant)),
+    }))
     .filter((section) => section.matches.length > 0);
 
   return (
