@@ -8,7 +8,7 @@ import { selectRecordsByIds, selectRecordsWhere } from "./selectRecords";
 export async function selectTimetableTargets(
   reader: SqlReader,
   courseId: string,
-  weekdays: number[],
+  weekdays = [1, 2, 3, 4, 5, 6, 7],
 ): Promise<Target[]> {
   const clause = `course_id = ? AND EXISTS (
     SELECT 1 FROM json_each(data, ?) AS slot
