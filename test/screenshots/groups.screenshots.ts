@@ -5,7 +5,7 @@ test("groups", async ({ app, capture }) => {
   await app.open({ notebook: "demo", path: "groups" });
   await app.waitForText("String Quartet");
   await capture("list by name");
-  await app.press(app.t("common.schedule"), "radio");
+  await app.press(app.t("groups.sorts.schedule"), "radio");
   await capture("list by schedule");
   await app.press("Youth strings");
   await capture("detail");

@@ -79,7 +79,7 @@ test("form", async ({ app, capture }) => {
   await capture("form errors and duplicate");
   await app.fill(app.t("common.instrument"), "v");
   await app.press(app.t("students.slot.add"));
-  await (await app.findControl(app.t("students.slot.add"))).scrollIntoViewIfNeeded();
+  await app.page.getByLabel(app.t("common.time"), { exact: true }).scrollIntoViewIfNeeded();
   await capture("slot overlap");
   await app.press(app.t("students.guardian.add"));
   await capture("guardian");

@@ -90,7 +90,7 @@ export function GroupsScreen() {
           />
           <SegmentedControl
             label={t("common.sortBy")}
-            options={SORTS.map((value) => ({ value, label: t(`common.${value}`) }))}
+            options={SORTS.map((value) => ({ value, label: t(`groups.sorts.${value}`) }))}
             value={groupSort}
             onChange={(sort) =>
               updateDeviceSettings({ groupSort: sort }).unwrap().catch(showSaveError)
