@@ -1,3 +1,4 @@
+// "#" starts an error value such as #N/A.
 const FORMULA_START = /^\s*[=+\-@#＝＋－＠]/;
 // A spreadsheet would drop the leading zero, round the digits or read "3/4" as a date.
 const NUMBER_LIKE_TEXT = /^(0\d+|\d{12,}|\d{1,2}[/-]\d{1,2})$/;

@@ -2,8 +2,8 @@ import { MAX_TEXT_LENGTH } from "../../../models/fields";
 import { InvalidRowError, type InvalidRowReason } from "./importErrors";
 import type { ColumnMapping, ColumnTarget } from "./importFields";
 
-// Left by a program that decoded the text wrongly before this file was saved.
-const REPLACEMENT_CHARACTER = "\uFFFD";
+// Control characters, and the mark that another program left for a letter it could not read.
+const DAMAGED_CHARACTER = /[\uFFFD\x01-\x08\x0E-\x1F\x7F-\x9F]/;
 
 /** Reads one row's cells by target. Its methods throw `InvalidRowError`. */
 export class RowReader {
@@ -13,7 +13,7 @@ export class RowReader {
     mapping.forEach((target, columnIndex) => {
       const cell = cells[columnIndex];
       if (!target || !cell) return;
-      if (cell.includes(REPLACEMENT_CHARACTER)) throw new InvalidRowError("damagedText", cell);
+      if (DAMAGED_CHARACTER.test(cell)) throw new InvalidRowError("damagedText", cell);
       this.cellsByTarget.set(target, [...(this.cellsByTarget.get(target) ?? []), cell]);
     });
   }
@@ -25,9 +25,14 @@ export class RowReader {
     return text;
   }
 
-  /** Joins the cells of `targets` into one line, as two surname columns need. */
+  /** Joins the cells of `targets` into one line. */
   readText(...targets: ColumnTarget[]): string {
     return this.readLines(...targets).replace(/ ?[\n\t]\s*/g, " ");
+  }
+
+  /** `readText` with plain single spaces. Titles keep their no-break spaces, as French sets them. */
+  readName(...targets: ColumnTarget[]): string {
+    return this.readLines(...targets).replace(/\s+/g, " ");
   }
 
   /** Parses the first non-empty cell of `target`. `parse` returns undefined to reject it. */

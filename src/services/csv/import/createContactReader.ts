@@ -23,7 +23,7 @@ export function createContactReader(students: Student[]): (row: RowReader) => Co
   }
 
   return (row) => {
-    const name = row.readText("fullName") || row.readText("firstName", "lastName");
+    const name = row.readName("fullName") || row.readName("firstName", "lastName");
     if (!name) throw new InvalidRowError("missingName");
     return buildContact({
       name,

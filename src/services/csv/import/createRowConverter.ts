@@ -29,7 +29,8 @@ export interface ExistingRecordIndex {
 }
 
 const TOTAL_LABEL =
-  /^(sub|grand )?(total|totals|totale|totaux|summe|gesamt|insgesamt|anzahl)([^:]{0,20}:.*|\s+\d.*)?$/i;
+  /^(sub|grand )?(total|totals|totale|totaux|summe|gesamt|insgesamt|anzahl)([^:]{0,20}:[\s\d]*|[\s:]+\d.*)?$/i;
+const COMMENT_OR_PAGE_NUMBER = /^(# |(page|página|seite|pagina) \d)/i;
 
 export function indexExistingRecords(records: ImportedRecord[]): ExistingRecordIndex {
   return {
@@ -42,13 +43,13 @@ export function isSkippedRow(result: RowResult): result is SkippedRow {
   return "reason" in result;
 }
 
-/** True for a totals row, a comment, or the header repeated on a new page. */
-function isAnnotation({ cells }: CsvRow, headers: string[], { entity }: ImportSettings): boolean {
+/** True for a totals row, a comment, a page number, or the header repeated on a new page. */
+function isAnnotation({ cells }: CsvRow, headers: string[]): boolean {
   const filledCells = cells.filter(Boolean);
   const [firstCell = ""] = filledCells;
   return (
-    (TOTAL_LABEL.test(firstCell) && (entity !== "pieces" || !/[a-z]\s+[a-z]/i.test(firstCell))) ||
-    (filledCells.length === 1 && firstCell.startsWith("# ")) ||
+    TOTAL_LABEL.test(firstCell) ||
+    (filledCells.length === 1 && COMMENT_OR_PAGE_NUMBER.test(firstCell)) ||
     (cells[0] === headers[0] && isEqual(filledCells, headers.filter(Boolean)))
   );
 }
@@ -82,7 +83,7 @@ export function createRowConverter(
   const rowNumbersByKey = new Map<string, number>();
 
   function convertRow(row: CsvRow): RowResult {
-    if (isAnnotation(row, headers, settings)) throw new InvalidRowError("notARecord");
+    if (isAnnotation(row, headers)) throw new InvalidRowError("notARecord");
     // An unquoted delimiter inside a cell has shifted the later cells into the wrong columns.
     if (hasExtraCells(row, headers.length)) throw new InvalidRowError("extraCells");
     const imported = readRecord(new RowReader(row.cells, settings.mapping));

@@ -39,7 +39,7 @@ function listGuardianColumns(headers: string[], settings: ImportSettings): Guard
 function readGuardian(row: RowReader, columns: GuardianColumns): Guardian | [] {
   const { number, defaultRelation, defaultName } = columns;
   const name =
-    row.readText(`fullName/${number}`) || row.readText(`firstName/${number}`, `lastName/${number}`);
+    row.readName(`fullName/${number}`) || row.readName(`firstName/${number}`, `lastName/${number}`);
   const phone = row.parseFirstCell(`phone/${number}`, parsePhone, "invalidPhone");
   const email = row.parseFirstCell(`email/${number}`, parseEmail, "invalidEmail");
   if (!name && !phone && !email) return [];
@@ -47,13 +47,13 @@ function readGuardian(row: RowReader, columns: GuardianColumns): Guardian | [] {
   return { id: createId(), name: name || defaultName, relation, phone, email };
 }
 
-function readName(row: RowReader, { nameOrder, language }: ImportSettings): StudentName {
-  const fullName = row.readText("fullName");
-  const firstName = row.readText("firstName");
+function readStudentName(row: RowReader, { nameOrder, language }: ImportSettings): StudentName {
+  const fullName = row.readName("fullName");
+  const firstName = row.readName("firstName");
   const name =
     fullName && !firstName
       ? splitFullName(fullName, nameOrder, language)
-      : { firstName, lastName: row.readText("lastName") };
+      : { firstName, lastName: row.readName("lastName") };
   if (!name.firstName) throw new InvalidRowError("missingName");
   return name;
 }
@@ -76,7 +76,7 @@ export function createStudentReader(
   return (row) =>
     buildStudent({
       courseId,
-      ...readName(row, settings),
+      ...readStudentName(row, settings),
       birthDate: row.parseFirstCell("birthDate", parseBirthDate, "invalidBirthDate"),
       instrument: row.readText("instrument") || defaultInstrument,
       level: row.readText("level") || defaultLevel,

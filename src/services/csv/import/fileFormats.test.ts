@@ -22,6 +22,7 @@ test.each([
   ["capital headers", `${HEADER.toUpperCase()}\n${ROW}`, 2],
   ["decomposed accents", `${HEADER}\n${ROW}`.normalize("NFD"), 2],
   ["spaces before quotes", `${HEADER}\n"Zoé", "Marín", "0600 11"`, 2],
+  ["Markdown fences", ["```csv", HEADER, ROW, "```"].join("\n"), 3],
   ["an Excel text formula", `${HEADER}\nZoé,Marín,="0600 11"`, 2],
 ])("a file with %s gives the same student", (_description, content, rowNumber) => {
   expect(previewFile(content)).toMatchObject({
@@ -87,6 +88,7 @@ test.each([
   ["textTooLong", `${"x".repeat(10_001)},,,`],
   ["extraCells", "Ito, Ben,,,0600"],
   ["notARecord", "Total: 1,,,"],
+  ["notARecord", "Page 1 of 2,,,"],
   ["notARecord", "Name,DOB,Email,Phone"],
   ["duplicate", " ADA  BYRNE ,,,"],
 ])("a row is skipped as %s and the others are kept", (reason, row) => {
@@ -129,6 +131,12 @@ test("guardians are read from mother and father columns", () => {
   expect(preview.students?.[0]?.guardians).toEqual([
     { name: "Eva Sanz", relation: "Madre" },
     { name: "Padre", relation: "Padre", phone: "+34 600 000 001" },
+  ]);
+});
+
+test("no-break spaces in a name become plain spaces", () => {
+  expect(previewFile("Student\nSanz\u00A0Gil,\u00A0Leo").students).toMatchObject([
+    { firstName: "Leo", lastName: "Sanz Gil" },
   ]);
 });
 

@@ -13,7 +13,7 @@ const MAX_DAY = 31;
 const MIN_YEAR = 1900;
 const SERIAL_DATE_EPOCH = "1899-12-30";
 
-const TIME_SUFFIX = /(t|,?\s+)\d{1,2}:\d{2}.*$/i;
+const TIME_SUFFIX = /(t|,?\s)\d{1,2}:\d{2}.*$/i;
 const YEAR_FIRST_DATE = /^(\d{4})[-/. ]*(\d{2}|\d(?=\D))[-/. ]*(\d{1,2})\.?$/;
 const YEAR_LAST_DATE = /^(\d{1,2})[-/.\s]+(\d{1,2})[-/.\s]+(\d{4}|\d{2})\.?$/;
 const INCOMPLETE_DATE = /^(\d{1,2}[-/.]\d{1,2}\.?|(\d{1,2}[-/.])?(19|20)\d{2}|\d{4}-\d{2})$/;
@@ -24,7 +24,7 @@ function normalizeDateText(text: string): string {
   return text
     .normalize("NFKC")
     .replace(/[‐-―−]/g, "-")
-    .replace(TIME_SUFFIX, "");
+    .replace(TIME_SUFFIX, "").trim();
 }
 
 /** A two-digit year falls in the latest century that does not put it after `today`'s year. */

@@ -16,8 +16,8 @@ export interface ParsedRows {
 }
 
 const EXCEL_TEXT_FORMULA = /^="([^"]*)"$/;
-// Dashes that stand for "nothing" or draw a rule, and errors such as #N/A and #REF!.
-const VALUELESS_CELL = /^([-–—=]+|#N\/?[ADV]|#[¡¿]?[A-Z/0]+[!?])$/;
+// Dashes that stand for "nothing", rules, the fences of a pasted table, and errors such as #N/A and #REF!.
+const VALUELESS_CELL = /^([-–—=]+|`{3}\w*|#N\/?[ADV]|#[¡¿]?[A-Z/0]+[!?])$/;
 // Never occurs in the text, so that no cell counts as quoted.
 const NO_QUOTE_CHARACTER = "\0";
 
