@@ -10,6 +10,7 @@ import { useFormatter } from "../../hooks/useFormatter";
 import { useNotebook } from "../../hooks/useNotebook";
 import { useThemeColors } from "../../hooks/useThemeColors";
 import { buildExport } from "../../services/csv/export/buildExport";
+import { joinDetails } from "../../translations/joinDetails";
 import { ENTITY_ICONS } from "./entityIcons";
 import { useShareCsv } from "./useShareCsv";
 
@@ -42,7 +43,11 @@ export function ExportList({ counts }: { counts: Record<ExportEntity, number> })
       {EXPORT_ENTITIES.map((entity) => {
         const count = counts[entity];
         const title = t(`csv.entities.${entity}`);
-        const subtitle = count > 0 ? t(COUNT_KEYS[entity], { count }) : t("csv.nothingToExport");
+        const privacyNote = entity === "students" && t("csv.includesNotes");
+        const subtitle =
+          count > 0
+            ? joinDetails(t(COUNT_KEYS[entity], { count }), privacyNote)
+            : t("csv.nothingToExport");
         return (
           <MenuRow
             key={entity}

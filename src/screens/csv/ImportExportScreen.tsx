@@ -33,7 +33,7 @@ export function ImportExportScreen({ navigation }: ScreenProps<"ImportExport">) 
           </CardList>
         </Section>
       )}
-      <Section title={t("csv.export")} caption={course.name} footnote={t("csv.exportHint")}>
+      <Section title={t("csv.export")} caption={course.name}>
         <QueryContent query={countsQuery}>
           {(counts) => <ExportList counts={counts} />}
         </QueryContent>

@@ -86,7 +86,7 @@ test("a file that is not UTF-8 is refused with the remedy", async () => {
 test("an export opens the share sheet with a file named after the course", async () => {
   const app = await openImportExport({ student: [buildTestStudent()] });
 
-  await app.press("Export: Students, 1 student");
+  await app.press(/^Export: Students/);
 
   await waitFor(() =>
     expect(app.services.sharing.sharedFiles).toMatchObject([{ fileName: "Students 2026–27.csv" }]),

@@ -1,3 +1,4 @@
+import { skipToken } from "@reduxjs/toolkit/query";
 import { useMemo } from "react";
 import { type UseFormReturn, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -13,6 +14,7 @@ import {
 } from "../../../services/csv/import/importSettings";
 import type { DateOrder } from "../../../services/csv/import/parseDate";
 import type { CsvTable } from "../../../services/csv/import/readTable";
+import { useGetGroupQuery } from "../../../store/rosterApi";
 import { DateOrderQuestion } from "./DateOrderQuestion";
 import { NameOrderQuestion } from "./NameOrderQuestion";
 import { PreviewRows } from "./PreviewRows";
@@ -42,6 +44,7 @@ export function PreviewStep({ table, baseSettings, form, saveError, onImport }: 
     control: form.control,
     name: ["chosenDateOrder", "nameOrder", "defaultInstrument", "defaultLevel", "groupId"],
   });
+  const { currentData: group } = useGetGroupQuery(groupId ?? skipToken);
   const detection = useMemo(() => detectTableDateOrder(table, mapping), [table, mapping]);
   const unmarkedName = entity === "students" && findUnmarkedName(table, mapping);
   const dateOrder = detection.dateOrder ?? chosenDateOrder;
@@ -74,7 +77,7 @@ export function PreviewStep({ table, baseSettings, form, saveError, onImport }: 
         </>
       }
     >
-      <StepHeading stepNumber={2} title={t("csv.preview.title")} />
+      <StepHeading stepNumber={2} title={t("csv.preview.title")} detail={group?.name} />
       {detection.dateOrder === null && (
         <DateOrderQuestion
           ambiguousText={detection.ambiguousText}

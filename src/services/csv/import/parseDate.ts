@@ -24,7 +24,8 @@ function normalizeDateText(text: string): string {
   return text
     .normalize("NFKC")
     .replace(/[‐-―−]/g, "-")
-    .replace(TIME_SUFFIX, "").trim();
+    .replace(TIME_SUFFIX, "")
+    .trim();
 }
 
 /** A two-digit year falls in the latest century that does not put it after `today`'s year. */
