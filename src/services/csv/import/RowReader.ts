@@ -14,13 +14,18 @@ export class RowReader {
       const cell = cells[columnIndex];
       if (!target || !cell) return;
       if (DAMAGED_CHARACTER.test(cell)) throw new InvalidRowError("damagedText", cell);
-      this.cellsByTarget.set(target, [...(this.cellsByTarget.get(target) ?? []), cell]);
+      this.cellsByTarget.set(target, [...this.listCells(target), cell]);
     });
+  }
+
+  /** The non-empty cells of `target`, of any length. */
+  listCells(target: ColumnTarget): string[] {
+    return this.cellsByTarget.get(target) ?? [];
   }
 
   /** Joins the cells of `targets` with line breaks. */
   readLines(...targets: ColumnTarget[]): string {
-    const text = targets.flatMap((target) => this.cellsByTarget.get(target) ?? []).join("\n");
+    const text = targets.flatMap((target) => this.listCells(target)).join("\n");
     if (text.length > MAX_TEXT_LENGTH) throw new InvalidRowError("textTooLong");
     return text;
   }
@@ -41,7 +46,7 @@ export class RowReader {
     parse: (text: string) => Value | undefined,
     reason: InvalidRowReason,
   ): Value {
-    const text = this.cellsByTarget.get(target)?.[0] ?? "";
+    const text = this.listCells(target)[0] ?? "";
     if (text.length > MAX_TEXT_LENGTH) throw new InvalidRowError("textTooLong");
     return requireValue(parse(text), reason, text);
   }

@@ -17,9 +17,7 @@ export function createContactReader(students: Student[]): (row: RowReader) => Co
   }
 
   function findStudentIds(names: string): string[] {
-    return uniq(
-      names.split(/[;,\n]/).flatMap((name) => studentIdsByName.get(buildTextKey(name)) ?? []),
-    );
+    return names.split(/[;,\n]/).flatMap((name) => studentIdsByName.get(buildTextKey(name)) ?? []);
   }
 
   return (row) => {
@@ -30,7 +28,7 @@ export function createContactReader(students: Student[]): (row: RowReader) => Co
       role: parseRole(row.readText("role")),
       email: row.parseFirstCell("email", parseEmail, "invalidEmail"),
       phone: row.parseFirstCell("phone", parsePhone, "invalidPhone"),
-      studentIds: findStudentIds(row.readLines("students")),
+      studentIds: uniq(row.listCells("students").flatMap(findStudentIds)),
     });
   };
 }

@@ -50,6 +50,16 @@ test("the default instrument fills only the rows without one", async () => {
   expect(students.map(({ instrument }) => instrument).sort()).toEqual(["Oboe", "Tuba"]);
 });
 
+test("a contact's list of students may be longer than a text field", async () => {
+  const notebook = await createTestNotebook({ student: [buildTestStudent()] });
+  const text = `Name,Students\nInés Rey,${"Unknown Pupil; ".repeat(1_000)}Lucía Ferrer`;
+
+  await importTestFile(notebook, text, { entity: "contacts" });
+
+  const [contact] = await notebook.read((reader) => selectRecords(reader, "contact"));
+  expect(contact?.studentIds).toHaveLength(1);
+});
+
 test("a failure after the last row imports nothing", async () => {
   const notebook = await createTestNotebook();
 
