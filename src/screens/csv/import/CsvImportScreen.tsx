@@ -21,7 +21,11 @@ export function CsvImportScreen({ route }: ScreenProps<"CsvImport">) {
         <EmptyState
           icon="error-outline"
           {...describeRefusal(refusal, formatter)}
-          action={{ label: t("csv.chooseAnotherFile"), isLoading: isReading, onPress: pickFile }}
+          action={{
+            label: t("csv.chooseAnotherFile"),
+            isLoading: isReading,
+            onPress: () => void pickFile(),
+          }}
           secondaryAction={
             file ? { label: t("csv.acceptHeader"), onPress: acceptHeader } : undefined
           }
