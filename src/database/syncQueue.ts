@@ -2,6 +2,7 @@ import { chunk, uniq } from "es-toolkit";
 
 import type { SqlReader } from "../interfaces/SqlConnection";
 import { listChangedFields, type RecordVersion } from "../models/recordVersion";
+import { countRows } from "./countRows";
 import type { Transaction } from "./Notebook";
 import { ROWS_PER_STATEMENT } from "./versions";
 
@@ -58,14 +59,12 @@ export async function deleteQueueEntries(
   transaction.markChanged("syncQueue");
 }
 
-export async function countQueueEntries(reader: SqlReader): Promise<number> {
-  const [row] = await reader.query<{ count: number }>("SELECT count(*) AS count FROM sync_queue");
-  return row?.count ?? 0;
+export function countQueueEntries(reader: SqlReader): Promise<number> {
+  return countRows(reader, "sync_queue");
 }
 
 export async function countSyncedRecords(reader: SqlReader): Promise<number> {
-  const [row] = await reader.query<{ count: number }>("SELECT count(*) AS count FROM records");
-  return (row?.count ?? 0) - (await countQueueEntries(reader));
+  return (await countRows(reader, "records")) - (await countQueueEntries(reader));
 }
 
 /**

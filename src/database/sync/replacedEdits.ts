@@ -10,6 +10,7 @@ import {
   type LostValue,
   type ReplacedEdit,
 } from "../../models/sync/replacedEdit";
+import { countRows } from "../countRows";
 import type { Transaction } from "../Notebook";
 import { selectVersions } from "../versions";
 import { writeChanges } from "../writeChanges";
@@ -41,11 +42,8 @@ export async function selectReplacedEdits(reader: SqlReader): Promise<ReplacedEd
   return rows.map(({ conflict, ...row }) => ({ ...row, ...(JSON.parse(conflict) as Conflict) }));
 }
 
-export async function countReplacedEdits(reader: SqlReader): Promise<number> {
-  const [row] = await reader.query<{ count: number }>(
-    "SELECT count(*) AS count FROM replaced_edits",
-  );
-  return row?.count ?? 0;
+export function countReplacedEdits(reader: SqlReader): Promise<number> {
+  return countRows(reader, "replaced_edits");
 }
 
 export async function deleteReplacedEdits(transaction: Transaction, ids: string[]): Promise<void> {

@@ -1,5 +1,6 @@
 import type { SqlReader } from "../../interfaces/SqlConnection";
 import type { Course } from "../../models/course";
+import { countRows } from "../countRows";
 import { selectRecordsWhere } from "../selectRecords";
 import { selectCoursesWithArchivedWork } from "./archivedWork";
 import { countReplacedEdits } from "./replacedEdits";
@@ -29,11 +30,8 @@ async function selectOpenCourses(reader: SqlReader): Promise<OpenCourse[]> {
   );
   const openCourses: OpenCourse[] = [];
   for (const course of courses) {
-    const [row] = await reader.query<{ count: number }>(
-      "SELECT count(*) AS count FROM live_records WHERE type = 'student' AND course_id = ?",
-      [course.id],
-    );
-    openCourses.push({ course, studentCount: row?.count ?? 0 });
+    const source = "live_records WHERE type = 'student' AND course_id = ?";
+    openCourses.push({ course, studentCount: await countRows(reader, source, [course.id]) });
   }
   return openCourses;
 }

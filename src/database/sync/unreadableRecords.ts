@@ -1,5 +1,6 @@
 import type { SqlReader } from "../../interfaces/SqlConnection";
 import type { EncryptedRecord } from "../../models/sync/encryptedRecord";
+import { countRows } from "../countRows";
 import type { Transaction } from "../Notebook";
 
 export interface UnreadableRecord extends EncryptedRecord {
@@ -11,11 +12,8 @@ export function selectUnreadableRecords(reader: SqlReader): Promise<EncryptedRec
   return reader.query("SELECT id, updated_at AS updatedAt, ciphertext FROM unreadable_records");
 }
 
-export async function countUnreadableRecords(reader: SqlReader): Promise<number> {
-  const [row] = await reader.query<{ count: number }>(
-    "SELECT count(*) AS count FROM unreadable_records",
-  );
-  return row?.count ?? 0;
+export function countUnreadableRecords(reader: SqlReader): Promise<number> {
+  return countRows(reader, "unreadable_records");
 }
 
 export async function storeUnreadableRecords(
