@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { useFormatter } from "../../hooks/useFormatter";
-import { getItemTone, PERIOD_MARK_ICONS } from "./calendarStyles";
+import { getItemTone } from "./calendarStyles";
 import { describePeriodMark, getTileAccessibleName, getTileLabel } from "./describeGridItem";
 import { GridTile } from "./GridTile";
 import { OverflowTile } from "./OverflowTile";
@@ -26,7 +26,6 @@ export function AllDayTiles({ day, onOpenItem, onOpenDay }: WeekHandlers & { day
           <GridTile
             key={mark.id}
             tone="neutral"
-            icon={PERIOD_MARK_ICONS[mark.kind]}
             label={mark.period.name}
             lineCount={2}
             aria-label={describePeriodMark(mark)}

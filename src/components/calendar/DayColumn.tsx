@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { useFormatter } from "../../hooks/useFormatter";
 import type { Activity } from "../../models/activity";
 import { type DayBlock, layOutDay } from "../../models/dayLayout";
+import { getNameInitials } from "../../models/initials";
 import { joinDetails } from "../../translations/joinDetails";
 import type { IconName } from "../icons/Icon";
 import { ITEM_ICONS, POINTS_PER_MINUTE } from "./calendarStyles";
@@ -17,8 +18,10 @@ const MIN_LANE_WIDTH = 44;
 const MIN_LANE_COUNT = 2;
 const MAX_LANE_COUNT = 4;
 const MIN_DETAIL_WIDTH = 84;
+const MIN_NAME_WIDTH = 34;
+const AVERAGE_CHARACTER_WIDTH = 5.6;
+const TILE_INDENT = 5;
 const TILE_GAP = 2;
-const COLUMN_GAP = 3;
 const TILE_PADDING = 8;
 const LINE_HEIGHT = 14;
 
@@ -33,6 +36,14 @@ function getTileIcon({ type, status }: Activity): IconName | undefined {
   return type === "class" ? undefined : ITEM_ICONS[type];
 }
 
+/** Keeps a word from breaking across lines: a narrow tile has initials, or one shortened line. */
+function fitLabel(label: string, tileWidth: number, maxLineCount: number) {
+  if (tileWidth < MIN_NAME_WIDTH) return { text: getNameInitials(label), lineCount: 1 };
+  const charactersPerLine = (tileWidth - TILE_INDENT) / AVERAGE_CHARACTER_WIDTH;
+  const hasLongWord = label.split(" ").some((word) => word.length > charactersPerLine);
+  return { text: label, lineCount: hasLongWord ? 1 : maxLineCount };
+}
+
 export function DayColumn({ day, width, isToday, onOpenItem, onOpenDay }: DayColumnProps) {
   const formatter = useFormatter();
   const maxLaneCount = clamp(Math.floor(width / MIN_LANE_WIDTH), MIN_LANE_COUNT, MAX_LANE_COUNT);
@@ -43,8 +54,8 @@ export function DayColumn({ day, width, isToday, onOpenItem, onOpenDay }: DayCol
       position: "absolute",
       top: block.startMinute * POINTS_PER_MINUTE + TILE_GAP / 2,
       height: (block.endMinute - block.startMinute) * POINTS_PER_MINUTE - TILE_GAP,
-      left: block.laneIndex * laneWidth + COLUMN_GAP / 2,
-      width: laneWidth - COLUMN_GAP,
+      left: block.laneIndex * laneWidth + TILE_GAP / 2,
+      width: laneWidth - TILE_GAP,
     } as const;
     const item = block.items[0]?.item;
     if (block.isOverflow || !item) {
@@ -63,10 +74,11 @@ export function DayColumn({ day, width, isToday, onOpenItem, onOpenDay }: DayCol
     const isCancelled = activity.status === "cancelled";
     const lineCount = Math.max(1, Math.floor((style.height - TILE_PADDING) / LINE_HEIGHT));
     const hasDetail = laneWidth >= MIN_DETAIL_WIDTH && lineCount > 1;
+    const label = fitLabel(getTileLabel(item), style.width, hasDetail ? lineCount - 1 : lineCount);
     return (
       <GridTile
         key={index}
-        label={getTileLabel(item)}
+        label={label.text}
         aria-label={getTileAccessibleName(item, formatter)}
         detail={
           hasDetail ? joinDetails(formatter.formatTime(activity.start), activity.room) : undefined
@@ -74,7 +86,7 @@ export function DayColumn({ day, width, isToday, onOpenItem, onOpenDay }: DayCol
         icon={lineCount > 1 || laneWidth >= MIN_DETAIL_WIDTH ? getTileIcon(activity) : undefined}
         tone={isCancelled ? "neutral" : activity.type}
         isStruckThrough={isCancelled}
-        lineCount={hasDetail ? lineCount - 1 : lineCount}
+        lineCount={label.lineCount}
         style={style}
         onPress={() => onOpenItem(item)}
       />

@@ -44,7 +44,7 @@ export function GridTile({
       onPress={onPress}
       style={style}
       className={clsx(
-        "min-h-6 overflow-hidden rounded-md py-1 pl-1.5 active:opacity-60",
+        "min-h-6 overflow-hidden rounded-md py-1 pl-[5px] active:opacity-60",
         mutedClassName,
       )}
     >
@@ -55,14 +55,18 @@ export function GridTile({
         numberOfLines={lineCount}
         className={clsx(isStruckThrough && "line-through")}
       >
-        {icon && <Icon name={icon} size={11} color={foreground} />}
-        {icon ? ` ${label}` : label}
+        {label}
       </AppText>
       {detail ? (
         <AppText {...textProps} numberOfLines={1}>
           {detail}
         </AppText>
       ) : null}
+      {icon && (
+        <View className="absolute bottom-[3px] right-[3px]">
+          <Icon name={icon} size={11} color={foreground} />
+        </View>
+      )}
     </Pressable>
   );
 }

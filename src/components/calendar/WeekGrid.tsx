@@ -1,9 +1,9 @@
 import clsx from "clsx";
 import { useRef, useState } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
-import { getMinuteOfDay, getTimePart, joinDateTime, toDateTimeString } from "../../models/dates";
+import { joinDateTime } from "../../models/dates";
 import { formatMinuteOfDay, MINUTES_PER_HOUR } from "../../models/dayLayout";
 import { CARD_SHADOW } from "../../theme/colors";
 import { HOUR_GUTTER_WIDTH, HOUR_HEIGHT, HOURS_PER_DAY, POINTS_PER_MINUTE } from "./calendarStyles";
@@ -32,29 +32,37 @@ interface WeekGridProps extends WeekHandlers {
 }
 
 /** Opens shortly before the current time, but inside the hours that have activities. */
-function getInitialHour(days: WeekDay[]): number {
-  const toHour = (minuteOfDay: number) => Math.floor(minuteOfDay / MINUTES_PER_HOUR);
-  const startHours = days.flatMap((day) => day.timedItems.map((item) => toHour(item.startMinute)));
-  const hour = toHour(getMinuteOfDay(getTimePart(toDateTimeString(new Date())))) - HOURS_BEFORE_NOW;
-  if (startHours.length === 0) return hour;
-  const firstHour = Math.min(...startHours);
-  return hour > Math.max(...startHours) ? firstHour : Math.max(hour, firstHour);
+function getInitialOffset(days: WeekDay[], viewportHeight: number): number {
+  const items = days.flatMap((day) => day.timedItems);
+  const hour = new Date().getHours() - HOURS_BEFORE_NOW;
+  if (items.length === 0) return hour * HOUR_HEIGHT - HOUR_LABEL_CLEARANCE;
+
+  const firstHour = Math.floor(
+    Math.min(...items.map((item) => item.startMinute)) / MINUTES_PER_HOUR,
+  );
+  const lastHour = Math.ceil(Math.max(...items.map((item) => item.endMinute)) / MINUTES_PER_HOUR);
+  const visibleHourCount = Math.floor(viewportHeight / HOUR_HEIGHT);
+  const topHour = Math.max(firstHour, Math.min(hour, lastHour - visibleHourCount));
+  return topHour * HOUR_HEIGHT - HOUR_LABEL_CLEARANCE;
 }
 
 export function WeekGrid({ days, today, onPlan, ...handlers }: WeekGridProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const [measuredWidth, setMeasuredWidth] = useState<number | null>(null);
   const windowWidth = useWindowDimensions().width;
-  const columnWidth = (measuredWidth ?? windowWidth - HOUR_GUTTER_WIDTH) / days.length;
+  const columnWidth =
+    ((measuredWidth ?? windowWidth) - COLUMNS_STYLE.left - COLUMNS_STYLE.right) / days.length;
 
-  function handleLayout(width: number) {
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     // A browser reports no width while another tab is shown.
-    if (width === 0) return;
+    if (layout.width === 0) return;
     if (measuredWidth === null) {
-      const y = getInitialHour(days) * HOUR_HEIGHT - HOUR_LABEL_CLEARANCE;
-      scrollViewRef.current?.scrollTo({ y, animated: false });
+      scrollViewRef.current?.scrollTo({
+        y: getInitialOffset(days, layout.height),
+        animated: false,
+      });
     }
-    setMeasuredWidth(width);
+    setMeasuredWidth(layout.width);
   }
 
   const tap = Gesture.Tap()
@@ -70,15 +78,15 @@ export function WeekGrid({ days, today, onPlan, ...handlers }: WeekGridProps) {
   return (
     <View className="mx-4 flex-1 overflow-hidden rounded-card bg-surface" style={CARD_SHADOW}>
       <WeekHeader days={days} today={today} {...handlers} />
-      <ScrollView ref={scrollViewRef} showsVerticalScrollIndicator={false} tabIndex={0}>
+      <ScrollView
+        ref={scrollViewRef}
+        showsVerticalScrollIndicator={false}
+        tabIndex={0}
+        onLayout={handleLayout}
+      >
         <View style={{ height: HOURS_PER_DAY * HOUR_HEIGHT }}>
           <GestureDetector gesture={tap} touchAction="pan-y">
-            <View
-              collapsable={false}
-              className="flex-row"
-              style={COLUMNS_STYLE}
-              onLayout={(event) => handleLayout(event.nativeEvent.layout.width)}
-            >
+            <View collapsable={false} className="flex-row" style={COLUMNS_STYLE}>
               {days.map((day, index) => (
                 <View
                   key={index}

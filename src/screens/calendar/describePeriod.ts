@@ -31,8 +31,8 @@ export function describePeriod(
     return { title, eyebrow: joinDetails(year, term?.name) };
   }
   const days = formatDayRange(range, formatter);
-  const label = view === "week" ? i18n.t("calendar.weekOf", { range: days }) : days;
-  return { title, eyebrow: joinDetails(label, !today.startsWith(year) && year) };
+  if (!today.startsWith(year)) return { title, eyebrow: joinDetails(days, year) };
+  return { title, eyebrow: view === "week" ? i18n.t("calendar.weekOf", { range: days }) : days };
 }
 
 /** "11–17 January" or "January 11–17"; "28 Dec – 3 Jan" across two months. */
