@@ -2,7 +2,7 @@ import { test } from "./support/fixtures";
 
 test("views", async ({ app, capture }) => {
   await app.open({ notebook: "demo", path: "calendar", deviceSettings: { calendarSync: true } });
-  await app.waitForText(/16:52|4:52/);
+  await app.findControl(/16:5\d/, "switch");
   await capture("week");
   await app.press(app.t("calendar.views.month"), "radio");
   await capture("month");

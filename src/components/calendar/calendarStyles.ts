@@ -9,7 +9,7 @@ export const HOUR_HEIGHT = 80;
 export const POINTS_PER_MINUTE = HOUR_HEIGHT / MINUTES_PER_HOUR;
 export const HOURS_PER_DAY = 24;
 export const MINUTES_PER_DAY = HOURS_PER_DAY * MINUTES_PER_HOUR;
-export const HOUR_GUTTER_WIDTH = 44;
+export const HOUR_GUTTER_WIDTH = 40;
 /** Grid cells cannot grow with the text; the agenda view shows the same items at full size. */
 export const GRID_FONT_SCALE_LIMIT = 1.2;
 

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { AddButton } from "../../components/buttons/AddButton";
 import { IconButton } from "../../components/buttons/IconButton";
@@ -28,6 +28,9 @@ import { MonthView } from "./MonthView";
 import { SystemCalendarCard } from "./SystemCalendarCard";
 import { WeekView } from "./WeekView";
 
+// With very large text the card would leave no room for the calendar. Settings has it too.
+const MIN_HEIGHT_FOR_SYNC_CARD = 450;
+
 export function CalendarScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -35,6 +38,7 @@ export function CalendarScreen() {
   const course = useCourse();
   const today = useToday();
   const { isWide } = useWindowLayout();
+  const { height, fontScale } = useWindowDimensions();
   const isDesktop = useServices().appInfo.formFactor === "desktop";
   const { calendarView: view } = useDeviceSettings();
   const [updateSettings] = useUpdateDeviceSettingsMutation();
@@ -124,9 +128,11 @@ export function CalendarScreen() {
           )}
         </SwipeArea>
       </View>
-      <View className="px-4 pb-3">
-        <SystemCalendarCard />
-      </View>
+      {height / fontScale >= MIN_HEIGHT_FOR_SYNC_CARD && (
+        <View className="px-4 pb-3">
+          <SystemCalendarCard />
+        </View>
+      )}
     </TabScreen>
   );
 }

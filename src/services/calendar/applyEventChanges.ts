@@ -81,18 +81,20 @@ export async function applyEventChanges(
   const remainingIds = difference(changes.removes, removedEvents).map(
     ({ marker }) => marker.itemId,
   );
-  const adoptedLinks = changes.adoptions.map(({ expected, event }) => toLink(expected, event.id));
-  await notebook.write(async (transaction) => {
-    await deleteEventLinks(transaction, difference(changes.unlinkedIds, remainingIds));
-    await storeEventLinks(transaction, adoptedLinks);
-  });
+  await notebook.write((transaction) =>
+    deleteEventLinks(transaction, difference(changes.unlinkedIds, remainingIds)),
+  );
 
+  // One commit stores the links of a batch together with the pending links of the next.
+  const storeLinks = (links: EventLink[]) =>
+    notebook.write((transaction) => storeEventLinks(transaction, links));
+  let completedLinks = changes.adoptions.map(({ expected, event }) => toLink(expected, event.id));
   for (const batch of chunk(writes, BATCH_SIZE)) {
-    if (signal.aborted) return;
-    await notebook.write((transaction) => storeEventLinks(transaction, batch.map(toPendingLink)));
-    const links = await runBatch(batch, (write) => writeEvent(context, write));
-    await notebook.write((transaction) => storeEventLinks(transaction, links));
+    if (signal.aborted) break;
+    await storeLinks([...completedLinks, ...batch.map(toPendingLink)]);
+    completedLinks = await runBatch(batch, (write) => writeEvent(context, write));
   }
+  await storeLinks(completedLinks);
   if (errors.length > 0) throw errors[0];
 }
 
