@@ -79,9 +79,7 @@ test("detail", async ({ app, browser, capture }) => {
   await app.press(app.t("common.save"));
   await app.waitForText(app.t("scores.open"));
   await capture("detail");
-  await app.page
-    .getByText("Autumn recital")
-    .evaluate((row) => row.scrollIntoView({ block: "center" }));
+  await app.page.getByText("Autumn recital").scrollIntoViewIfNeeded();
   await capture("detail activities");
   await app.press(app.t("repertoire.deletion.action"));
   await app.waitForText(app.t("repertoire.deletion.archive"));
@@ -114,7 +112,7 @@ test("student and group", async ({ app, capture }) => {
   await app.press(app.t("repertoire.picker.create"));
   await capture("create on the spot");
   await app.goTo(`groups/${quartet.id}`);
-  await app.waitForText(app.t("repertoire.inProgress"));
+  await app.waitForText(app.t("repertoire.statuses.learning"));
   await capture("group overview");
 });
 
@@ -138,4 +136,7 @@ test("activities", async ({ app, capture }) => {
     .click();
   await app.waitForText(app.t("repertoire.performed.offer", { count: 2 }));
   await capture("performed offer");
+  await app.press(app.t("repertoire.performed.action"));
+  await app.waitForText(app.t("repertoire.performed.done"));
+  await capture("activity pieces");
 });

@@ -7,18 +7,13 @@ import { AppText } from "../../../components/text/AppText";
 import type { Piece } from "../../../models/piece";
 import { getAttributeValue, PIECE_ATTRIBUTES } from "../../../models/pieceList";
 import { describeAttributeValue } from "../describePiece";
-import { PieceTile } from "../PieceTile";
 
 export function PieceHeader({ piece }: { piece: Piece }) {
   const { t } = useTranslation();
   const attributes = PIECE_ATTRIBUTES.filter((name) => name !== "composer" && piece[name]);
   return (
     <>
-      <DetailHeading
-        title={piece.title}
-        subtitle={piece.composer}
-        leading={<PieceTile piece={piece} size="large" />}
-      />
+      <DetailHeading title={piece.title} subtitle={piece.composer} />
       {attributes.length > 0 && (
         <Card className="flex-row flex-wrap gap-y-2.5">
           {attributes.map((name) => (

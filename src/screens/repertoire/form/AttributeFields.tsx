@@ -33,6 +33,9 @@ export function AttributeFields() {
           control={control}
           name={name}
           label={t(`repertoire.fields.${name}`)}
+          placeholder={
+            name === "genre" || name === "ensemble" ? t(`repertoire.examples.${name}`) : undefined
+          }
           suggestions={suggestions[name]}
         />
       ))}

@@ -3,13 +3,14 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { IconTile } from "../../../components/icons/IconTile";
 import { ListRow } from "../../../components/lists/ListRow";
 import { AppText } from "../../../components/text/AppText";
 import type { Piece } from "../../../models/piece";
 import type { PieceSort } from "../../../models/pieceList";
+import { getToneForId } from "../../../theme/tones";
 import { joinDetails } from "../../../translations/joinDetails";
-import { DifficultyDots } from "../DifficultyDots";
-import { PieceTile } from "../PieceTile";
+import { DifficultyDots } from "./DifficultyDots";
 
 const SUBTITLE_ATTRIBUTES = ["composer", "style", "genre"] as const;
 
@@ -28,7 +29,13 @@ export const PieceRow = memo(function PieceRow({ piece, studentCount, sort }: Pi
     <ListRow
       title={piece.title}
       subtitle={joinDetails(...details.map((name) => piece[name]))}
-      leading={<PieceTile piece={piece} size="portrait" />}
+      leading={
+        <IconTile
+          size="portrait"
+          icon={piece.pdfRef ? "picture-as-pdf" : "music-note"}
+          tone={getToneForId(piece.composer)}
+        />
+      }
       trailing={
         <View className="max-w-[30%] items-end gap-0.5">
           {piece.difficulty !== null && <DifficultyDots difficulty={piece.difficulty} />}

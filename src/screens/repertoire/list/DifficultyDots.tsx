@@ -1,7 +1,8 @@
+import { clsx } from "clsx";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { DIFFICULTIES } from "./describePiece";
+import { DIFFICULTIES } from "../describePiece";
 
 export function DifficultyDots({ difficulty }: { difficulty: number }) {
   const { t } = useTranslation();
@@ -14,11 +15,7 @@ export function DifficultyDots({ difficulty }: { difficulty: number }) {
       {DIFFICULTIES.map((step) => (
         <View
           key={step}
-          className={
-            step <= difficulty
-              ? "h-1.5 w-1.5 rounded-full bg-text"
-              : "h-1.5 w-1.5 rounded-full bg-border"
-          }
+          className={clsx("h-1.5 w-1.5 rounded-full", step <= difficulty ? "bg-text" : "bg-border")}
         />
       ))}
     </View>
