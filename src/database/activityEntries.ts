@@ -16,6 +16,7 @@ import {
   selectAgenda,
 } from "./agenda";
 import { selectRecords, selectRecordsByIds, selectRecordsWhere } from "./selectRecords";
+import { selectStudentGroups } from "./targets";
 
 export const ACTIVITY_ENTRY_TOPICS = [...AGENDA_TOPICS, "participation"] as const;
 
@@ -44,7 +45,8 @@ export async function selectTargetActivities(
 ): Promise<ActivityEntry[]> {
   const { courseId, studentId, today } = query;
   const targetId = getReferencedId(query);
-  const groupIds = studentId ? await selectMemberGroupIds(reader, courseId, studentId) : [];
+  const groups = studentId ? await selectStudentGroups(reader, courseId, studentId) : [];
+  const groupIds = groups.map((group) => group.id);
   const agenda = await selectAgenda(reader, {
     courseId,
     startDate: getCompletionWindow(today).startDate,
@@ -63,20 +65,6 @@ export async function selectTargetActivities(
     (item) => item.activity.id,
   );
   return attachResults(reader, sortBy(items, [(item) => item.activity.start]), studentId);
-}
-
-async function selectMemberGroupIds(
-  reader: SqlReader,
-  courseId: string,
-  studentId: string,
-): Promise<string[]> {
-  const groups = await selectRecordsWhere(
-    reader,
-    "group",
-    "course_id = ? AND ? IN (SELECT value FROM json_each(data, '$.studentIds'))",
-    [courseId, studentId],
-  );
-  return groups.map((group) => group.id);
 }
 
 async function selectStudentActivities(

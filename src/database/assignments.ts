@@ -13,13 +13,8 @@ import {
 import { getReferencedId, getTargetId, type Target, type TargetReference } from "../models/target";
 import type { Transaction } from "./Notebook";
 import { type CoursePiece, selectPieceSummaries } from "./pieces";
-import {
-  selectRecord,
-  selectRecords,
-  selectRecordsByIds,
-  selectRecordsWhere,
-} from "./selectRecords";
-import { selectTargets } from "./targets";
+import { selectRecord, selectRecords, selectRecordsByIds } from "./selectRecords";
+import { selectStudentGroups, selectTargets } from "./targets";
 import { writeChanges } from "./writeChanges";
 
 export interface CourseTarget extends TargetReference {
@@ -43,14 +38,7 @@ export async function selectRepertoire(
 ): Promise<RepertoireEntry[]> {
   const filter = studentId ? { studentId } : { groupId: groupId ?? "" };
   const assignments = await selectRecords(reader, "assignment", filter);
-  const groups = studentId
-    ? await selectRecordsWhere(
-        reader,
-        "group",
-        "course_id = ? AND instr(data ->> 'studentIds', ?) > 0",
-        [courseId, studentId],
-      )
-    : [];
+  const groups = studentId ? await selectStudentGroups(reader, courseId, studentId) : [];
   for (const group of groups) {
     assignments.push(...(await selectRecords(reader, "assignment", { groupId: group.id })));
   }

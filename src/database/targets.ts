@@ -28,6 +28,19 @@ export async function selectTimetableTargets(
   return buildTargets(students, groups);
 }
 
+export function selectStudentGroups(
+  reader: SqlReader,
+  courseId: string,
+  studentId: string,
+): Promise<Group[]> {
+  return selectRecordsWhere(
+    reader,
+    "group",
+    "course_id = ? AND ? IN (SELECT value FROM json_each(data, '$.studentIds'))",
+    [courseId, studentId],
+  );
+}
+
 /** `ids` may mix student and group ids. Missing and deleted records are skipped. */
 export async function selectTargets(reader: SqlReader, ids: string[]): Promise<Target[]> {
   if (ids.length === 0) return [];

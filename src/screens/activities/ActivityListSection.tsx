@@ -1,15 +1,8 @@
-import { useState } from "react";
-import { useTranslation } from "react-i18next";
-
-import { ActionRow } from "../../components/lists/ActionRow";
-import { CardList } from "../../components/lists/CardList";
-import { ListRow } from "../../components/lists/ListRow";
+import { PagedCardList } from "../../components/lists/PagedCardList";
 import { Section } from "../../components/lists/Section";
 import type { SectionHeaderProps } from "../../components/lists/SectionHeader";
 import type { ActivityEntry } from "../../models/activityEntry";
 import { ActivityRow } from "./ActivityRow";
-
-const PAGE_SIZE = 20;
 
 interface ActivityListSectionProps extends SectionHeaderProps {
   entries: ActivityEntry[];
@@ -25,28 +18,21 @@ export function ActivityListSection({
   emptyMessage,
   ...headerProps
 }: ActivityListSectionProps) {
-  const { t } = useTranslation();
-  const [rowCount, setRowCount] = useState(initialRowCount);
   return (
     <Section {...headerProps}>
-      <CardList>
-        {entries.length === 0 && <ListRow title={emptyMessage} titleColor="textMuted" />}
-        {entries.slice(0, rowCount).map((entry) => (
+      <PagedCardList
+        items={entries}
+        initialRowCount={initialRowCount}
+        emptyMessage={emptyMessage}
+        renderItem={(entry) => (
           <ActivityRow
             key={entry.activity.id}
             entry={entry}
             layout="target"
             pageTargetId={pageTargetId}
           />
-        ))}
-        {entries.length > rowCount && (
-          <ActionRow
-            icon="expand-more"
-            label={t("activities.showMore")}
-            onPress={() => setRowCount(rowCount + PAGE_SIZE)}
-          />
         )}
-      </CardList>
+      />
     </Section>
   );
 }

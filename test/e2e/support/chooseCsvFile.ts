@@ -1,17 +1,13 @@
 import type { AppDriver } from "./AppDriver";
+import { chooseFile } from "./chooseFile";
 
-/** Presses the button `buttonName` and answers the file dialog that it opens with a CSV file. */
 export async function chooseCsvFile(
   app: AppDriver,
   buttonName: string,
   fileName: string,
   content: string | Buffer,
 ) {
-  const [fileChooser] = await Promise.all([
-    app.page.waitForEvent("filechooser"),
-    app.press(buttonName),
-  ]);
-  await fileChooser.setFiles({
+  await chooseFile(app, buttonName, {
     name: fileName,
     mimeType: "text/csv",
     buffer: Buffer.from(content),

@@ -2,6 +2,7 @@ import type { Browser } from "@playwright/test";
 import { range } from "es-toolkit";
 
 import type { AppDriver } from "./AppDriver";
+import { chooseFile } from "./chooseFile";
 
 const STAFF_COUNT = 9;
 const NOTES_PER_STAFF = 16;
@@ -43,12 +44,10 @@ export function padPdf(pdf: Buffer, byteCount: number): Buffer {
   return Buffer.concat([pdf, Buffer.alloc(byteCount - pdf.length - trailer.length, "\n"), trailer]);
 }
 
-/** Presses the button `label`, which opens the file picker, and picks the file. */
-export async function choosePdfFile(
+export function choosePdfFile(
   app: AppDriver,
-  label: string,
+  buttonName: string,
   file: { name: string; buffer: Buffer },
 ): Promise<void> {
-  const [fileChooser] = await Promise.all([app.page.waitForEvent("filechooser"), app.press(label)]);
-  await fileChooser.setFiles({ ...file, mimeType: "application/pdf" });
+  return chooseFile(app, buttonName, { ...file, mimeType: "application/pdf" });
 }

@@ -1,12 +1,12 @@
 import { partition } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 
+import { PagedCardList } from "../../../components/lists/PagedCardList";
 import { Section } from "../../../components/lists/Section";
 import { QueryContent } from "../../../components/states/QueryContent";
 import type { PieceActivity } from "../../../database/pieces";
 import { useCourse } from "../../../hooks/useCourse";
 import { useGetPieceActivitiesQuery } from "../../../store/repertoireApi";
-import { PagedCardList } from "./PagedCardList";
 import { PieceActivityRow } from "./PieceActivityRow";
 
 const isLesson = ({ activity: { type } }: PieceActivity) => type === "class" || type === "tutoring";

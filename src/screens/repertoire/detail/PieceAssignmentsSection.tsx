@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { showSaveError } from "../../../components/feedback/showSaveError";
 import { ListRow } from "../../../components/lists/ListRow";
+import { PagedCardList } from "../../../components/lists/PagedCardList";
 import { Section } from "../../../components/lists/Section";
 import { QueryContent } from "../../../components/states/QueryContent";
 import type { TargetAssignment } from "../../../database/assignments";
@@ -19,7 +20,6 @@ import { TargetPickerSheet } from "../../activities/editor/TargetPickerSheet";
 import { TargetAvatar } from "../../activities/TargetAvatar";
 import { describeStart } from "../assignments/describeAssignment";
 import { StatusButton } from "../assignments/StatusButton";
-import { PagedCardList } from "./PagedCardList";
 
 /** The students and groups that have the piece, those who are still working on it first. */
 export function PieceAssignmentsSection({ piece }: { piece: Piece }) {

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ActionRow } from "../../../components/lists/ActionRow";
-import { CardList } from "../../../components/lists/CardList";
-import { HintCard } from "../../students/detail/HintCard";
+import { AppText } from "../text/AppText";
+import { ActionRow } from "./ActionRow";
+import { Card } from "./Card";
+import { CardList } from "./CardList";
 
-const INITIAL_ROW_COUNT = 6;
 const PAGE_SIZE = 20;
 
 interface PagedCardListProps<Item> {
@@ -13,12 +13,25 @@ interface PagedCardListProps<Item> {
   /** Each row needs a key. */
   renderItem: (item: Item) => ReactElement;
   emptyMessage: string;
+  initialRowCount?: number;
 }
 
-export function PagedCardList<Item>({ items, renderItem, emptyMessage }: PagedCardListProps<Item>) {
+/** A long list inside a scrolling page: it ends in "Show more" instead of scrolling itself. */
+export function PagedCardList<Item>({
+  items,
+  renderItem,
+  emptyMessage,
+  initialRowCount = 5,
+}: PagedCardListProps<Item>) {
   const { t } = useTranslation();
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  if (items.length === 0) return <HintCard message={emptyMessage} />;
+  const [rowCount, setRowCount] = useState(initialRowCount);
+  if (items.length === 0) {
+    return (
+      <Card>
+        <AppText color="textMuted">{emptyMessage}</AppText>
+      </Card>
+    );
+  }
   return (
     <CardList>
       {items.slice(0, rowCount).map(renderItem)}
