@@ -22,14 +22,16 @@ test("a piece linked to two students and played in a recital lists both and the 
   await app.openTab("Repertoire");
   await app.press(/Humoresque/);
 
-  for (const name of [/Lucía Ferrer/, /Noah Weber/]) {
+  const names = ["Lucía Ferrer", "Noah Weber"];
+  for (const name of names) {
     await app.press("Assign");
     await app.press(name, "radio");
   }
 
-  expect(
-    await screen.findByRole("button", { name: /Noah Weber.*since January/ }),
-  ).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: /Lucía Ferrer.*since January/ })).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: /Winter recital.*Played/ })).toBeOnTheScreen();
+  for (const name of names) {
+    const statusButton = { name: `Learning, change the status of ${name}` };
+    expect(await screen.findByRole("button", statusButton)).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name })).toBeOnTheScreen();
+  }
+  expect(screen.getByRole("button", { name: "Winter recital" })).toHaveTextContent(/Played/);
 });

@@ -44,7 +44,8 @@ test("a filter shows its counts and combines with the search", async () => {
   await app.openTab("Repertoire");
 
   await app.press("Instrument");
-  await app.press(/Violin.*2/, "radio");
+  expect(await screen.findByRole("radio", { name: "Violin" })).toHaveTextContent(/Violin2/);
+  await app.press("Violin", "radio");
   await enterText("Title or composer", "dvorak");
 
   expect(await screen.findByText("1 of 3 pieces")).toBeOnTheScreen();
