@@ -17,6 +17,7 @@ import { DialogProvider } from "./provider/DialogProvider";
 import { SettingsProvider } from "./provider/SettingsProvider";
 import { ThemeProvider } from "./provider/ThemeProvider";
 import { RootNavigator } from "./routes/RootNavigator";
+import { LockGate } from "./screens/lock/LockGate";
 import { StartupErrorScreen } from "./screens/startup/StartupErrorScreen";
 
 void preventAutoHideAsync();
@@ -40,10 +41,12 @@ export function App({ services }: { services: Services }) {
                   <BackgroundServicesProvider services={startup.runtime.backgroundServices}>
                     <SettingsProvider>
                       <ErrorBoundary FallbackComponent={ErrorFallback}>
-                        <DialogProvider>
-                          <RootNavigator />
-                          <ToastHost />
-                        </DialogProvider>
+                        <LockGate>
+                          <DialogProvider>
+                            <RootNavigator />
+                            <ToastHost />
+                          </DialogProvider>
+                        </LockGate>
                       </ErrorBoundary>
                     </SettingsProvider>
                   </BackgroundServicesProvider>

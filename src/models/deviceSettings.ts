@@ -25,8 +25,10 @@ export const deviceSettingsSchema = z.object({
   areRemindersEnabled: z.boolean().default(false),
   reminderTypes: z.array(z.enum(REMINDER_TYPES)).default([...REMINDER_TYPES]),
   notifyLeadMin: z.int().nonnegative().default(15),
-  /** True while a passcode is set: notifications show on the device's lock screen. */
-  areReminderNamesHidden: z.boolean().default(false),
+  isPasscodeSet: z.boolean().default(false),
+  biometric: z.boolean().default(false),
+  /** Minutes in the background after which the app locks. */
+  lockTimeoutMin: z.int().nonnegative().default(1),
   isSignInOfferDismissed: z.boolean().default(false),
 });
 export type DeviceSettings = z.infer<typeof deviceSettingsSchema>;

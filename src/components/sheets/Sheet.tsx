@@ -1,5 +1,5 @@
 import { clsx } from "clsx";
-import type { ReactNode } from "react";
+import { use, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -7,6 +7,7 @@ import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useWindowLayout } from "../../hooks/useWindowLayout";
+import { IsLockedContext } from "../../provider/lockContext";
 import { ThemeScope } from "../../provider/ThemeScope";
 import { IconButton } from "../buttons/IconButton";
 import { AppText } from "../text/AppText";
@@ -29,9 +30,12 @@ export function Sheet({ title, onClose, children, footer, hasList = false }: She
   const { isWide } = useWindowLayout();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  // A Modal would show above the lock screen.
+  const isLocked = use(IsLockedContext);
 
   return (
     <Modal
+      visible={!isLocked}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

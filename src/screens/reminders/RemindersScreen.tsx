@@ -23,7 +23,7 @@ export function RemindersScreen() {
   const today = useToday();
   const isDesktop = useServices().appInfo.formFactor === "desktop";
   const { reminders } = useBackgroundServices();
-  const { areRemindersEnabled, areReminderNamesHidden } = useDeviceSettings();
+  const { areRemindersEnabled, isPasscodeSet } = useDeviceSettings();
   const nextFireAt = useServiceStatus(reminders)?.nextFireAt;
 
   if (!reminders) {
@@ -57,9 +57,7 @@ export function RemindersScreen() {
         />
       </CardList>
       {areRemindersEnabled && <ReminderOptions />}
-      {areReminderNamesHidden && (
-        <Banner tone="neutral" icon="lock" message={t("reminders.namesHidden")} />
-      )}
+      {isPasscodeSet && <Banner tone="neutral" icon="lock" message={t("reminders.namesHidden")} />}
       {isDesktop && <Banner tone="neutral" message={t("reminders.whileOpen")} />}
     </DetailScreen>
   );

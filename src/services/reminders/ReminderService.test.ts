@@ -133,7 +133,7 @@ test("a type that is switched off has no reminders", async () => {
 
 test("hiding names rewrites the reminders that are already scheduled", async () => {
   const { updateSettings, listReminders } = await startReminders();
-  await updateSettings({ areReminderNamesHidden: true });
+  await updateSettings({ isPasscodeSet: true });
   await waitForRefill();
   expect(listReminders()).toMatchObject([{ title: "Exam", body: "Today, 10:00" }]);
 });

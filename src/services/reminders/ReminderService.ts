@@ -97,7 +97,7 @@ export class ReminderService {
     if (signal.aborted) return;
 
     // A due reminder cannot be scheduled again, and its text may predate the passcode.
-    const dueIds = settings.areReminderNamesHidden ? [] : upcoming.dueIds;
+    const dueIds = settings.isPasscodeSet ? [] : upcoming.dueIds;
     await this.replaceScheduledReminders({ ...upcoming, dueIds });
     const nextFireAt = upcoming.reminders[0]?.fireAt ?? null;
     this.status.set({ isBlocked: isEnabled && !isActive, hasFailed: false, nextFireAt });

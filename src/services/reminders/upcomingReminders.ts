@@ -79,17 +79,17 @@ function getStart(item: CalendarItem): Date {
 function buildReminder(
   item: CalendarItem,
   fireAt: Date,
-  { areReminderNamesHidden }: DeviceSettings,
+  { isPasscodeSet }: DeviceSettings,
   formatter: Formatter,
 ): Reminder {
   const fireDate = toDateString(fireAt);
   // Free text such as an activity's title or room can name a student too.
-  const title = areReminderNamesHidden ? getItemTypeLabel(getItemType(item)) : getItemTitle(item);
+  const title = isPasscodeSet ? getItemTypeLabel(getItemType(item)) : getItemTitle(item);
   const body =
     item.kind === "activity"
       ? joinDetails(
           formatter.formatRelativeDateTime(item.activity.start, fireDate),
-          !areReminderNamesHidden && item.activity.room,
+          !isPasscodeSet && item.activity.room,
         )
       : formatter.formatRelativeDay(item.date, fireDate);
   return { id: formatReminderId(item), fireAt, title, body };
