@@ -1,7 +1,18 @@
+import { ReportPreviewScreen } from "../screens/reports/ReportPreviewScreen";
+import { ReportsScreen } from "../screens/reports/ReportsScreen";
+import type { ReportSelection } from "../screens/reports/useReportTargetIds";
+import { TermGradesScreen } from "../screens/termGrades/TermGradesScreen";
 import type { FeatureRoutes } from "./featureRoutes";
 
 export type ReportParamList = {
   Reports: { studentId?: string; groupId?: string } | undefined;
+  /** `sections` is a comma-separated list of section names; omitted, all are included. */
+  ReportPreview: ReportSelection & { sections?: string };
+  TermGrades: { groupId?: string } | undefined;
 };
 
-export const reportRoutes: FeatureRoutes<ReportParamList> = {};
+export const reportRoutes: FeatureRoutes<ReportParamList> = {
+  Reports: { component: ReportsScreen, path: "reports" },
+  ReportPreview: { component: ReportPreviewScreen, path: "reports/:kind" },
+  TermGrades: { component: TermGradesScreen, path: "term-grades" },
+};

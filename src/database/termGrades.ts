@@ -1,0 +1,73 @@
+import { keyBy } from "es-toolkit";
+
+import type { SqlReader } from "../interfaces/SqlConnection";
+import type { Period } from "../models/course";
+import { createRecord, updateRecord } from "../models/recordChange";
+import { isEnrolledOn, type Student } from "../models/student";
+import { buildTermGrade, type TermGrade } from "../models/termGrade";
+import { isTermGradeBlank, type TermGradeEntry } from "../models/termGradeList";
+import type { Transaction } from "./Notebook";
+import { selectResultSummaries } from "./results";
+import { selectRecords, selectRecordsWhere } from "./selectRecords";
+import { writeChanges } from "./writeChanges";
+
+export interface TermGradeQuery {
+  courseId: string;
+  term: Period;
+  /** Null selects individual classes. */
+  groupId: string | null;
+}
+
+export interface TermGradeUpdate {
+  termGrade: TermGrade;
+  fields: Partial<Pick<TermGrade, "grade" | "comment">>;
+}
+
+/**
+ * Returns, in no particular order, the students who are taught in the group or individually, and
+ * those who have left but have a result or a term grade in `term`.
+ */
+export async function selectTermGradeEntries(
+  reader: SqlReader,
+  { courseId, term, groupId }: TermGradeQuery,
+): Promise<TermGradeEntry[]> {
+  const students = await selectRecords(reader, "student", { courseId });
+  const groups = await selectRecords(reader, "group", { courseId });
+  const studentIds = students.map(({ id }) => id);
+  const summaries = await selectResultSummaries(reader, { studentIds, groupId, range: term });
+  const termGrades = await selectRecordsWhere(
+    reader,
+    "termGrade",
+    "course_id = ? AND group_id IS ? AND data ->> 'termId' = ?",
+    [courseId, groupId, term.id],
+  );
+  const termGradesByStudentId = keyBy(termGrades, ({ studentId }) => studentId);
+
+  const relevantGroups = groups.filter(({ id }) => groupId === null || id === groupId);
+  const memberIds = new Set(relevantGroups.flatMap((group) => group.studentIds));
+  const isTaught = ({ id, classSlots }: Student) =>
+    groupId === null ? classSlots.length > 0 || !memberIds.has(id) : memberIds.has(id);
+
+  return students.flatMap((student) => {
+    const summary = summaries[student.id] ?? null;
+    const storedGrade = termGradesByStudentId[student.id];
+    const hasHistory = summary !== null || (storedGrade && !isTermGradeBlank(storedGrade));
+    if (!hasHistory && !(isTaught(student) && isEnrolledOn(student, term.startDate))) return [];
+    const termGrade =
+      storedGrade ?? buildTermGrade({ courseId, studentId: student.id, termId: term.id, groupId });
+    return [{ student, summary, termGrade }];
+  });
+}
+
+export function updateTermGrades(
+  transaction: Transaction,
+  updates: TermGradeUpdate[],
+): Promise<void> {
+  return writeChanges(
+    transaction,
+    updates.flatMap(({ termGrade, fields }) => [
+      createRecord("termGrade", buildTermGrade(termGrade)),
+      updateRecord("termGrade", termGrade.id, fields),
+    ]),
+  );
+}

@@ -1,0 +1,34 @@
+import { round, sortBy } from "es-toolkit";
+
+import type { Period } from "./course";
+import type { ResultSummary } from "./results";
+import type { Student } from "./student";
+import type { TermGrade } from "./termGrade";
+
+export interface TermGradeEntry {
+  student: Student;
+  /** Null without a completed activity in the term. */
+  summary: ResultSummary | null;
+  /** Blank, and not stored, until the teacher enters a grade or a comment. */
+  termGrade: TermGrade;
+}
+
+/** The average rounded to one decimal; null without a grade. */
+export function roundAverageGrade(summary: Pick<ResultSummary, "averageGrade"> | null) {
+  const averageGrade = summary?.averageGrade ?? null;
+  return averageGrade === null ? null : round(averageGrade, 1);
+}
+
+export function isTermGradeBlank({ grade, comment }: TermGrade): boolean {
+  return grade === null && comment === "";
+}
+
+export function sortTerms(terms: Period[]): Period[] {
+  return sortBy(terms, ["startDate"]);
+}
+
+/** The term that started last, or the first one before any has started. */
+export function findCurrentTerm(terms: Period[], today: string): Period | undefined {
+  const sortedTerms = sortTerms(terms);
+  return sortedTerms.filter(({ startDate }) => startDate <= today).at(-1) ?? sortedTerms[0];
+}

@@ -1,0 +1,18 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { IconButton } from "../../components/buttons/IconButton";
+
+/** A header button that opens Reports with the student or the group chosen. */
+export function ReportButton(params: { studentId: string } | { groupId: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <IconButton
+      icon="description"
+      label={t("reports.create")}
+      onPress={() => navigation.navigate("Reports", { ...params })}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import { useMemo } from "react";
+
+import { useCourse } from "../../hooks/useCourse";
+import { isEnrolledOn } from "../../models/student";
+import { useRoster } from "../students/useRoster";
+import { useSortedStudents } from "../students/useSortedStudents";
+
+export type ReportKind = "student" | "group" | "everyStudent";
+
+export interface ReportSelection {
+  kind: ReportKind;
+  /** For "everyStudent", the group whose members get a report; omitted, the whole course's do. */
+  targetId?: string;
+  /** Omitted for the whole course. */
+  termId?: string;
+}
+
+/** The students or the group that get a report. Skips students who left before the period. */
+export function useReportTargetIds({ kind, targetId, termId }: ReportSelection): string[] {
+  const course = useCourse();
+  const { groups } = useRoster().roster;
+  const students = useSortedStudents(groups.find(({ id }) => id === targetId)?.studentIds);
+  const { startDate } = course.terms.find(({ id }) => id === termId) ?? course;
+
+  return useMemo(() => {
+    if (kind !== "everyStudent") return targetId ? [targetId] : [];
+    return students.filter((student) => isEnrolledOn(student, startDate)).map(({ id }) => id);
+  }, [kind, targetId, students, startDate]);
+}

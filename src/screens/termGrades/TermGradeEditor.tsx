@@ -1,0 +1,59 @@
+import { useTranslation } from "react-i18next";
+
+import { showSaveError } from "../../components/feedback/showSaveError";
+import { ActionRow } from "../../components/lists/ActionRow";
+import { CardList } from "../../components/lists/CardList";
+import { StatTiles } from "../../components/lists/StatTiles";
+import type { TermGradeUpdate } from "../../database/termGrades";
+import { useCourse } from "../../hooks/useCourse";
+import { useFormatter } from "../../hooks/useFormatter";
+import { roundAverageGrade, type TermGradeEntry } from "../../models/termGradeList";
+import { useUpdateTermGradesMutation } from "../../store/reportsApi";
+import { AutosavedTextField } from "../activities/detail/AutosavedTextField";
+import { type GradeEntryOptions, GradeField } from "../activities/detail/GradeField";
+import { useResultStats } from "../students/detail/useResultStats";
+
+interface TermGradeEditorProps extends GradeEntryOptions {
+  entry: TermGradeEntry;
+}
+
+export function TermGradeEditor({ entry, ...entryOptions }: TermGradeEditorProps) {
+  const { t } = useTranslation();
+  const { formatGrade } = useFormatter();
+  const { archived } = useCourse();
+  const [updateTermGrades] = useUpdateTermGradesMutation();
+  const { summary, termGrade } = entry;
+  const stats = useResultStats(summary ?? undefined);
+  const averageGrade = roundAverageGrade(summary);
+
+  const saveFields = (fields: TermGradeUpdate["fields"]) =>
+    updateTermGrades([{ termGrade, fields }]).unwrap();
+
+  return (
+    <>
+      <StatTiles stats={stats} />
+      <CardList>
+        <GradeField
+          label={t("reports.finalGrade")}
+          grade={termGrade.grade}
+          fallbackGrade={null}
+          onSave={(grade) => saveFields({ grade })}
+          {...entryOptions}
+        />
+        {!archived && averageGrade !== null && termGrade.grade === null && (
+          <ActionRow
+            icon="functions"
+            label={t("reports.termGrades.useAverage", { grade: formatGrade(averageGrade) })}
+            onPress={() => void saveFields({ grade: averageGrade }).catch(showSaveError)}
+          />
+        )}
+        <AutosavedTextField
+          label={t("common.comment")}
+          placeholder={t("reports.termGrades.commentPlaceholder")}
+          storedText={termGrade.comment}
+          onSave={(comment) => saveFields({ comment })}
+        />
+      </CardList>
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import { REPORT_TOPICS, selectReportData } from "../database/reportData";
+import { RESULT_TOPICS } from "../database/results";
+import { selectTermGradeEntries, updateTermGrades } from "../database/termGrades";
+import { defineMutation, defineQuery, notebookApi } from "./notebookApi";
+
+export const reportsApi = notebookApi.injectEndpoints({
+  endpoints: (build) => ({
+    getTermGradeEntries: build.query(
+      defineQuery(selectTermGradeEntries, [...RESULT_TOPICS, "student", "group", "termGrade"]),
+    ),
+    updateTermGrades: build.mutation(defineMutation(updateTermGrades)),
+    getReportData: build.query(defineQuery(selectReportData, REPORT_TOPICS)),
+  }),
+});
+
+export const { useGetTermGradeEntriesQuery, useUpdateTermGradesMutation, useGetReportDataQuery } =
+  reportsApi;
