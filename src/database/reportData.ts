@@ -70,7 +70,12 @@ export async function selectReportData(
   ];
 
   const studentIds = students.map(({ id }) => id);
-  const subjectRecords = await selectOwnedRecords(reader, "subjectRecord", "student_id", studentIds);
+  const subjectRecords = await selectOwnedRecords(
+    reader,
+    "subjectRecord",
+    "student_id",
+    studentIds,
+  );
   const teacherIds = subjectRecords.map(({ teacherContactId }) => teacherContactId);
 
   return {

@@ -78,7 +78,8 @@ export interface ReportData {
   practice: PracticeTotals[];
 }
 
-export type CombinedTotals = ResultSummary & Omit<ResultTotals, "studentId" | "groupId" | "gradeSum">;
+export type CombinedTotals = ResultSummary &
+  Omit<ResultTotals, "studentId" | "groupId" | "gradeSum">;
 
 /** The average weighs each grade equally, not each student or group. */
 export function combineTotals(totals: ResultTotals[]): CombinedTotals {

@@ -24,7 +24,10 @@ export function BarRow({ datum, maxValue, tone }: BarRowProps) {
       <View className="flex-1 flex-row items-center gap-2">
         {value > 0 && (
           <View
-            className={clsx("h-3.5 min-w-1 shrink rounded", TONES[datum.tone ?? tone].solidClassName)}
+            className={clsx(
+              "h-3.5 min-w-1 shrink rounded",
+              TONES[datum.tone ?? tone].solidClassName,
+            )}
             style={{ width: `${(value / maxValue) * MAX_BAR_PERCENT}%` }}
           />
         )}

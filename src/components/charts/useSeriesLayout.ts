@@ -7,7 +7,10 @@ const VALUE_LABEL_HEIGHT = 26;
 const NARROW_COLUMN_WIDTH = 40;
 
 /** The Victory props that centre each datum in one of `data.length` equal columns. */
-export function useSeriesLayout({ data, tone, width, height }: PlotProps, yDomain: [number, number]) {
+export function useSeriesLayout(
+  { data, tone, width, height }: PlotProps,
+  yDomain: [number, number],
+) {
   const colors = useThemeColors();
   const columnWidth = width / data.length;
   const xDomain: [number, number] = [-0.5, data.length - 0.5];

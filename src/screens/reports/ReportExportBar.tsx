@@ -49,7 +49,10 @@ export function ReportExportBar({ request }: { request: Omit<ReportExport, "form
   }
 
   if (completedCount !== null) {
-    const label = t("reports.creating", { part: Math.min(completedCount + 1, count), total: count });
+    const label = t("reports.creating", {
+      part: Math.min(completedCount + 1, count),
+      total: count,
+    });
     return (
       <View className="min-h-12 flex-row items-center gap-4">
         <View className="flex-1 gap-1.5">

@@ -14,10 +14,21 @@ import { type PreviewItem, ReportPreviewRow } from "./ReportPreviewRow";
 function buildPreviewSections(report: ReportDocument): CardSection<PreviewItem>[] {
   return report.sections.flatMap(({ title, tables }): CardSection<PreviewItem>[] => {
     if (tables.length === 0) {
-      return [{ key: title, title, items: [{ key: "empty", kind: "message", text: report.emptyMessage }] }];
+      return [
+        {
+          key: title,
+          title,
+          items: [{ key: "empty", kind: "message", text: report.emptyMessage }],
+        },
+      ];
     }
     return tables.map(({ caption, columns, rows }, tableIndex) => {
-      const items = rows.map((row, index): PreviewItem => ({ key: String(index), kind: "row", row, columns }));
+      const items = rows.map((row, index): PreviewItem => ({
+        key: String(index),
+        kind: "row",
+        row,
+        columns,
+      }));
       if (caption) items.unshift({ key: "caption", kind: "caption", text: caption });
       return { key: `${title}/${tableIndex}`, title: tableIndex === 0 ? title : undefined, items };
     });

@@ -29,7 +29,9 @@ export function ReportPreviewScreen({ route: { params } }: ScreenProps<"ReportPr
   const query = useGetReportDataQuery(targetId ? { targetId, termId } : skipToken);
 
   const options = useMemo(() => {
-    const sections = REPORT_SECTIONS.filter((name) => params.sections?.split(",").includes(name) ?? true);
+    const sections = REPORT_SECTIONS.filter(
+      (name) => params.sections?.split(",").includes(name) ?? true,
+    );
     return { sections, formatter, nameOrder, today };
   }, [params.sections, formatter, nameOrder, today]);
 

@@ -33,7 +33,10 @@ const STATUS_TONES: Record<AssignmentStatus, Tone> = {
   dropped: "neutral",
 };
 
-function toChartData(totals: CategoryTotal[], formatValue: (total: number) => string): ChartDatum[] {
+function toChartData(
+  totals: CategoryTotal[],
+  formatValue: (total: number) => string,
+): ChartDatum[] {
   return totals.map(({ category, total }) => ({
     label: category,
     value: total,
@@ -94,7 +97,10 @@ export function defineCategoryCharts(
     t("common.hours", { value: formatNumber(minuteCount / MINUTES_PER_HOUR) });
   const buildSlice = (label: string, value: number, tone: Tone): ChartDatum[] =>
     value > 0 ? [{ label, value, tone, valueLabel: formatNumber(value) }] : [];
-  const definePieceChart = (field: "composers" | "styles" | "genres", tone: Tone): ChartDefinition => ({
+  const definePieceChart = (
+    field: "composers" | "styles" | "genres",
+    tone: Tone,
+  ): ChartDefinition => ({
     kind: "ranking",
     title: t(`statistics.${field}`),
     caption: t("statistics.pieces"),

@@ -27,7 +27,10 @@ export function TermGradeProgress({ term, entries }: { term: Period; entries: Te
   const label = t("reports.termGrades.progress", { gradedCount, total: entries.length });
 
   function undoSuggestions() {
-    const updates = suggestedUpdates.map(({ termGrade }) => ({ termGrade, fields: { grade: null } }));
+    const updates = suggestedUpdates.map(({ termGrade }) => ({
+      termGrade,
+      fields: { grade: null },
+    }));
     updateTermGrades(updates).unwrap().catch(showSaveError);
   }
 

@@ -44,7 +44,11 @@ function buildRow(context: ReportContext, label: string, totals: CombinedTotals)
 /** A single row is its own total. */
 function appendTotalRow(context: ReportContext, rows: ReportRow[]): ReportRow[] {
   if (rows.length === 1) return rows;
-  const totalRow = buildRow(context, context.t("reports.total"), combineTotals(context.data.totals));
+  const totalRow = buildRow(
+    context,
+    context.t("reports.total"),
+    combineTotals(context.data.totals),
+  );
   return [...rows, { ...totalRow, isTotal: true }];
 }
 
@@ -52,7 +56,9 @@ function buildStudentTables(context: ReportContext): ReportTable[] {
   const { t, data } = context;
   const classRows = context
     .sortByClass(data.totals)
-    .map((totals) => buildRow(context, context.getClassName(totals.groupId), combineTotals([totals])));
+    .map((totals) =>
+      buildRow(context, context.getClassName(totals.groupId), combineTotals([totals])),
+    );
   const absenceRows = data.entries.flatMap(({ activity, participation }) => {
     if (!participation || participation.attendance === "present") return [];
     const cells = [
@@ -65,7 +71,10 @@ function buildStudentTables(context: ReportContext): ReportTable[] {
   });
 
   return [
-    { columns: buildColumns(context, t("reports.class")), rows: appendTotalRow(context, classRows) },
+    {
+      columns: buildColumns(context, t("reports.class")),
+      rows: appendTotalRow(context, classRows),
+    },
     {
       caption: t("reports.absencesAndLateArrivals"),
       columns: [
@@ -84,16 +93,19 @@ function buildGroupTables(context: ReportContext): ReportTable[] {
   const buildStudentsRow = (label: string, rowStudents: Student[]) =>
     buildRow(context, label, context.combineStudentTotals(rowStudents));
   const studentRows = students.map((student) => buildStudentsRow(getFullName(student), [student]));
-  const instrumentRows = sectionByText(students, ({ instrument }) => instrument, formatter.language).map(
-    ({ items }) => buildStudentsRow(items[0]?.instrument || t("common.notSet"), items),
-  );
+  const instrumentRows = sectionByText(
+    students,
+    ({ instrument }) => instrument,
+    formatter.language,
+  ).map(({ items }) => buildStudentsRow(items[0]?.instrument || t("common.notSet"), items));
 
   const studentTable = {
     columns: buildColumns(context, t("common.student")),
     rows: appendTotalRow(context, studentRows),
   };
   // With one instrument, or one student for each, the table would repeat the students' rows.
-  if (instrumentRows.length === 1 || instrumentRows.length === students.length) return [studentTable];
+  if (instrumentRows.length === 1 || instrumentRows.length === students.length)
+    return [studentTable];
   return [
     {
       caption: t("reports.byInstrument"),

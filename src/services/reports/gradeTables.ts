@@ -28,10 +28,15 @@ function describeRubricScores(
     const points = scores[criterion.id];
     if (points === undefined) return "";
     const level = criterion.levels.find((candidate) => candidate.points === points);
-    const fraction = [points, getMaxPoints(criterion)].map((value) => formatter.formatNumber(value, 2));
+    const fraction = [points, getMaxPoints(criterion)].map((value) =>
+      formatter.formatNumber(value, 2),
+    );
     return compact([`${criterion.label}:`, level?.label, `(${fraction.join("/")})`]).join(" ");
   });
-  return joinDetails(...descriptions, scoredCount < rubric.criteria.length && t("rubrics.incomplete"));
+  return joinDetails(
+    ...descriptions,
+    scoredCount < rubric.criteria.length && t("rubrics.incomplete"),
+  );
 }
 
 /** Returns no row for an activity without a grade or a rubric score. */
@@ -40,11 +45,15 @@ function buildActivityRows(context: ReportContext, entry: ReportEntry): ReportRo
   const { activity, participation } = entry;
   const grade = participation ? getStudentGrade(activity, participation) : activity.groupGrade;
   const isGroupGrade = grade !== null && participation?.grade === null;
-  const scores = !participation || isGroupGrade ? activity.groupRubricScores : participation.rubricScores;
+  const scores =
+    !participation || isGroupGrade ? activity.groupRubricScores : participation.rubricScores;
   const rubricDetail = describeRubricScores(context, activity.rubricSnapshot, scores);
   if (grade === null && rubricDetail === "") return [];
 
-  const label = joinDetails(getActivityLabel(t, activity), isGroupGrade && t("activities.groupGrade"));
+  const label = joinDetails(
+    getActivityLabel(t, activity),
+    isGroupGrade && t("activities.groupGrade"),
+  );
   return [
     {
       cells: [context.buildDateCell(activity.start), label, context.buildGradeCell(grade)],
@@ -53,9 +62,17 @@ function buildActivityRows(context: ReportContext, entry: ReportEntry): ReportRo
   ];
 }
 
-function buildActivityTable(context: ReportContext, caption: string, rows: ReportRow[]): ReportTable {
+function buildActivityTable(
+  context: ReportContext,
+  caption: string,
+  rows: ReportRow[],
+): ReportTable {
   const { t, dateColumn } = context;
-  const columns = [dateColumn, buildTextColumn(t("reports.activity")), buildNumberColumn(t("common.grade"))];
+  const columns = [
+    dateColumn,
+    buildTextColumn(t("reports.activity")),
+    buildNumberColumn(t("common.grade")),
+  ];
   return { caption, columns, rows };
 }
 
@@ -67,7 +84,10 @@ function buildStudentTables(context: ReportContext): ReportTable[] {
       .flatMap((entry) => buildActivityRows(context, entry));
     const averageGrade = roundAverageGrade(combineTotals([totals]));
     if (averageGrade !== null) {
-      rows.push({ cells: [t("common.average"), "", context.buildGradeCell(averageGrade)], isTotal: true });
+      rows.push({
+        cells: [t("common.average"), "", context.buildGradeCell(averageGrade)],
+        isTotal: true,
+      });
     }
     return buildActivityTable(context, context.getClassName(totals.groupId), rows);
   });

@@ -8,7 +8,11 @@ export function renderReportCsv(report: ReportDocument, notesTitle: string): Csv
   const renderSection = ({ title, tables }: ReportSection): CsvCell[][] =>
     tables.length === 0
       ? [[], [title], [report.emptyMessage]]
-      : tables.flatMap((table) => [[], compact([title, table.caption]), ...renderTable(table, notesTitle)]);
+      : tables.flatMap((table) => [
+          [],
+          compact([title, table.caption]),
+          ...renderTable(table, notesTitle),
+        ]);
 
   return {
     name: report.fileName,

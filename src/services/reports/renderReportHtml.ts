@@ -15,7 +15,11 @@ import { PAGE_NUMBER_STYLES, REPORT_STYLES } from "./reportStyles";
 const MAX_UNBROKEN_ROW_COUNT = 6;
 
 /** Each report starts on a new page. All text of `reports` is escaped. */
-export function renderReportHtml(reports: ReportDocument[], title: string, language: string): string {
+export function renderReportHtml(
+  reports: ReportDocument[],
+  title: string,
+  language: string,
+): string {
   return `<!DOCTYPE html>
 <html lang="${escape(language)}">
 <head>
@@ -65,7 +69,10 @@ ${rows.map((row) => renderRow(row, columns)).join("\n")}
 }
 
 /** A row and its notes share a `tbody`, so that no page break separates them. */
-function renderRow({ cells, notes = [], link, isTotal }: ReportRow, columns: ReportColumn[]): string {
+function renderRow(
+  { cells, notes = [], link, isTotal }: ReportRow,
+  columns: ReportColumn[],
+): string {
   const cellsHtml = cells.map(
     (cell, index) => `<td class="${columns[index]?.kind}">${escape(getCellText(cell))}</td>`,
   );
@@ -74,6 +81,7 @@ function renderRow({ cells, notes = [], link, isTotal }: ReportRow, columns: Rep
 
   const indentCount = columns[0]?.kind === "date" ? 1 : 0;
   const noteCell = `<td class="note" colspan="${columns.length - indentCount}">${noteLines.join("\n")}</td>`;
-  const noteRow = noteLines.length > 0 ? `<tr>${"<td></td>".repeat(indentCount)}${noteCell}</tr>` : "";
+  const noteRow =
+    noteLines.length > 0 ? `<tr>${"<td></td>".repeat(indentCount)}${noteCell}</tr>` : "";
   return `<tbody class="${isTotal ? "total" : ""}"><tr>${cellsHtml.join("")}</tr>${noteRow}</tbody>`;
 }

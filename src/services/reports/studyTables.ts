@@ -20,7 +20,11 @@ function buildSubjectRow(context: ReportContext, record: SubjectRecord): ReportR
   const notes = assessments
     .filter(({ grade, comment }) => grade !== null || comment !== "")
     .map(({ date, grade, comment }) =>
-      joinDetails(date && formatter.formatDate(date), grade !== null && `${t("common.grade")} ${formatter.formatGrade(grade)}`, comment),
+      joinDetails(
+        date && formatter.formatDate(date),
+        grade !== null && `${t("common.grade")} ${formatter.formatGrade(grade)}`,
+        comment,
+      ),
     );
 
   return {

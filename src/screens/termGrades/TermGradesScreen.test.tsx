@@ -1,0 +1,44 @@
+import { screen } from "@testing-library/react-native";
+
+import { renderApp } from "../../../test/support/renderApp";
+import { WORKED_NOTEBOOK } from "../../../test/support/workedNotebook";
+
+async function openTrioGrades() {
+  const app = await renderApp({ records: WORKED_NOTEBOOK });
+  await app.openTab("More");
+  await app.press("Term grades");
+  await app.press("Autumn", "radio");
+  await app.press("Piano Trio", "radio");
+  await screen.findByText("1 of 3 graded");
+  return app;
+}
+
+test("a typed final grade is saved when moving to the next student", async () => {
+  const app = await openTrioGrades();
+  await app.press(/^Ana Abad/);
+
+  await app.user.type(await screen.findByLabelText("Final grade"), "9,5");
+  await app.press("Next");
+  await app.press("Close");
+
+  expect(
+    await screen.findByRole("button", {
+      name: "Ana Abad, 100% attended · Average 9.0, Final grade: 9.5",
+    }),
+  ).toBeOnTheScreen();
+});
+
+test("filling the blanks with averages keeps given grades and can be undone", async () => {
+  const app = await openTrioGrades();
+
+  await app.press("Fill blanks with averages");
+
+  expect(
+    await screen.findByRole("button", { name: /^Cleo Cruz.*Final grade: 4\.0/ }),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: /^Ben Berg.*Final grade: 8\.5/ })).toBeOnTheScreen();
+
+  await app.press("Undo");
+
+  expect(await screen.findByText("1 of 3 graded")).toBeOnTheScreen();
+});
