@@ -1,5 +1,6 @@
 import type { Printer } from "../../interfaces/Printer";
 import { appendPageRule } from "../common/pageLayout";
+import { buildFontStyle } from "../common/printFonts";
 
 const FRAME_ID = "print-frame";
 
@@ -13,12 +14,13 @@ export const webPrinter: Printer = {
     frame.inert = true;
     frame.style.cssText = "position: fixed; width: 0; height: 0; border: 0";
     frame.sandbox.add("allow-same-origin", "allow-modals");
-    frame.srcdoc = appendPageRule(html, paperSize);
+    const fontStyle = await buildFontStyle(async (asset) => asset.uri);
+    frame.srcdoc = appendPageRule(html + fontStyle, paperSize);
     await new Promise((resolve) => {
       frame.onload = resolve;
       document.body.append(frame);
     });
-    await frame.contentDocument?.fonts.ready;
+    await Promise.all([...(frame.contentDocument?.fonts ?? [])].map((font) => font.load()));
     frame.contentWindow?.print();
   },
   createPdf: null,

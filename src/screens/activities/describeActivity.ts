@@ -1,18 +1,15 @@
 import type { TFunction } from "i18next";
 
-import type { Activity } from "../../models/activity";
 import type { ActivityEntry } from "../../models/activityEntry";
 import type { AttendanceCounts } from "../../models/attendance";
-import { ATTENDANCE_VALUES, type Participation } from "../../models/participation";
+import { ATTENDANCE_VALUES } from "../../models/participation";
 import { getStudentGrade } from "../../models/results";
 import type { Target } from "../../models/target";
+import { describeAttendance, getActivityLabel } from "../../translations/describeActivityFields";
 import type { Formatter } from "../../translations/formatter";
 import { joinDetails } from "../../translations/joinDetails";
 
-/** The activity's own name, or else its type. */
-export function getActivityLabel(t: TFunction, { title, type }: Activity): string {
-  return title || t(`common.activityType.${type}`);
-}
+export { describeAttendance, getActivityLabel };
 
 /** "Violin · Grade 4" or "Chamber music · 4 students" */
 export function describeTarget(t: TFunction, target: Target): string {
@@ -21,13 +18,6 @@ export function describeTarget(t: TFunction, target: Target): string {
   }
   const { subject, studentIds } = target.group;
   return joinDetails(subject, t("common.studentCount", { count: studentIds.length }));
-}
-
-export function describeAttendance(
-  t: TFunction,
-  { attendance, isExcused }: Pick<Participation, "attendance" | "isExcused">,
-): string {
-  return t(`common.attendance.${attendance === "absent" && isExcused ? "excused" : attendance}`);
 }
 
 /** "2 present · 1 absent" */

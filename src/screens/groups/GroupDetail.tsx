@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { DetailScreen } from "../../components/layout/DetailScreen";
 import { QueryContent } from "../../components/states/QueryContent";
 import { useCourse } from "../../hooks/useCourse";
+import { ReportButton } from "../reports/ReportButton";
 import { SubTabs } from "../students/detail/SubTabs";
 import { useRoster } from "../students/useRoster";
 import { GroupHeader } from "./GroupHeader";
@@ -17,7 +18,10 @@ export function GroupDetail({ groupId }: { groupId: string }) {
   const editGroup = () => navigation.navigate("GroupForm", { groupId });
 
   return (
-    <DetailScreen onEdit={data && !course.archived ? editGroup : undefined}>
+    <DetailScreen
+      actions={data && !course.archived && <ReportButton groupId={groupId} />}
+      onEdit={data && !course.archived ? editGroup : undefined}
+    >
       <QueryContent query={{ ...rosterQuery, data }}>
         {(group) => (
           <>

@@ -49,6 +49,12 @@ export function MoreScreen() {
             onPress={() => navigation.navigate("Statistics")}
           />
           <MenuRow
+            icon="workspace-premium"
+            tone="concert"
+            title={t("reports.termGrades.title")}
+            onPress={() => navigation.navigate("TermGrades")}
+          />
+          <MenuRow
             icon="description"
             tone="exam"
             title={t("more.reports")}

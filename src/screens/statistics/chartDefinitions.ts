@@ -27,9 +27,9 @@ export interface ChartDefinition extends ChartProps {
 const MINUTES_PER_HOUR = 60;
 
 const STATUS_TONES: Record<AssignmentStatus, Tone> = {
-  learning: "class",
-  ready: "concert",
-  performed: "success",
+  learning: "warning",
+  ready: "success",
+  performed: "class",
   dropped: "neutral",
 };
 
@@ -117,7 +117,7 @@ export function defineCategoryCharts(
       tone: "class",
       data: ASSIGNMENT_STATUSES.flatMap((status) =>
         buildSlice(
-          t(`repertoire.status.${status}`),
+          t(`sync.values.${status}`),
           sumCategory(statistics.assignmentStatuses, status),
           STATUS_TONES[status],
         ),

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 
 import { showSaveError } from "../../components/feedback/showSaveError";
 import { ActionRow } from "../../components/lists/ActionRow";
@@ -29,6 +30,12 @@ export function TermGradeEditor({ entry, ...entryOptions }: TermGradeEditorProps
   const saveFields = (fields: TermGradeUpdate["fields"]) =>
     updateTermGrades([{ termGrade, fields }]).unwrap();
 
+  function applyAverage() {
+    // A focused field keeps its draft instead of showing the stored grade.
+    Keyboard.dismiss();
+    saveFields({ grade: averageGrade }).catch(showSaveError);
+  }
+
   return (
     <>
       <StatTiles stats={stats} />
@@ -37,6 +44,7 @@ export function TermGradeEditor({ entry, ...entryOptions }: TermGradeEditorProps
           label={t("reports.finalGrade")}
           grade={termGrade.grade}
           fallbackGrade={null}
+          autoFocus={!archived}
           onSave={(grade) => saveFields({ grade })}
           {...entryOptions}
         />
@@ -44,7 +52,7 @@ export function TermGradeEditor({ entry, ...entryOptions }: TermGradeEditorProps
           <ActionRow
             icon="functions"
             label={t("reports.termGrades.useAverage", { grade: formatGrade(averageGrade) })}
-            onPress={() => void saveFields({ grade: averageGrade }).catch(showSaveError)}
+            onPress={applyAverage}
           />
         )}
         <AutosavedTextField

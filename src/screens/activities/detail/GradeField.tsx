@@ -6,12 +6,10 @@ import { FieldError } from "../../../components/fields/FieldError";
 import { IconTile } from "../../../components/icons/IconTile";
 import { AppTextInput } from "../../../components/inputs/AppTextInput";
 import { AppText } from "../../../components/text/AppText";
-import type { GradeRecipient } from "../../../database/participationWrites";
 import { useCourse } from "../../../hooks/useCourse";
 import { useFormatter } from "../../../hooks/useFormatter";
 import { parseDecimal } from "../../../models/decimal";
 import { createGradeSchema } from "../../../models/fields";
-import { useSetGradeMutation } from "../../../store/activityApi";
 import { FONT_FAMILIES } from "../../../theme/fonts";
 import { describeFieldError } from "../../../translations/describeError";
 import { useAutosavedText } from "./useAutosavedText";
@@ -31,17 +29,17 @@ export interface GradeEntryOptions {
 
 interface GradeFieldProps extends GradeEntryOptions {
   label: string;
-  recipient: GradeRecipient;
   grade: number | null;
   /** The grade that applies while this one is blank. */
   fallbackGrade: number | null;
+  onSave: (grade: number | null) => Promise<unknown>;
 }
 
 export function GradeField({
   label,
-  recipient,
   grade,
   fallbackGrade,
+  onSave,
   autoFocus,
   onSubmit,
   onValidityChange,
@@ -49,7 +47,6 @@ export function GradeField({
   const { t } = useTranslation();
   const { formatGrade } = useFormatter();
   const { gradeScale, archived } = useCourse();
-  const [setGrade] = useSetGradeMutation();
 
   const storedText = grade === null ? "" : formatGrade(grade);
   const validateText = (text: string) =>
@@ -58,7 +55,7 @@ export function GradeField({
     );
   const { inputProps, isFocused, error, retrySave } = useAutosavedText({
     storedText,
-    onSave: (text) => setGrade({ ...recipient, grade: parseDecimal(text) }).unwrap(),
+    onSave: (text) => onSave(parseDecimal(text)),
     validateText,
   });
 

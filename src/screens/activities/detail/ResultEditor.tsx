@@ -4,6 +4,7 @@ import { CardList } from "../../../components/lists/CardList";
 import type { ActivityDetail } from "../../../database/activityDetail";
 import type { Participation } from "../../../models/participation";
 import { getStudentGrade } from "../../../models/results";
+import { useSetGradeMutation } from "../../../store/activityApi";
 import { type GradeEntryOptions, GradeField } from "./GradeField";
 import { RubricScorer } from "./RubricScorer";
 
@@ -16,6 +17,7 @@ interface ResultEditorProps extends GradeEntryOptions {
 /** A grade field or a rubric, by the activity's evaluation method. */
 export function ResultEditor({ detail, participation, ...entryOptions }: ResultEditorProps) {
   const { t } = useTranslation();
+  const [setGrade] = useSetGradeMutation();
   const { item, rubric } = detail;
   const { activity } = item;
   const label = t(participation ? "common.grade" : "activities.groupGrade");
@@ -31,7 +33,7 @@ export function ResultEditor({ detail, participation, ...entryOptions }: ResultE
     <CardList>
       <GradeField
         label={label}
-        recipient={recipient}
+        onSave={(grade) => setGrade({ ...recipient, grade }).unwrap()}
         grade={participation ? participation.grade : activity.groupGrade}
         fallbackGrade={
           participation && getStudentGrade(activity, { ...participation, grade: null })

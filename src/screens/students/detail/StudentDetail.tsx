@@ -4,6 +4,7 @@ import { DetailScreen } from "../../../components/layout/DetailScreen";
 import { QueryContent } from "../../../components/states/QueryContent";
 import { useCourse } from "../../../hooks/useCourse";
 import { getFullName } from "../../../models/studentName";
+import { ReportButton } from "../../reports/ReportButton";
 import { useRoster } from "../useRoster";
 import { StudentHeader } from "./StudentHeader";
 import { STUDENT_TABS } from "./studentTabs";
@@ -24,7 +25,10 @@ export function StudentDetail({ studentId, initialTabId }: StudentDetailProps) {
   const editStudent = () => navigation.navigate("StudentForm", { studentId });
 
   return (
-    <DetailScreen onEdit={data && !course.archived ? editStudent : undefined}>
+    <DetailScreen
+      actions={data && !course.archived && <ReportButton studentId={studentId} />}
+      onEdit={data && !course.archived ? editStudent : undefined}
+    >
       <QueryContent query={{ ...rosterQuery, data }}>
         {(student) => (
           <>
