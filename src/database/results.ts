@@ -4,6 +4,12 @@ import type { ResultSummary } from "../models/results";
 
 export const RESULT_TOPICS = ["activity", "participation"] as const;
 
+/** The aggregates over the `results` view that form a `ResultSummary`. */
+export const RESULT_SUMMARY_COLUMNS = `
+  count(*) AS participationCount,
+  sum(attendance <> 'absent') AS attendedCount,
+  avg(grade) AS averageGrade`;
+
 export interface ResultQuery {
   studentIds: string[];
   /** A group's id counts only its activities, null only individual ones; omitted, all count. */
@@ -17,11 +23,7 @@ export async function selectResultSummaries(
   { studentIds, groupId, range }: ResultQuery,
 ): Promise<Record<string, ResultSummary>> {
   const rows = await reader.query<ResultSummary & { studentId: string }>(
-    `SELECT
-       student_id AS studentId,
-       count(*) AS participationCount,
-       sum(attendance <> 'absent') AS attendedCount,
-       avg(grade) AS averageGrade
+    `SELECT student_id AS studentId, ${RESULT_SUMMARY_COLUMNS}
      FROM json_each(?) AS requested CROSS JOIN results ON student_id = requested.value
      WHERE (? OR group_id IS ?) AND start BETWEEN ? AND ?
      GROUP BY student_id`,

@@ -27,7 +27,6 @@ function buildScopeClauses({ courseId, groupId }: StatisticsScope) {
     json_each(owner.data, '$.studentIds') AS member WHERE owner.id = ?)`;
   return {
     scopeId: groupId ?? courseId,
-    owner,
     activities: `type = 'activity' AND ${owner} AND status = 'completed'`,
     assignments: `type = 'assignment' AND ${owner}`,
     students: `type = 'student' AND ${groupId === null ? owner : members}
@@ -39,14 +38,15 @@ export async function selectResultStatistics(
   reader: SqlReader,
   scope: StatisticsScope & { gradeScale: GradeScale },
 ): Promise<ResultStatistics> {
-  const { scopeId, owner, activities, students } = buildScopeClauses(scope);
+  const { scopeId, activities, students } = buildScopeClauses(scope);
   const [counts] = await reader.query<{ studentCount: number; activityCount: number }>(
     `SELECT
        (SELECT count(*) FROM live_records WHERE ${students}) AS studentCount,
        (SELECT count(*) FROM live_records WHERE ${activities}) AS activityCount`,
     [scopeId, scope.today, scopeId],
   );
-  // Grouping by both dimensions reads the participations once.
+  // Grouping by both dimensions reads the participations once. CROSS JOIN fixes the join order;
+  // otherwise SQLite scans the participations of every course.
   const rows = await reader.query<ResultRow>(
     `SELECT
        substr(start, 1, 7) AS month,
@@ -54,7 +54,8 @@ export async function selectResultStatistics(
        count(*) AS participationCount,
        sum(attendance <> 'absent') AS attendedCount,
        total(grade) AS gradeSum
-     FROM results WHERE ${owner}
+     FROM (SELECT id FROM live_records WHERE ${activities}) AS held
+     CROSS JOIN results ON activity_id = held.id
      GROUP BY month, band ORDER BY month, band`,
     [GRADE_BANDS[0], scope.gradeScale, scopeId],
   );

@@ -2,12 +2,14 @@ import { keyBy } from "es-toolkit";
 
 import type { SqlReader } from "../interfaces/SqlConnection";
 import type { Period } from "../models/course";
+import { joinDateTime } from "../models/dates";
 import { createRecord, updateRecord } from "../models/recordChange";
+import type { ResultSummary } from "../models/results";
 import { isEnrolledOn, type Student } from "../models/student";
 import { buildTermGrade, type TermGrade } from "../models/termGrade";
 import { isTermGradeBlank, type TermGradeEntry } from "../models/termGradeList";
 import type { Transaction } from "./Notebook";
-import { selectResultSummaries } from "./results";
+import { RESULT_SUMMARY_COLUMNS } from "./results";
 import { selectRecords, selectRecordsWhere } from "./selectRecords";
 import { writeChanges } from "./writeChanges";
 
@@ -33,8 +35,7 @@ export async function selectTermGradeEntries(
 ): Promise<TermGradeEntry[]> {
   const students = await selectRecords(reader, "student", { courseId });
   const groups = await selectRecords(reader, "group", { courseId });
-  const studentIds = students.map(({ id }) => id);
-  const summaries = await selectResultSummaries(reader, { studentIds, groupId, range: term });
+  const summaries = await selectTermSummaries(reader, { courseId, term, groupId });
   const termGrades = await selectRecordsWhere(
     reader,
     "termGrade",
@@ -57,6 +58,23 @@ export async function selectTermGradeEntries(
       storedGrade ?? buildTermGrade({ courseId, studentId: student.id, termId: term.id, groupId });
     return [{ student, summary, termGrade }];
   });
+}
+
+/** Starts from the term's activities, which are far fewer than all students' participations. */
+async function selectTermSummaries(
+  reader: SqlReader,
+  { courseId, term, groupId }: TermGradeQuery,
+): Promise<Record<string, ResultSummary>> {
+  const rows = await reader.query<ResultSummary & { studentId: string }>(
+    `SELECT student_id AS studentId, ${RESULT_SUMMARY_COLUMNS}
+     FROM (
+       SELECT id FROM live_records
+       WHERE type = 'activity' AND course_id = ? AND group_id IS ? AND start BETWEEN ? AND ?
+     ) AS held CROSS JOIN results ON activity_id = held.id
+     GROUP BY student_id`,
+    [courseId, groupId, joinDateTime(term.startDate, "00:00"), joinDateTime(term.endDate, "23:59")],
+  );
+  return Object.fromEntries(rows.map(({ studentId, ...summary }) => [studentId, summary]));
 }
 
 export function updateTermGrades(

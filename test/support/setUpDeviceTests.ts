@@ -24,6 +24,11 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   };
 });
 
+// Jest runs CommonJS, which has no dynamic import.
+jest.mock("../../src/components/charts/loadPlots", () => ({
+  loadPlots: async () => jest.requireActual<object>("../../src/components/charts/plots"),
+}));
+
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
 

@@ -22,7 +22,8 @@ export const createRecordTables = `
     WHERE is_deleted = 0 AND student_id IS NOT NULL;
   CREATE INDEX records_by_group ON records (group_id, type, start)
     WHERE is_deleted = 0 AND group_id IS NOT NULL;
-  CREATE INDEX records_by_activity ON records (activity_id, type)
+  -- With attendance and grade, statistics read this index and no participation's row.
+  CREATE INDEX records_by_activity ON records (activity_id, type, attendance, grade)
     WHERE is_deleted = 0 AND activity_id IS NOT NULL;
   CREATE INDEX records_by_piece ON records (piece_id, type)
     WHERE is_deleted = 0 AND piece_id IS NOT NULL;

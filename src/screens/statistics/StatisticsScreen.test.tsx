@@ -1,10 +1,12 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
 import type { TestRecords } from "../../../test/support/createTestNotebook";
 import { renderApp } from "../../../test/support/renderApp";
 import { WORKED_NOTEBOOK } from "../../../test/support/workedNotebook";
 
-async function openStatistics(records: TestRecords) {
+async function openStatistics(records: TestRecords, fontScale = 1) {
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } });
   const app = await renderApp({ records });
   await app.openTab("More");
   await app.press("Statistics");
@@ -30,6 +32,12 @@ test("a chart too narrow for its columns lists its values as rows", async () => 
   const chart = await screen.findByRole("img", { name: /^Attendance/ });
 
   fireEvent(chart, "layout", { nativeEvent: { layout: { width: 60 } } });
+
+  expect(await screen.findByText("80%")).toBeOnTheScreen();
+});
+
+test("with large text a chart lists its values as rows", async () => {
+  await openStatistics(WORKED_NOTEBOOK, 2);
 
   expect(await screen.findByText("80%")).toBeOnTheScreen();
 });

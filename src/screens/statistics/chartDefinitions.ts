@@ -117,7 +117,7 @@ export function defineCategoryCharts(
       tone: "class",
       data: ASSIGNMENT_STATUSES.flatMap((status) =>
         buildSlice(
-          t(`sync.values.${status}`),
+          t(`repertoire.statuses.${status}`),
           sumCategory(statistics.assignmentStatuses, status),
           STATUS_TONES[status],
         ),

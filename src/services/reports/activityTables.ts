@@ -46,7 +46,7 @@ export function buildRepertoireTables(context: ReportContext): ReportTable[] {
       piece.title,
       piece.composer,
       ...(isGroupReport ? [] : [context.getClassName(groupId)]),
-      t(`sync.values.${status}`),
+      t(`repertoire.statuses.${status}`),
     ],
   }));
   return [{ columns: titles.map(buildTextColumn), rows }];
