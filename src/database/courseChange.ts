@@ -1,0 +1,153 @@
+import { chunk, union } from "es-toolkit";
+
+import type { SqlReader } from "../interfaces/SqlConnection";
+import type { Course } from "../models/course";
+import {
+  buildAssignmentCopy,
+  buildGroupCopy,
+  buildStudentCopy,
+  type CopyOptions,
+  type CourseChangePlan,
+  deriveCopyId,
+  deriveNextCourseId,
+  listLinkedCopyIds,
+  suggestNextCourse,
+} from "../models/courseChange";
+import { getToday } from "../models/dates";
+import type { Entity, EntityType } from "../models/entities";
+import { createRecord, type RecordChange, updateRecord } from "../models/recordChange";
+import { ArchivedCourseError, RecordNotFoundError } from "../models/recordErrors";
+import { archiveOtherCourses } from "./archiveCourse";
+import type { Transaction } from "./Notebook";
+import {
+  selectRecord,
+  selectRecords,
+  selectRecordsByIds,
+  selectRecordsWhere,
+} from "./selectRecords";
+import { writeChanges } from "./writeChanges";
+
+const CHANGES_PER_PROGRESS_REPORT = 1_000;
+/** Archiving is the remaining work. */
+const COPYING_FRACTION = 0.8;
+
+/** Starts the next course with the copies that `plan` names, and archives the current one. */
+export async function changeCourse(
+  transaction: Transaction,
+  plan: CourseChangePlan,
+  onProgress?: (fraction: number) => void,
+): Promise<void> {
+  const source = await requireRecord(transaction, "course", plan.sourceCourseId);
+  if (source.archived) throw new ArchivedCourseError("course", source.id, source.id);
+  const courseId = await findNextCourseId(transaction, source.id);
+  await writeChanges(transaction, [
+    createRecord("course", { ...suggestNextCourse(source, getToday()), id: courseId }),
+    updateRecord("course", courseId, plan.details),
+  ]);
+
+  const slotDates = { sourceDate: getLastTaughtDate(source), validFrom: plan.details.startDate };
+  const options = { courseId, slotDates: plan.keepsSlots ? slotDates : null };
+  const batches = chunk(await selectCopies(transaction, plan, options), CHANGES_PER_PROGRESS_REPORT);
+  for (const [index, batch] of batches.entries()) {
+    await writeChanges(transaction, batch);
+    onProgress?.((COPYING_FRACTION * (index + 1)) / batches.length);
+  }
+  await linkCopies(transaction, plan, courseId);
+  await archiveOtherCourses(transaction, courseId);
+  onProgress?.(1);
+}
+
+/** Copies a student of an archived course, with slots and repertoire, into the course `courseId`. */
+export async function copyArchivedStudent(
+  transaction: Transaction,
+  { studentId, courseId }: { studentId: string; courseId: string },
+): Promise<void> {
+  const student = await requireRecord(transaction, "student", studentId);
+  const source = await requireRecord(transaction, "course", student.courseId);
+  const selection = {
+    sourceCourseId: source.id,
+    studentIds: [studentId],
+    groupIds: [],
+    levels: {},
+    keepsRepertoire: true,
+  };
+  const slotDates = { sourceDate: getLastTaughtDate(source), validFrom: getToday() };
+  await writeChanges(
+    transaction,
+    await selectCopies(transaction, selection, { courseId, slotDates }),
+  );
+  await linkCopies(transaction, selection, courseId);
+}
+
+type CopySelection = Omit<CourseChangePlan, "details" | "keepsSlots">;
+
+async function selectCopies(
+  reader: SqlReader,
+  { sourceCourseId, studentIds, groupIds, levels, keepsRepertoire }: CopySelection,
+  options: CopyOptions,
+): Promise<RecordChange[]> {
+  const students = await selectRecordsByIds(reader, "student", studentIds);
+  const groups = await selectRecordsByIds(reader, "group", groupIds);
+  const ownerIds = keepsRepertoire ? [...students, ...groups].map(({ id }) => id) : [];
+  const assignments = await selectRecordsWhere(
+    reader,
+    "assignment",
+    `course_id = ? AND status IN ('learning', 'ready')
+     AND coalesce(student_id, group_id) IN (SELECT value FROM json_each(?))
+     AND piece_id IN (SELECT id FROM live_records WHERE type = 'piece')`,
+    [sourceCourseId, JSON.stringify(ownerIds)],
+  );
+  return [
+    ...students.flatMap((student) =>
+      buildStudentCopy(student, levels[student.id] ?? student.level, options),
+    ),
+    ...groups.flatMap((group) => buildGroupCopy(group, options)),
+    ...assignments.map((assignment) => buildAssignmentCopy(assignment, options.courseId)),
+  ];
+}
+
+/** Adds each copied student to their contacts, and to the copies of their groups. */
+async function linkCopies(
+  transaction: Transaction,
+  { sourceCourseId, studentIds }: CopySelection,
+  courseId: string,
+): Promise<void> {
+  const copyIds = new Map(studentIds.map((id) => [id, deriveCopyId(courseId, id)]));
+  const groupCopies = await selectRecords(transaction, "group", { courseId });
+  const groupCopiesById = new Map(groupCopies.map((group) => [group.id, group]));
+  const changes: RecordChange[] = [];
+
+  for (const group of await selectRecords(transaction, "group", { courseId: sourceCourseId })) {
+    const copy = groupCopiesById.get(deriveCopyId(courseId, group.id));
+    if (!copy) continue;
+    const memberIds = union(copy.studentIds, listLinkedCopyIds(group, copyIds));
+    changes.push(updateRecord("group", copy.id, { studentIds: memberIds }));
+  }
+  for (const contact of await selectRecords(transaction, "contact")) {
+    const linkedIds = union(contact.studentIds, listLinkedCopyIds(contact, copyIds));
+    changes.push(updateRecord("contact", contact.id, { studentIds: linkedIds }));
+  }
+  await writeChanges(transaction, changes);
+}
+
+/** The derived course is already archived if the teacher chose to continue its predecessor. */
+async function findNextCourseId(reader: SqlReader, courseId: string): Promise<string> {
+  const nextId = deriveNextCourseId(courseId);
+  const nextCourse = await selectRecord(reader, "course", nextId);
+  return nextCourse?.archived ? findNextCourseId(reader, nextId) : nextId;
+}
+
+function getLastTaughtDate({ endDate }: Course): string {
+  const today = getToday();
+  return today < endDate ? today : endDate;
+}
+
+async function requireRecord<Type extends EntityType>(
+  reader: SqlReader,
+  type: Type,
+  id: string,
+): Promise<Entity<Type>> {
+  const record = await selectRecord(reader, type, id);
+  if (!record) throw new RecordNotFoundError(type, id);
+  return record;
+}
