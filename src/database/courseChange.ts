@@ -10,6 +10,7 @@ import {
   type CourseChangePlan,
   deriveCopyId,
   deriveNextCourseId,
+  getNewLevel,
   listLinkedCopyIds,
   suggestNextCourse,
 } from "../models/courseChange";
@@ -68,6 +69,7 @@ export async function copyArchivedStudent(
     sourceCourseId: source.id,
     studentIds: [studentId],
     groupIds: [],
+    isEveryoneMovedUp: false,
     levels: {},
     keepsRepertoire: true,
   };
@@ -83,9 +85,10 @@ type CopySelection = Omit<CourseChangePlan, "details" | "keepsSlots">;
 
 async function selectCopies(
   reader: SqlReader,
-  { sourceCourseId, studentIds, groupIds, levels, keepsRepertoire }: CopySelection,
+  selection: CopySelection,
   options: CopyOptions,
 ): Promise<RecordChange[]> {
+  const { sourceCourseId, studentIds, groupIds, keepsRepertoire } = selection;
   const students = await selectRecordsByIds(reader, "student", studentIds);
   const groups = await selectRecordsByIds(reader, "group", groupIds);
   const ownerIds = keepsRepertoire ? [...students, ...groups].map(({ id }) => id) : [];
@@ -99,7 +102,7 @@ async function selectCopies(
   );
   return [
     ...students.flatMap((student) =>
-      buildStudentCopy(student, levels[student.id] ?? student.level, options),
+      buildStudentCopy(student, getNewLevel(student, selection), options),
     ),
     ...groups.flatMap((group) => buildGroupCopy(group, options)),
     ...assignments.map((assignment) => buildAssignmentCopy(assignment, options.courseId)),

@@ -20,7 +20,8 @@ export interface CourseChangePlan {
   details: CourseDetails;
   studentIds: string[];
   groupIds: string[];
-  /** By student id. A student without an entry keeps their level. */
+  isEveryoneMovedUp: boolean;
+  /** The levels that the teacher entered, by student id. They precede `isEveryoneMovedUp`. */
   levels: Record<string, string>;
   keepsSlots: boolean;
   keepsRepertoire: boolean;
@@ -61,6 +62,13 @@ export function suggestNextCourse(course: Course, today: string): Course {
 /** "Grade 3" becomes "Grade 4". A level without exactly one number stays as it is. */
 export function suggestNextLevel(level: string): string {
   return level.match(/\d+/g)?.length === 1 ? level.replace(/\d+/, increment) : level;
+}
+
+export function getNewLevel(
+  { id, level }: Student,
+  plan: Pick<CourseChangePlan, "levels" | "isEveryoneMovedUp">,
+): string {
+  return plan.levels[id] ?? (plan.isEveryoneMovedUp ? suggestNextLevel(level) : level);
 }
 
 // The teacher's choices are written as edits, so that sync merges those of two devices.

@@ -1,7 +1,21 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+
+import { ArchiveScreen } from "../screens/archive/ArchiveScreen";
+import { CourseChangeScreen } from "../screens/courseChange/CourseChangeScreen";
+import { ArchivedCourseNavigator } from "./ArchivedCourseNavigator";
 import type { FeatureRoutes } from "./featureRoutes";
+import type { StudentParamList } from "./studentRoutes";
+
+type ArchiveStackParams = NavigatorScreenParams<Pick<StudentParamList, "StudentDetail">>;
 
 export type ArchiveParamList = {
+  CourseChange: undefined;
   Archive: undefined;
+  ArchivedCourse: { courseId: string } & (ArchiveStackParams | { screen?: undefined });
 };
 
-export const archiveRoutes: FeatureRoutes<ArchiveParamList> = {};
+export const archiveRoutes: FeatureRoutes<ArchiveParamList> = {
+  CourseChange: { component: CourseChangeScreen, path: "course/change" },
+  Archive: { component: ArchiveScreen, path: "archive" },
+  ArchivedCourse: { component: ArchivedCourseNavigator, path: "archive/:courseId" },
+};

@@ -1,0 +1,41 @@
+import { createStackNavigator } from "@react-navigation/stack";
+import type { ComponentType } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { DetailScreen } from "../components/layout/DetailScreen";
+import { QueryContent } from "../components/states/QueryContent";
+import type { ScreenProps } from "../interfaces/ScreenProps";
+import { CourseProvider } from "../provider/CourseProvider";
+import { CourseOverviewScreen } from "../screens/archive/CourseOverviewScreen";
+import { useGetCourseByIdQuery } from "../store/archiveApi";
+import { ARCHIVE_STACK_ROUTES } from "./archiveStackRoutes";
+import { REDUCED_MOTION_OPTIONS, SCREEN_OPTIONS } from "./stackOptions";
+
+const Stack = createStackNavigator();
+
+/** Shows the usual detail screens under an archived course, which makes them read-only. */
+export function ArchivedCourseNavigator({ route }: ScreenProps<"ArchivedCourse">) {
+  const isMotionReduced = useReducedMotion();
+  const query = useGetCourseByIdQuery(route.params.courseId);
+  const course = query.currentData;
+
+  if (!course?.archived) {
+    return (
+      <DetailScreen>
+        <QueryContent query={{ ...query, data: course && null }}>{() => null}</QueryContent>
+      </DetailScreen>
+    );
+  }
+  return (
+    <CourseProvider course={course}>
+      <Stack.Navigator
+        screenOptions={{ ...SCREEN_OPTIONS, ...(isMotionReduced && REDUCED_MOTION_OPTIONS) }}
+      >
+        <Stack.Screen name="CourseOverview" component={CourseOverviewScreen} />
+        {Object.entries(ARCHIVE_STACK_ROUTES).map(([name, { component }]) => (
+          <Stack.Screen key={name} name={name} component={component as ComponentType} />
+        ))}
+      </Stack.Navigator>
+    </CourseProvider>
+  );
+}
