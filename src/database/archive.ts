@@ -1,12 +1,13 @@
+import { endOfMonth } from "date-fns";
 import { keyBy, orderBy } from "es-toolkit";
 
 import type { SqlReader } from "../interfaces/SqlConnection";
 import type { ActivityEntry } from "../models/activityEntry";
 import type { Course } from "../models/course";
+import { toDateString, toInstant } from "../models/dates";
 import type { ResultSummary } from "../models/results";
 import type { Student } from "../models/student";
-import { attachResults } from "./activityEntries";
-import { attachTargets, isClassAfterWithdrawal } from "./agenda";
+import { selectActivityEntries } from "./activityEntries";
 import { selectResultSummaries } from "./results";
 import { selectRecords, selectRecordsWhere } from "./selectRecords";
 
@@ -52,17 +53,10 @@ export async function selectMonthActivities(
   reader: SqlReader,
   { courseId, month }: { courseId: string; month: string },
 ): Promise<ActivityEntry[]> {
-  const activities = await selectRecordsWhere(
-    reader,
-    "activity",
-    "course_id = ? AND start BETWEEN ? AND ? ORDER BY start",
-    [courseId, `${month}-01T00:00`, `${month}-31T23:59`],
-  );
-  const items = await attachTargets(reader, activities);
-  return attachResults(
-    reader,
-    items.filter((item) => !isClassAfterWithdrawal(item)),
-  );
+  const startDate = `${month}-01`;
+  const endDate = toDateString(endOfMonth(toInstant(startDate)));
+  const entries = await selectActivityEntries(reader, { courseId, startDate, endDate });
+  return entries.filter(({ isStored }) => isStored);
 }
 
 /** The person's records in every course other than `courseId`, the latest course first. */

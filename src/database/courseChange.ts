@@ -48,7 +48,10 @@ export async function changeCourse(
 
   const slotDates = { sourceDate: getLastTaughtDate(source), validFrom: plan.details.startDate };
   const options = { courseId, slotDates: plan.keepsSlots ? slotDates : null };
-  const batches = chunk(await selectCopies(transaction, plan, options), CHANGES_PER_PROGRESS_REPORT);
+  const batches = chunk(
+    await selectCopies(transaction, plan, options),
+    CHANGES_PER_PROGRESS_REPORT,
+  );
   for (const [index, batch] of batches.entries()) {
     await writeChanges(transaction, batch);
     onProgress?.((COPYING_FRACTION * (index + 1)) / batches.length);

@@ -31,7 +31,7 @@ export async function selectVersions(
   return new Map(rows.map((row) => [row.id, parseVersionRow(row)]));
 }
 
-/** Stores versions as given. Only `writeChanges` and sync call this. */
+/** Stores versions as given. Only `writeChanges`, sync and a restore call this. */
 export async function storeVersions(
   transaction: Transaction,
   versions: RecordVersion[],

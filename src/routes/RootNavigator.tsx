@@ -1,5 +1,5 @@
 import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
-import { createStackNavigator, type StackNavigationOptions } from "@react-navigation/stack";
+import { createStackNavigator } from "@react-navigation/stack";
 import { useMemo, type ComponentType } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
@@ -14,17 +14,10 @@ import { OnboardingScreen } from "../screens/onboarding/OnboardingScreen";
 import { LINKING } from "./linking";
 import { navigationRef } from "./navigationRef";
 import { FEATURE_ROUTES, type RootStackParamList } from "./rootRoutes";
+import { FORM_OPTIONS, REDUCED_MOTION_OPTIONS, SCREEN_OPTIONS } from "./stackOptions";
 import { TabNavigator } from "./TabNavigator";
 
 const Stack = createStackNavigator<RootStackParamList>();
-
-// Without `flex: 1` a browser scrolls the whole page instead of the screen's list.
-const SCREEN_OPTIONS: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 } };
-const FORM_OPTIONS: StackNavigationOptions = {
-  animation: "slide_from_bottom",
-  gestureEnabled: false,
-};
-const REDUCED_MOTION_OPTIONS: StackNavigationOptions = { animation: "none" };
 
 export function RootNavigator() {
   const { t } = useTranslation();

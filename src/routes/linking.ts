@@ -1,6 +1,11 @@
 import type { LinkingOptions } from "@react-navigation/native";
 
+import { ARCHIVE_STACK_ROUTES } from "./archiveStackRoutes";
 import { FEATURE_ROUTES, type RootStackParamList } from "./rootRoutes";
+
+function mapToPaths(routes: Record<string, { path: string }>): Record<string, string> {
+  return Object.fromEntries(Object.entries(routes).map(([name, route]) => [name, route.path]));
+}
 
 export const LINKING: LinkingOptions<RootStackParamList> = {
   prefixes: ["ledgerline://"],
@@ -19,9 +24,11 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
           More: "more",
         },
       },
-      ...Object.fromEntries(
-        Object.entries(FEATURE_ROUTES).map(([name, route]) => [name, route.path]),
-      ),
+      ...mapToPaths(FEATURE_ROUTES),
+      ArchivedCourse: {
+        path: FEATURE_ROUTES.ArchivedCourse?.path,
+        screens: { CourseOverview: "", ...mapToPaths(ARCHIVE_STACK_ROUTES) },
+      },
     },
   },
 };

@@ -5,6 +5,7 @@ import { View } from "react-native";
 
 import { BackButton } from "../buttons/BackButton";
 import { TextButton } from "../buttons/TextButton";
+import { ArchiveBanner } from "../feedback/ArchiveBanner";
 import { OfflineBanner } from "../feedback/OfflineBanner";
 import { HeaderBar } from "./HeaderBar";
 import { Screen } from "./Screen";
@@ -42,6 +43,7 @@ export function DetailScreen({
   return (
     <Screen>
       <OfflineBanner />
+      <ArchiveBanner />
       <HeaderBar
         title={title}
         leading={<BackButton onPress={navigation.goBack} />}

@@ -4,7 +4,7 @@ import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 
-import { useConfirm } from "../../hooks/useConfirm";
+import { useConfirmDiscard } from "../../hooks/useConfirmDiscard";
 import { describeSaveError } from "../../translations/describeError";
 import { TextButton } from "../buttons/TextButton";
 import { Banner } from "../feedback/Banner";
@@ -33,23 +33,14 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
 }: FormScreenProps<Values, Output, Result>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const { isDirty, isSubmitting, errors, submitCount } = useFormState({ control: form.control });
   const [saveError, setSaveError] = useState<string | null>(null);
   // A ref, because a second tap and the navigation after a save both precede the next render.
   const isSaving = useRef(false);
 
   async function confirmLeaving(action: NavigationAction) {
-    const canLeave =
-      isSaving.current ||
-      (await confirm({
-        title: t("common.discardTitle"),
-        message: t("common.discardMessage"),
-        confirmLabel: t("common.discard"),
-        cancelLabel: t("common.keepEditing"),
-        isDestructive: true,
-      }));
-    if (canLeave) navigation.dispatch(action);
+    if (isSaving.current || (await confirmDiscard())) navigation.dispatch(action);
   }
 
   usePreventRemove(isDirty, ({ data }) => void confirmLeaving(data.action));

@@ -3,16 +3,14 @@ import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { DateTimeField } from "../../components/fields/DateTimeField";
-import { TextField } from "../../components/fields/TextField";
 import { FormScreen } from "../../components/layout/FormScreen";
-import { CardList } from "../../components/lists/CardList";
 import { useConfirm } from "../../hooks/useConfirm";
 import { useCourse } from "../../hooks/useCourse";
 import { type Course, courseSchema, type Period } from "../../models/course";
 import { sortCoursePeriods, suggestTermRange } from "../../models/coursePeriods";
 import { getToday } from "../../models/dates";
 import { useGetCourseGradeUsageQuery, useSaveCourseMutation } from "../../store/courseEditingApi";
+import { CourseFields } from "./CourseFields";
 import { GradeScaleField } from "./GradeScaleField";
 import { PeriodListFields } from "./PeriodListFields";
 
@@ -48,28 +46,7 @@ export function CourseFormScreen() {
       form={form}
       onSubmit={(edited) => saveCourse({ original, edited: sortCoursePeriods(edited) }).unwrap()}
     >
-      <CardList>
-        <TextField
-          control={control}
-          name="name"
-          label={t("onboarding.courseName")}
-          enterKeyHint="done"
-        />
-        <DateTimeField
-          control={control}
-          name="startDate"
-          mode="date"
-          icon="event"
-          label={t("common.startDate")}
-        />
-        <DateTimeField
-          control={control}
-          name="endDate"
-          mode="date"
-          icon="event-available"
-          label={t("common.endDate")}
-        />
-      </CardList>
+      <CourseFields control={control} />
       <PeriodListFields name="terms" suggestPeriod={suggestTerm} canRemove={confirmTermRemoval} />
       <PeriodListFields
         name="holidays"

@@ -59,7 +59,8 @@ export function CourseChangeSteps({ source, roster }: { source: Course; roster: 
 
   const steps = listSteps(roster);
   const shownSteps = steps.filter((name) => name !== "levels" || plan.studentIds.length > 0);
-  const moveStep = (offset: number) => setStep(shownSteps[shownSteps.indexOf(step) + offset] ?? step);
+  const moveStep = (offset: number) =>
+    setStep(shownSteps[shownSteps.indexOf(step) + offset] ?? step);
   const updatePlan = (fields: Partial<CourseChangePlan>) => setPlan({ ...plan, ...fields });
   const hasEdits = form.formState.isDirty || !isEqual(plan, initialPlan);
 
@@ -94,7 +95,9 @@ export function CourseChangeSteps({ source, roster }: { source: Course; roster: 
         updatePlan({ details: pick(course, DETAIL_FIELDS) });
         moveStep(1);
       });
-      return <NewCourseStep frame={{ ...frame, onContinue }} source={source} control={form.control} />;
+      return (
+        <NewCourseStep frame={{ ...frame, onContinue }} source={source} control={form.control} />
+      );
     }
     case "students":
       return <StudentsStep {...stepProps} />;

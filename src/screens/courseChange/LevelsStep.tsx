@@ -110,7 +110,9 @@ export function LevelsStep({ frame, plan, onChange }: StepProps) {
               }
               label={t("archive.change.newLevel")}
               initialValue={getNewLevel(editedRow.first, plan)}
-              suggestions={uniq([suggestNextLevel(editedRow.first.level), ...usedLevels]).filter(Boolean)}
+              suggestions={uniq([suggestNextLevel(editedRow.first.level), ...usedLevels]).filter(
+                Boolean,
+              )}
               onClose={() => setEditedRow(null)}
               onSubmit={(level) => {
                 setLevels(editedRow.students, level);

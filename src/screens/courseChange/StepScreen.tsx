@@ -47,7 +47,11 @@ export function StepScreen({
       isScrollable={!hasList}
       footer={<Button label={continueLabel ?? t("common.continue")} onPress={onContinue} />}
     >
-      {hasList ? <View className="w-full max-w-form flex-1 self-center pt-1">{content}</View> : content}
+      {hasList ? (
+        <View className="w-full max-w-form flex-1 self-center pt-1">{content}</View>
+      ) : (
+        content
+      )}
     </DetailScreen>
   );
 }

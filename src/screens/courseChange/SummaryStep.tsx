@@ -19,7 +19,14 @@ interface SummaryStepProps extends StepProps {
   saveError?: string;
 }
 
-export function SummaryStep({ frame, roster, plan, onChange, source, saveError }: SummaryStepProps) {
+export function SummaryStep({
+  frame,
+  roster,
+  plan,
+  onChange,
+  source,
+  saveError,
+}: SummaryStepProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate, formatDateRange } = useFormatter();

@@ -83,9 +83,13 @@ export function BackupScreen() {
         title={t(backup ? "maintenance.backup.readyTitle" : "maintenance.backup.title")}
         message={t(backup ? "maintenance.backup.readyMessage" : "maintenance.backup.message")}
       />
-      {task.status === "failed" && <Banner tone="danger" message={t("maintenance.backup.failed")} />}
+      {task.status === "failed" && (
+        <Banner tone="danger" message={t("maintenance.backup.failed")} />
+      )}
       {backup && backup.missingScoreCount > 0 && (
-        <Banner message={t("maintenance.backup.missingScores", { count: backup.missingScoreCount })} />
+        <Banner
+          message={t("maintenance.backup.missingScores", { count: backup.missingScoreCount })}
+        />
       )}
       <CardList>
         {backup && (

@@ -33,14 +33,21 @@ export function RenameValuesScreen() {
           <ChipGroup
             role="tab"
             label={t("maintenance.rename.title")}
-            options={RENAMEABLE_FIELDS.map((value) => ({ value, label: t(FIELD_LABEL_KEYS[value]) }))}
+            options={RENAMEABLE_FIELDS.map((value) => ({
+              value,
+              label: t(FIELD_LABEL_KEYS[value]),
+            }))}
             value={field}
             onChange={(chosenField) => {
               setField(chosenField);
               setSearchText("");
             }}
           />
-          <SearchBox placeholder={t("common.search")} value={searchText} onChangeText={setSearchText} />
+          <SearchBox
+            placeholder={t("common.search")}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
         </>
       }
     >

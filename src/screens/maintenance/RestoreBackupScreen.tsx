@@ -74,11 +74,7 @@ export function RestoreBackupScreen() {
             title={backup.file.fileName}
             subtitle={formatFileSize(backup.file.byteCount)}
           />
-          <ActionRow
-            icon="folder-open"
-            label={t("csv.chooseAnotherFile")}
-            onPress={chooseFile}
-          />
+          <ActionRow icon="folder-open" label={t("csv.chooseAnotherFile")} onPress={chooseFile} />
         </CardList>
       )}
       {needsKey && (

@@ -25,7 +25,13 @@ interface ValueListProps {
   onClearSearch: () => void;
 }
 
-export function ValueList({ field, fieldLabel, values, searchText, onClearSearch }: ValueListProps) {
+export function ValueList({
+  field,
+  fieldLabel,
+  values,
+  searchText,
+  onClearSearch,
+}: ValueListProps) {
   const { t } = useTranslation();
   const courseId = useCourse().id;
   const compareText = getTextComparator(useLanguage());

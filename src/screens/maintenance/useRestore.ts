@@ -55,14 +55,19 @@ export function useRestore(onRestored: () => void) {
     }
   }
 
+  /** A new device keeps the backup's key, so that one key opens all the teacher's backups. */
+  async function adoptKey(key: RecoveryKey): Promise<void> {
+    if (!(await recoveryKeys.getSavedKey())) await recoveryKeys.storeSavedKey(key);
+  }
+
   /** Resolves to false if `key` does not open the chosen file. */
   async function restoreWithKey(key: RecoveryKey): Promise<boolean> {
     if (!backup || !(await isMatchingKey(backup.file, key))) return false;
     await runTask(async (onProgress) => {
-      // A new device adopts the key, so that the teacher keeps one key for all backups.
-      if (!(await recoveryKeys.getSavedKey())) await recoveryKeys.storeSavedKey(key);
       const context = { ...(await createContext(key)), onProgress };
       const result = await restoreBackup(context, backup.file.path);
+      // The restore stands without this; the next backup then asks the teacher to save a new key.
+      await adoptKey(key).catch(() => undefined);
       onRestored();
       return result;
     });

@@ -6,6 +6,7 @@ import { showSaveError } from "../../components/feedback/showSaveError";
 import { Logo } from "../../components/icons/Logo";
 import { CardList } from "../../components/lists/CardList";
 import { ChoiceRow } from "../../components/lists/ChoiceRow";
+import { MenuRow } from "../../components/lists/MenuRow";
 import { useLanguage } from "../../hooks/useLanguage";
 import { useIsSignedIn } from "../../hooks/useSync";
 import { useUpdateDeviceSettingsMutation } from "../../store/settingsApi";
@@ -49,6 +50,14 @@ export function LanguagePage({
             onPress={() => updateDeviceSettings({ language: value }).unwrap().catch(showSaveError)}
           />
         ))}
+      </CardList>
+      <CardList>
+        <MenuRow
+          icon="settings-backup-restore"
+          tone="tutoring"
+          title={t("maintenance.restore.title")}
+          onPress={() => navigation.navigate("RestoreBackup")}
+        />
       </CardList>
     </OnboardingPage>
   );

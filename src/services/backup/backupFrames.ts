@@ -39,7 +39,10 @@ const versionsSchema = z.array(
 
 export function appendRecordsFrame(files: FileStore, path: FilePath, versions: RecordVersion[]) {
   const payload = new TextEncoder().encode(JSON.stringify(versions));
-  return files.append(path, concatBytes(buildFrameHeader(FrameKind.records, payload.length), payload));
+  return files.append(
+    path,
+    concatBytes(buildFrameHeader(FrameKind.records, payload.length), payload),
+  );
 }
 
 export async function appendScoreFrame(

@@ -10,9 +10,10 @@ import { useRequest } from "../useRequest";
 interface EnterRecoveryKeyFormProps {
   /** Resolves to false if `key` is well formed but not the expected key. */
   onSubmit: (key: RecoveryKey) => Promise<boolean>;
+  mismatchMessage?: string;
 }
 
-export function EnterRecoveryKeyForm({ onSubmit }: EnterRecoveryKeyFormProps) {
+export function EnterRecoveryKeyForm({ onSubmit, mismatchMessage }: EnterRecoveryKeyFormProps) {
   const { t } = useTranslation();
   const [text, setText] = useState("");
   const { runRequest, isRunning, error, setError } = useRequest();
@@ -20,7 +21,7 @@ export function EnterRecoveryKeyForm({ onSubmit }: EnterRecoveryKeyFormProps) {
   async function submitKey() {
     const key = parseRecoveryKey(text);
     if (!key) setError(t("account.key.malformed"));
-    else if (!(await onSubmit(key))) setError(t("account.key.mismatch"));
+    else if (!(await onSubmit(key))) setError(mismatchMessage ?? t("account.key.mismatch"));
   }
 
   return (

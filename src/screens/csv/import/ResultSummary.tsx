@@ -1,8 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { IconTile } from "../../../components/icons/IconTile";
-import { AppText } from "../../../components/text/AppText";
+import { StatusHeading } from "../../../components/layout/StatusHeading";
 import type { ImportEntity } from "../../../services/csv/import/importFields";
 import type { ImportResult } from "../../../services/csv/import/importTable";
 
@@ -12,22 +10,19 @@ export function ResultSummary({ entity, result }: { entity: ImportEntity; result
   const hasImported = importedCount > 0;
 
   return (
-    <View className="items-center px-4 py-5">
-      <IconTile
-        icon={hasImported ? "check" : "info-outline"}
-        tone={hasImported ? "success" : "warning"}
-        size="large"
-      />
-      <AppText role="heading" aria-live="polite" variant="figure" className="mt-4 text-center">
-        {hasImported
+    <StatusHeading
+      icon={hasImported ? "check" : "info-outline"}
+      tone={hasImported ? "success" : "warning"}
+      title={
+        hasImported
           ? t(`csv.result.imported.${entity}`, { count: importedCount })
-          : t("csv.result.nothingImported")}
-      </AppText>
-      <AppText color="textMuted" className="mt-1.5 text-center">
-        {skippedRows.length > 0
+          : t("csv.result.nothingImported")
+      }
+      message={
+        skippedRows.length > 0
           ? t("csv.result.skippedCount", { count: skippedRows.length })
-          : t("csv.result.nothingSkipped")}
-      </AppText>
-    </View>
+          : t("csv.result.nothingSkipped")
+      }
+    />
   );
 }

@@ -5,6 +5,8 @@ import { Section } from "../../../components/lists/Section";
 import { AppText } from "../../../components/text/AppText";
 import { useCourse } from "../../../hooks/useCourse";
 import type { Student } from "../../../models/student";
+import { CopyStudentAction } from "../../archive/CopyStudentAction";
+import { EarlierYearsSection } from "../../archive/EarlierYearsSection";
 import { CurrentRepertoireSection } from "../../repertoire/assignments/CurrentRepertoireSection";
 import { useStudentGroups } from "../useStudentGroups";
 import { EnrolmentActions } from "./EnrolmentActions";
@@ -20,6 +22,7 @@ export function OverviewTab({ student }: { student: Student }) {
 
   return (
     <>
+      {course.archived && <CopyStudentAction student={student} />}
       {!course.archived && student.withdrawnAt === null && (
         <NextClassSection
           target={{ kind: "student", student }}
@@ -30,6 +33,7 @@ export function OverviewTab({ student }: { student: Student }) {
       <FamilySection student={student} />
       <PersonalSection student={student} />
       <StudentGroupsSection student={student} groups={groups} />
+      <EarlierYearsSection student={student} />
       {student.notes !== "" && (
         <Section title={t("students.privateNotes")}>
           <Card>
