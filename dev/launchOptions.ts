@@ -7,6 +7,8 @@ import type { StandIns, StandInState } from "./standIns/createStandIns";
 export interface InitialData {
   notebook?: NotebookName;
   seed?: number;
+  /** Past courses of the usual size. */
+  archivedYearCount?: number;
   /** Written after the notebook. */
   changes?: RecordChange[];
   deviceSettings?: Partial<DeviceSettings>;

@@ -1,6 +1,8 @@
 import { mkdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
+import { format, resolveConfig } from "prettier";
+
 import packageJson from "../package.json";
 import { openNotebook } from "../src/database/openNotebook";
 import { updateDeviceSettings, updateTeacherSettings } from "../src/database/settings";
@@ -77,13 +79,22 @@ async function writeReleaseFixtures(): Promise<void> {
   const files = new FakeFileStore();
   await files.write(getScorePath(SCORE.id), new TextEncoder().encode(SCORE.text));
   const cipher = await createNodeCipher(deriveEncryptionKey(key));
-  const backup = await createBackup({ notebook, files, cipher }, { ensureScore: async () => "ready" });
-  const expected = { recoveryKey: RECOVERY_KEY, score: SCORE, versions: await readAllVersions(notebook) };
+  const backup = await createBackup(
+    { notebook, files, cipher },
+    { ensureScore: async () => "ready" },
+  );
+  const expected = {
+    recoveryKey: RECOVERY_KEY,
+    score: SCORE,
+    versions: await readAllVersions(notebook),
+  };
 
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   writeFileSync(path.join(OUTPUT_DIRECTORY, "database.sql"), await notebook.read(dumpDatabase));
   writeFileSync(path.join(OUTPUT_DIRECTORY, "backup.ledgerline"), files.getBytes(backup.path));
-  writeFileSync(path.join(OUTPUT_DIRECTORY, "expected.json"), JSON.stringify(expected, null, 2));
+  const filepath = path.join(OUTPUT_DIRECTORY, "expected.json");
+  const options = { ...(await resolveConfig(filepath)), filepath };
+  writeFileSync(filepath, await format(JSON.stringify(expected), options));
 }
 
 void writeReleaseFixtures();

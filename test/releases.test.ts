@@ -54,7 +54,8 @@ describe.each(readdirSync(RELEASES_DIRECTORY))("release %s", (release) => {
   test("its database accepts an edit", async () => {
     const notebook = await openDatabase();
     const courseId = (await notebook.read(selectActiveCourse))!.id;
-    const readStudents = () => notebook.read((reader) => selectRecords(reader, "student", { courseId }));
+    const readStudents = () =>
+      notebook.read((reader) => selectRecords(reader, "student", { courseId }));
     const [student] = await readStudents();
 
     await applyTestChanges(notebook, updateRecord("student", student!.id, { level: "Diploma" }));

@@ -122,7 +122,13 @@ describe("on one device", () => {
 
   test("an active share code belongs to the student's copy", async () => {
     const code = "7Q2MX9KD4HRT0BVC";
-    const shareCode = { id: createId(), personId: lucia.personId, code, createdAt: 1, revokedAt: null };
+    const shareCode = {
+      id: createId(),
+      personId: lucia.personId,
+      code,
+      createdAt: 1,
+      revokedAt: null,
+    };
     await applyTestChanges(notebook, createRecord("shareCode", shareCode));
 
     await changeTestCourse(notebook, { studentIds: [lucia.id] });

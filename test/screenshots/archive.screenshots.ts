@@ -80,7 +80,12 @@ test("maintenance", async ({ app, capture }) => {
 
   await app.press(app.t("maintenance.restore.title"));
   const chooseBackup = (content: Buffer) =>
-    chooseCsvFile(app, app.t("maintenance.restore.chooseFile"), download.suggestedFilename(), content);
+    chooseCsvFile(
+      app,
+      app.t("maintenance.restore.chooseFile"),
+      download.suggestedFilename(),
+      content,
+    );
   await chooseBackup(bytes.subarray(0, 500));
   await app.press(app.t("maintenance.restore.start"));
   await app.waitForText(app.t("maintenance.restore.problem.damaged"));
