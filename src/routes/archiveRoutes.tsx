@@ -6,12 +6,16 @@ import { ArchivedCourseNavigator } from "./ArchivedCourseNavigator";
 import type { FeatureRoutes } from "./featureRoutes";
 import type { StudentParamList } from "./studentRoutes";
 
-type ArchiveStackParams = NavigatorScreenParams<Pick<StudentParamList, "StudentDetail">>;
+/** The screens of the archive's stack that are opened from outside it. */
+type ArchiveEntryParamList = {
+  CourseOverview: undefined;
+  StudentDetail: StudentParamList["StudentDetail"];
+};
 
 export type ArchiveParamList = {
   CourseChange: undefined;
   Archive: undefined;
-  ArchivedCourse: { courseId: string } & (ArchiveStackParams | { screen?: undefined });
+  ArchivedCourse: { courseId: string } & NavigatorScreenParams<ArchiveEntryParamList>;
 };
 
 export const archiveRoutes: FeatureRoutes<ArchiveParamList> = {

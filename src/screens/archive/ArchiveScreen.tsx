@@ -44,7 +44,12 @@ export function ArchiveScreen({ navigation }: ScreenProps<"Archive">) {
                       t("common.groupCount", { count: groupCount }),
                       t("common.activityCount", { count: activityCount }),
                     )}`}
-                    onPress={() => navigation.navigate("ArchivedCourse", { courseId: course.id })}
+                    onPress={() =>
+                      navigation.navigate("ArchivedCourse", {
+                        courseId: course.id,
+                        screen: "CourseOverview",
+                      })
+                    }
                   />
                 ))}
               </CardList>
