@@ -17,7 +17,7 @@ export function AppTextInput({ className, ...inputProps }: AppTextInputProps) {
       cursorColor={colors.action}
       maxFontSizeMultiplier={2}
       className={clsx(
-        "min-w-0 px-0 font-regular text-[16px] text-text web:outline-none",
+        "min-w-0 px-0 font-regular text-[16px] text-text web:outline-none web:placeholder-shown:text-text-muted",
         className,
       )}
       {...inputProps}
