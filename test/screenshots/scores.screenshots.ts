@@ -102,6 +102,8 @@ test("a score that is only in the account", async ({ app, page, server, capture 
 
   await page.route(scoreUrl, (route) => route.fulfill({ status: 401 }));
   await app.press(app.t("common.retry"));
+  // An expired session opens the sign-in screen on top of the viewer.
+  await app.press(app.t("common.cancel"));
   await app.waitForText(app.t("scores.problems.signedOut.title"));
   await capture("signed out");
 });

@@ -14,14 +14,15 @@ export function AttachScoreCard({ piece }: { piece: Piece }) {
   const { t } = useTranslation();
   const { files } = useServices();
   const [savePiece] = useSavePieceMutation();
-  const { openPicker, error } = useScorePicker(
-    (score) => void attachScore(score).catch(showSaveError),
-  );
 
   async function attachScore(score: PickedScore) {
     await storeScore(files, score);
     await savePiece({ original: piece, edited: { ...piece, pdfRef: score.mediaId } }).unwrap();
   }
+
+  const { openPicker, error } = useScorePicker(
+    (score) => void attachScore(score).catch(showSaveError),
+  );
 
   return (
     <>

@@ -23,15 +23,22 @@ export function PieceActivityRow({ item }: { item: PieceActivity }) {
   const { activity, target, outcome } = item;
   const isPlainClass = activity.type === "class" && activity.title === "";
   const targetName = getTargetName(target);
+  const outcomeLabel = t(`repertoire.outcomes.${outcome}`);
+  // A phone has no room for both the badge and the play button.
+  const hasRecording = activity.recordingUrl !== "";
 
   return (
     <ListRow
       title={isPlainClass ? targetName : getActivityLabel(t, activity)}
-      subtitle={joinDetails(formatDate(activity.start, "short"), !isPlainClass && targetName)}
+      subtitle={joinDetails(
+        hasRecording && outcomeLabel,
+        formatDate(activity.start, "short"),
+        !isPlainClass && targetName,
+      )}
       leading={<IconTile icon={ACTIVITY_TYPE_ICONS[activity.type]} tone={activity.type} />}
-      trailing={<Badge label={t(`repertoire.outcomes.${outcome}`)} tone={OUTCOME_TONES[outcome]} />}
+      trailing={!hasRecording && <Badge label={outcomeLabel} tone={OUTCOME_TONES[outcome]} />}
       actions={
-        activity.recordingUrl !== "" && (
+        hasRecording && (
           <IconButton
             icon="play-arrow"
             variant="tonal"
