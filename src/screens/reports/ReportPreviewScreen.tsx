@@ -13,6 +13,7 @@ import type { ScreenProps } from "../../interfaces/ScreenProps";
 import { REPORT_SECTIONS } from "../../models/report";
 import { useGetReportDataQuery } from "../../store/reportsApi";
 import { useTeacherSettings } from "../../store/settingsApi";
+import { useRoster } from "../students/useRoster";
 import { ReportExportBar } from "./ReportExportBar";
 import { ReportPreview } from "./ReportPreview";
 import { useReportTargetIds } from "./useReportTargetIds";
@@ -22,6 +23,7 @@ export function ReportPreviewScreen({ route: { params } }: ScreenProps<"ReportPr
   const formatter = useFormatter();
   const today = useToday();
   const { nameOrder } = useTeacherSettings();
+  const rosterQuery = useRoster();
   const targetIds = useReportTargetIds(params);
   const [index, setIndex] = useState(0);
   const targetId = targetIds[Math.min(index, targetIds.length - 1)];
@@ -60,9 +62,11 @@ export function ReportPreviewScreen({ route: { params } }: ScreenProps<"ReportPr
           </View>
         )
       }
-      footer={query.data && <ReportExportBar request={{ ...options, targetIds, termId }} />}
+      footer={
+        targetId && query.data && <ReportExportBar request={{ ...options, targetIds, termId }} />
+      }
     >
-      <QueryContent query={query}>
+      <QueryContent query={targetId ? query : { ...rosterQuery, data: rosterQuery.data && null }}>
         {(data) => <ReportPreview data={data} options={options} />}
       </QueryContent>
     </DetailScreen>

@@ -95,7 +95,7 @@ export function defineCategoryCharts(
     toChartData(rankCategories(totals, language), formatValue);
   const formatHours = (minuteCount: number) =>
     t("common.hours", { value: formatNumber(minuteCount / MINUTES_PER_HOUR) });
-  const buildSlice = (label: string, value: number, tone: Tone): ChartDatum[] =>
+  const buildTonedData = (label: string, value: number, tone: Tone): ChartDatum[] =>
     value > 0 ? [{ label, value, tone, valueLabel: formatNumber(value) }] : [];
   const definePieceChart = (
     field: "composers" | "styles" | "genres",
@@ -116,7 +116,7 @@ export function defineCategoryCharts(
       caption: t("statistics.byStatus"),
       tone: "class",
       data: ASSIGNMENT_STATUSES.flatMap((status) =>
-        buildSlice(
+        buildTonedData(
           t(`repertoire.statuses.${status}`),
           sumCategory(statistics.assignmentStatuses, status),
           STATUS_TONES[status],
@@ -140,17 +140,17 @@ export function defineCategoryCharts(
       data: rank(statistics.instruments),
     },
     {
-      kind: "donut",
+      kind: "ranking",
       title: t("statistics.activityTypes"),
       caption: t("statistics.completed"),
       tone: "class",
       data: ACTIVITY_TYPES.flatMap((type) =>
-        buildSlice(
+        buildTonedData(
           t(`common.activityType.${type}`),
           sumCategory(statistics.activityTypes, type),
           type,
         ),
-      ),
+      ).sort((left, right) => right.value - left.value),
     },
     {
       kind: "ranking",

@@ -19,7 +19,7 @@ function buildColumns({ t }: ReportContext, firstTitle: string): ReportColumn[] 
       t("reports.attended"),
       t("common.attendance.late"),
       t("reports.absences"),
-      t("reports.ofWhichExcused"),
+      t("reports.excused"),
       t("reports.rate"),
     ].map(buildNumberColumn),
   ];

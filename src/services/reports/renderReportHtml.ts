@@ -9,7 +9,7 @@ import {
   type ReportSection,
   type ReportTable,
 } from "./reportDocument";
-import { PAGE_NUMBER_STYLES, REPORT_STYLES } from "./reportStyles";
+import { buildPageFooterStyles, REPORT_STYLES } from "./reportStyles";
 
 // A table up to this size moves to the next page whole, with its headings.
 const MAX_UNBROKEN_ROW_COUNT = 6;
@@ -26,7 +26,7 @@ export function renderReportHtml(
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${escape(title)}</title>
-<style>${REPORT_STYLES}${reports.length === 1 ? PAGE_NUMBER_STYLES : ""}</style>
+<style>${REPORT_STYLES}${reports.length === 1 ? buildPageFooterStyles(title) : ""}</style>
 </head>
 <body>${reports.map(renderReport).join("")}</body>
 </html>`;

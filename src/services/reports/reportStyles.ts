@@ -37,9 +37,18 @@ a { color: ${colors.action}; word-break: break-all; }
 footer { margin-top: 16pt; font-size: 8pt; break-before: avoid; }
 `;
 
-/** Counts through the whole print job, so it suits only a single report. iOS ignores it. */
-export const PAGE_NUMBER_STYLES = `
+/** Writes every character as a hexadecimal escape, which cannot end a CSS string or the element. */
+function escapeCssString(text: string): string {
+  return Array.from(text, (character) => `\\${character.codePointAt(0)?.toString(16)} `).join("");
+}
+
+/** Page numbers run through the whole print job, so this suits only a single report. */
+export const buildPageFooterStyles = (title: string) => `
 @page {
+  @bottom-left {
+    content: "${escapeCssString(title)}";
+    font: 8pt Inter, sans-serif; color: ${colors.textMuted};
+  }
   @bottom-right {
     content: counter(page) " / " counter(pages);
     font: 8pt Inter, sans-serif; color: ${colors.textMuted};
