@@ -6,7 +6,7 @@ import { AppText } from "../text/AppText";
 import type { ChartDatum } from "./chartData";
 
 // Leaves room for the value after the longest bar.
-const MAX_BAR_PERCENT = 72;
+const MAX_BAR_PERCENT = 62;
 
 interface BarRowProps {
   datum: ChartDatum;

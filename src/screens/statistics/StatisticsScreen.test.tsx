@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 
 import type { TestRecords } from "../../../test/support/createTestNotebook";
@@ -25,6 +25,21 @@ test("choosing a group limits the charts and their text alternatives to it", asy
     await screen.findByRole("img", { name: "Attendance. Oct: 83%; Dec: 100%" }),
   ).toBeOnTheScreen();
   expect(screen.getByText("89%")).toBeOnTheScreen();
+});
+
+test.each([
+  [/^Grades/, "2"],
+  [/^Attendance/, "80%"],
+])("the chart %s labels its values in the drawing", async (name, expectedLabel) => {
+  await openStatistics(WORKED_NOTEBOOK);
+  const chart = await screen.findByRole("img", { name });
+
+  fireEvent(chart, "layout", { nativeEvent: { layout: { width: 330 } } });
+
+  // SVG text is a `content` prop, which text queries do not match.
+  await waitFor(() =>
+    expect(screen.UNSAFE_queryAllByProps({ content: expectedLabel }).length).toBeGreaterThan(0),
+  );
 });
 
 test("a chart too narrow for its columns lists its values as rows", async () => {

@@ -1,7 +1,7 @@
+import { compact } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Icon } from "../../components/icons/Icon";
 import { StudentAvatar } from "../../components/icons/StudentAvatar";
 import { ListRow } from "../../components/lists/ListRow";
 import { AppText } from "../../components/text/AppText";
@@ -29,17 +29,14 @@ export function TermGradeRow({ entry, onPress }: { entry: TermGradeEntry; onPres
   return (
     <ListRow
       title={name}
-      subtitle={subtitle}
+      subtitle={compact([subtitle, termGrade.comment]).join("\n")}
       aria-label={`${name}, ${subtitle}, ${t("reports.finalGrade")}: ${gradeLabel}`}
       leading={<StudentAvatar student={student} size="small" />}
       trailing={
-        <View className="flex-row items-center gap-2">
-          {termGrade.comment !== "" && <Icon name="notes" size={18} />}
-          <View className="min-h-10 min-w-14 items-center justify-center rounded-control bg-background px-2">
-            <AppText variant="name" color={termGrade.grade === null ? "textMuted" : "text"}>
-              {formatGrade(termGrade.grade)}
-            </AppText>
-          </View>
+        <View className="min-h-10 min-w-14 items-center justify-center rounded-control bg-background px-2">
+          <AppText variant="name" color={termGrade.grade === null ? "textMuted" : "text"}>
+            {formatGrade(termGrade.grade)}
+          </AppText>
         </View>
       }
       onPress={onPress}
