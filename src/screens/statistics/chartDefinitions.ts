@@ -3,7 +3,7 @@ import type { TFunction } from "i18next";
 
 import type { ChartDatum, ChartProps } from "../../components/charts/chartData";
 import { ACTIVITY_TYPES } from "../../models/activity";
-import { ASSIGNMENT_STATUSES, type AssignmentStatus } from "../../models/assignment";
+import { ASSIGNMENT_STATUSES } from "../../models/assignment";
 import type { GradeScale } from "../../models/course";
 import { calculateAttendanceRate } from "../../models/results";
 import {
@@ -17,6 +17,7 @@ import {
 } from "../../models/statistics";
 import type { Tone } from "../../theme/tones";
 import type { Formatter } from "../../translations/formatter";
+import { STATUS_TONES } from "../repertoire/assignments/StatusBadge";
 
 export interface ChartDefinition extends ChartProps {
   kind: "columns" | "line" | "ranking" | "donut";
@@ -25,13 +26,6 @@ export interface ChartDefinition extends ChartProps {
 }
 
 const MINUTES_PER_HOUR = 60;
-
-const STATUS_TONES: Record<AssignmentStatus, Tone> = {
-  learning: "warning",
-  ready: "success",
-  performed: "class",
-  dropped: "neutral",
-};
 
 function toChartData(
   totals: CategoryTotal[],

@@ -4,7 +4,7 @@ import { Badge } from "../../../components/chips/Badge";
 import type { AssignmentStatus } from "../../../models/assignment";
 import type { Tone } from "../../../theme/tones";
 
-const STATUS_TONES = {
+export const STATUS_TONES = {
   learning: "warning",
   ready: "success",
   performed: "class",
