@@ -10,6 +10,8 @@ export const sharedItemSchema = z.object({
   id: idSchema,
   courseId: idSchema,
   studentId: idSchema,
+  /** The code that the item was sent with, whose key encrypts the reply. */
+  shareCodeId: idSchema.optional(),
   kind: z.enum(SHARED_ITEM_KINDS),
   receivedAt: timestampSchema,
   payload: z.object({
@@ -22,3 +24,9 @@ export const sharedItemSchema = z.object({
   read: z.boolean(),
 });
 export type SharedItem = z.infer<typeof sharedItemSchema>;
+
+/** Keeps an encrypted reply under the server's size limit in any script. */
+export const MAX_REPLY_LENGTH = 4_000;
+
+/** `rejected`: the server no longer has the question. */
+export type ReplyStatus = "pending" | "sent" | "rejected";
