@@ -107,9 +107,9 @@ export async function deleteStudents(
   await writeChanges(transaction, changes);
 }
 
-async function selectShareCodeRevocations(
+export async function selectShareCodeRevocations(
   reader: SqlReader,
-  students: Student[],
+  students: Pick<Student, "personId">[],
 ): Promise<RecordChange[]> {
   const shareCodes = await selectRecordsWhere(
     reader,

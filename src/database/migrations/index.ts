@@ -1,6 +1,7 @@
 import { createRecordTables } from "./001-records";
 import { createCalendarEventTable } from "./002-calendar-events";
 import { createSyncTables } from "./003-sync";
+import { createInboxTables } from "./004-inbox";
 
 /** Migration N moves a database to `user_version` N. A released migration never changes. */
-export const MIGRATIONS = [createRecordTables, createCalendarEventTable, createSyncTables];
+export const MIGRATIONS = [createRecordTables, createCalendarEventTable, createSyncTables, createInboxTables];

@@ -54,6 +54,15 @@ export function createApiClient({ apiUrl, token, signal }: ApiClientOptions) {
     pushRecords: (data: ApiSchemas["PushRequest"]) =>
       send<ApiSchemas["PushResponse"]>("POST", "/sync", { data }),
 
+    listShareCodes: () => send<ApiSchemas["ShareCodeList"]>("GET", "/share-codes"),
+    registerShareCode: (data: ApiSchemas["ShareCodeRequest"]) =>
+      send("POST", "/share-codes", { data }),
+    revokeShareCode: (codeHash: string) => send("DELETE", `/share-codes/${codeHash}`),
+    pullInbox: (since: string | null) =>
+      send<ApiSchemas["InboxResponse"]>("GET", "/inbox", { params: { since } }),
+    sendReply: (itemId: string, data: ApiSchemas["ReplyRequest"]) =>
+      send("POST", `/inbox/${itemId}/reply`, { data }),
+
     listMedia: () => send<ApiSchemas["MediaList"]>("GET", "/media"),
     deleteMedia: (mediaId: string) => send("DELETE", `/media/${mediaId}`),
     /** For `FileTransfer`, which streams a file where axios would hold it in memory. */

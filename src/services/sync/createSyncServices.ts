@@ -3,6 +3,7 @@ import type { Services } from "../../interfaces/Services";
 import { Account } from "../account/Account";
 import { SignIn } from "../account/SignIn";
 import { RecoveryKeyStore } from "../crypto/RecoveryKeyStore";
+import { createInboxStep } from "../inbox/createInboxStep";
 import { MediaService } from "../media/MediaService";
 import { SyncEngine } from "./SyncEngine";
 import { SyncScheduler } from "./SyncScheduler";
@@ -18,7 +19,7 @@ export async function createSyncServices(notebook: Notebook, services: SyncPlatf
   const recoveryKeys = new RecoveryKeyStore(services.secrets);
   const account = new Account(notebook, recoveryKeys, services);
   const media = new MediaService(notebook, account, services);
-  const steps: SyncStep[] = [media];
+  const steps: SyncStep[] = [media, createInboxStep(services.createCipher)];
   const engine = new SyncEngine(notebook, account, steps);
   const signIn = new SignIn({ notebook, account, engine, steps, recoveryKeys, services });
   const scheduler = new SyncScheduler(engine, notebook, services.connectivity);

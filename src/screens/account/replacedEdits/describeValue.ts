@@ -26,6 +26,7 @@ export const HIDDEN_FIELDS = [
   "termId",
   "kind",
   "receivedAt",
+  "shareCodeId",
   "validFrom",
 ];
 
