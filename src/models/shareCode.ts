@@ -49,3 +49,11 @@ export function getShareCodeStatus(
 export function isRevokedStatus(status: ShareCodeStatus): boolean {
   return status === "revoking" || status === "revoked";
 }
+
+const STATUS_PRECEDENCE = ["taken", "registering", "active", "revoking"] as const;
+
+/** Summarizes the codes of one person. */
+export function getOverallStatus(codes: { status: ShareCodeStatus }[]): ShareCodeStatus {
+  const statuses = codes.map(({ status }) => status);
+  return STATUS_PRECEDENCE.find((status) => statuses.includes(status)) ?? "revoked";
+}

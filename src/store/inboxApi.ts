@@ -2,6 +2,7 @@ import { saveReply, saveReplyDraft, selectReplyDraft } from "../database/inbox/r
 import {
   createShareCode,
   revokeShareCodes,
+  selectShareCodeHolder,
   selectShareCodeHolders,
   selectShareCodes,
 } from "../database/inbox/shareCodes";
@@ -16,6 +17,7 @@ import {
 import { defineMutation, defineQuery, notebookApi } from "./notebookApi";
 
 const ITEM_TOPICS = ["sharedItem", "student"] as const;
+const HOLDER_TOPICS = ["shareCode", "student", "course"] as const;
 
 export const inboxApi = notebookApi.injectEndpoints({
   endpoints: (build) => ({
@@ -28,9 +30,8 @@ export const inboxApi = notebookApi.injectEndpoints({
     getShareCodes: build.query(
       defineQuery((reader, personId: string) => selectShareCodes(reader, personId), ["shareCode"]),
     ),
-    getShareCodeHolders: build.query(
-      defineQuery((reader) => selectShareCodeHolders(reader), ["shareCode", "student", "course"]),
-    ),
+    getShareCodeHolders: build.query(defineQuery((reader) => selectShareCodeHolders(reader), HOLDER_TOPICS)),
+    getShareCodeHolder: build.query(defineQuery(selectShareCodeHolder, HOLDER_TOPICS)),
     setItemsRead: build.mutation(defineMutation(setItemsRead)),
     markAllItemsRead: build.mutation(defineMutation(markAllItemsRead)),
     saveReply: build.mutation(defineMutation(saveReply)),
@@ -48,6 +49,7 @@ export const {
   useGetReplyDraftQuery,
   useGetShareCodesQuery,
   useGetShareCodeHoldersQuery,
+  useGetShareCodeHolderQuery,
   useSetItemsReadMutation,
   useMarkAllItemsReadMutation,
   useSaveReplyMutation,

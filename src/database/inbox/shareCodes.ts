@@ -1,3 +1,5 @@
+import { groupBy } from "es-toolkit";
+
 import type { SqlReader } from "../../interfaces/SqlConnection";
 import { createRecord, type RecordChange, updateRecord } from "../../models/recordChange";
 import {
@@ -46,28 +48,35 @@ export async function selectShareCodes(
 
 /** Returns everyone who has or had a code. */
 export async function selectShareCodeHolders(reader: SqlReader): Promise<ShareCodeHolder[]> {
-  const holders = new Map<string, ShareCodeHolder>();
-  for (const code of await selectShareCodes(reader)) {
-    const { personId } = code;
-    const codes = [...(holders.get(personId)?.codes ?? []), code];
-    holders.set(personId, { personId, student: null, isInActiveCourse: false, codes });
-  }
-  if (holders.size === 0) return [];
+  const codesByPersonId = groupBy(await selectShareCodes(reader), ({ personId }) => personId);
+  return selectHolders(reader, codesByPersonId);
+}
 
-  const activeCourse = await selectActiveCourse(reader);
+/** Null if `personId` has neither a student record nor a code. */
+export async function selectShareCodeHolder(reader: SqlReader, personId: string) {
+  const holders = await selectHolders(reader, {
+    [personId]: await selectShareCodes(reader, personId),
+  });
+  return holders.find(({ student, codes }) => student || codes.length > 0) ?? null;
+}
+
+async function selectHolders(
+  reader: SqlReader,
+  codesByPersonId: Record<string, ShareCodeEntry[]>,
+): Promise<ShareCodeHolder[]> {
+  const activeCourseId = (await selectActiveCourse(reader))?.id ?? null;
+  // A person's last row wins in the map, so the active course sorts last.
   const students = await selectRecordsWhere(
     reader,
     "student",
-    "data ->> 'personId' IN (SELECT value FROM json_each(?)) ORDER BY updated_at",
-    [JSON.stringify([...holders.keys()])],
+    "data ->> 'personId' IN (SELECT value FROM json_each(?)) ORDER BY course_id IS ?, updated_at",
+    [JSON.stringify(Object.keys(codesByPersonId)), activeCourseId],
   );
-  for (const student of students) {
-    const holder = holders.get(student.personId);
-    if (!holder || holder.isInActiveCourse) continue;
-    holder.student = student;
-    holder.isInActiveCourse = student.courseId === activeCourse?.id;
-  }
-  return [...holders.values()];
+  const studentsByPersonId = new Map(students.map((student) => [student.personId, student]));
+  return Object.entries(codesByPersonId).map(([personId, codes]) => {
+    const student = studentsByPersonId.get(personId) ?? null;
+    return { personId, student, isInActiveCourse: student?.courseId === activeCourseId, codes };
+  });
 }
 
 export async function revokeShareCodes(transaction: Transaction, personId: string): Promise<void> {
