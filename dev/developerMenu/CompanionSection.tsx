@@ -53,7 +53,14 @@ export function CompanionSection() {
     <Section title="Companion app">
       {shareCode ? (
         <CardList>
-          <SelectRow title="Code" options={options} value={shareCode} onChange={setSelectedCode} />
+          <SelectRow
+            icon="qr-code-2"
+            tone="recital"
+            title="Code"
+            options={options}
+            value={shareCode}
+            onChange={setSelectedCode}
+          />
           {SHARED_ITEM_KINDS.map((kind) => (
             <ListRow
               key={kind}

@@ -1,5 +1,6 @@
 import type { StandIns } from "../standIns/createStandIns";
 import { BiometricsSection } from "./BiometricsSection";
+import { CompanionSection } from "./CompanionSection";
 import { NotebookSection } from "./NotebookSection";
 import { PermissionSection } from "./PermissionSection";
 import { ScoreReaderSection } from "./ScoreReaderSection";
@@ -8,6 +9,7 @@ export function DeveloperMenu({ standIns }: { standIns: StandIns | null }) {
   return (
     <>
       <NotebookSection />
+      <CompanionSection />
       {standIns && (
         <>
           <BiometricsSection biometrics={standIns.biometrics} />

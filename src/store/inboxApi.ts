@@ -30,7 +30,9 @@ export const inboxApi = notebookApi.injectEndpoints({
     getShareCodes: build.query(
       defineQuery((reader, personId: string) => selectShareCodes(reader, personId), ["shareCode"]),
     ),
-    getShareCodeHolders: build.query(defineQuery((reader) => selectShareCodeHolders(reader), HOLDER_TOPICS)),
+    getShareCodeHolders: build.query(
+      defineQuery((reader) => selectShareCodeHolders(reader), HOLDER_TOPICS),
+    ),
     getShareCodeHolder: build.query(defineQuery(selectShareCodeHolder, HOLDER_TOPICS)),
     setItemsRead: build.mutation(defineMutation(setItemsRead)),
     markAllItemsRead: build.mutation(defineMutation(markAllItemsRead)),

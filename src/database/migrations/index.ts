@@ -4,4 +4,9 @@ import { createSyncTables } from "./003-sync";
 import { createInboxTables } from "./004-inbox";
 
 /** Migration N moves a database to `user_version` N. A released migration never changes. */
-export const MIGRATIONS = [createRecordTables, createCalendarEventTable, createSyncTables, createInboxTables];
+export const MIGRATIONS = [
+  createRecordTables,
+  createCalendarEventTable,
+  createSyncTables,
+  createInboxTables,
+];

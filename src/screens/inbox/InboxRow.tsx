@@ -1,4 +1,3 @@
-import { clsx } from "clsx";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
@@ -20,12 +19,10 @@ interface InboxRowProps {
   timeLabel?: string;
   /** Replaces the student's name and avatar, where the screen already shows them. */
   title?: string;
-  /** Marks the row whose detail is open beside the list. */
-  isHighlighted?: boolean;
   onPress: () => void;
 }
 
-export function InboxRow({ entry, timeLabel, title, isHighlighted, onPress }: InboxRowProps) {
+export function InboxRow({ entry, timeLabel, title, onPress }: InboxRowProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { item, student, replyStatus } = entry;
@@ -45,10 +42,7 @@ export function InboxRow({ entry, timeLabel, title, isHighlighted, onPress }: In
         replyStatus && t(`inbox.replyStatus.${replyStatus}`),
       )}
       onPress={() => onPress()}
-      className={clsx(
-        "flex-row gap-3 px-3.5 py-3 active:bg-surface-muted web:-outline-offset-2",
-        isHighlighted && "bg-action-muted",
-      )}
+      className="flex-row gap-3 px-3.5 py-3 active:bg-surface-muted web:-outline-offset-2"
     >
       {title ? <IconTile {...kindStyle} /> : <StudentAvatar student={student} />}
       <View className="flex-1 gap-0.5">

@@ -8,6 +8,7 @@ import { Section } from "../../components/lists/Section";
 import { useCourse } from "../../hooks/useCourse";
 import { useServices } from "../../hooks/useServices";
 import { useSyncSummary } from "../account/useSyncSummary";
+import { UnreadBadge } from "../inbox/UnreadBadge";
 
 export function MoreScreen() {
   const { t } = useTranslation();
@@ -24,6 +25,7 @@ export function MoreScreen() {
             icon="inbox"
             tone="tutoring"
             title={t("more.inbox")}
+            trailing={<UnreadBadge />}
             onPress={() => navigation.navigate("Inbox")}
           />
           <MenuRow

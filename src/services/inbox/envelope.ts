@@ -33,7 +33,10 @@ export async function encryptEnvelope(context: EnvelopeContext, content: unknown
 }
 
 /** Rejects if the format version, the key, `purpose` or `itemId` does not match. */
-export async function decryptEnvelope(context: EnvelopeContext, envelope: string): Promise<unknown> {
+export async function decryptEnvelope(
+  context: EnvelopeContext,
+  envelope: string,
+): Promise<unknown> {
   const bytes = base64.decode(envelope);
   assertFormatVersion(bytes[0]);
   const plaintext = await context.cipher.decrypt(bytes.slice(1), buildAuthenticatedData(context));

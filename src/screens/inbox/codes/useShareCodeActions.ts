@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { showSaveError } from "../../../components/feedback/showSaveError";
 import { useConfirm } from "../../../hooks/useConfirm";
+import { useServices } from "../../../hooks/useServices";
 import { useSyncServices } from "../../../hooks/useSync";
 import { useCreateShareCodeMutation, useRevokeShareCodesMutation } from "../../../store/inboxApi";
 
@@ -9,10 +10,14 @@ import { useCreateShareCodeMutation, useRevokeShareCodesMutation } from "../../.
 export function useShareCodeActions(personId: string) {
   const { t } = useTranslation();
   const confirm = useConfirm();
+  const { connectivity } = useServices();
   const { engine } = useSyncServices();
   const [createShareCode, { isLoading: isCreating }] = useCreateShareCodeMutation();
   const [revokeShareCodes] = useRevokeShareCodesMutation();
-  const startSync = () => void engine.sync();
+
+  function startSync() {
+    if (connectivity.isOnline()) void engine.sync();
+  }
 
   const createCode = () => createShareCode(personId).unwrap().then(startSync, showSaveError);
 
@@ -20,7 +25,7 @@ export function useShareCodeActions(personId: string) {
     const isConfirmed = await confirm({
       title: t("inbox.codes.replaceTitle"),
       message: t("inbox.codes.replaceMessage"),
-      confirmLabel: t("inbox.codes.replace"),
+      confirmLabel: t("inbox.codes.confirmReplace"),
     });
     if (isConfirmed) await createCode();
   }
@@ -29,7 +34,7 @@ export function useShareCodeActions(personId: string) {
     const isConfirmed = await confirm({
       title: t("inbox.codes.revokeTitle"),
       message: t("inbox.codes.revokeMessage"),
-      confirmLabel: t("inbox.codes.revoke"),
+      confirmLabel: t("inbox.codes.confirmRevoke"),
       isDestructive: true,
     });
     if (isConfirmed) await revokeShareCodes(personId).unwrap().then(startSync, showSaveError);

@@ -29,6 +29,7 @@ export function WeeklyMinutesSection({ sessions }: { sessions: SharedItem[] }) {
   const lastDate = addDaysToDate(latestDate, -pageIndex * WEEK_COUNT * 7);
   const weeks = sumMinutesByWeek(sessions, { lastDate, weekCount: WEEK_COUNT, firstWeekday });
   const startDate = weeks[0]?.startDate ?? lastDate;
+  const totalMinutes = sumBy(weeks, ({ minutes }) => minutes);
   const title = t("inbox.sessions.minutesPerWeek");
 
   return (
@@ -36,9 +37,7 @@ export function WeeklyMinutesSection({ sessions }: { sessions: SharedItem[] }) {
       <Card className="gap-2">
         <View className="flex-row items-center">
           <View accessible className="flex-1">
-            <AppText variant="figure">
-              {formatDuration(sumBy(weeks, ({ minutes }) => minutes))}
-            </AppText>
+            <AppText variant="figure">{formatDuration(totalMinutes)}</AppText>
             <AppText variant="caption">
               {formatDateRange({ startDate, endDate: weeks.at(-1)?.endDate ?? lastDate }, "short")}
             </AppText>
@@ -56,16 +55,22 @@ export function WeeklyMinutesSection({ sessions }: { sessions: SharedItem[] }) {
             onPress={() => setPageIndex(pageIndex - 1)}
           />
         </View>
-        <SeriesChart
-          plot="ColumnPlot"
-          title={title}
-          tone="class"
-          data={weeks.map((week) => ({
-            label: formatDate(week.startDate, "short"),
-            value: week.minutes,
-            valueLabel: formatNumber(week.minutes),
-          }))}
-        />
+        {totalMinutes === 0 ? (
+          <AppText color="textMuted" className="py-16 text-center">
+            {t("inbox.sessions.noneInWeeks")}
+          </AppText>
+        ) : (
+          <SeriesChart
+            plot="ColumnPlot"
+            title={title}
+            tone="class"
+            data={weeks.map((week) => ({
+              label: formatDate(week.startDate, "short"),
+              value: week.minutes,
+              valueLabel: formatNumber(week.minutes),
+            }))}
+          />
+        )}
       </Card>
     </Section>
   );

@@ -1,4 +1,5 @@
 import type { Student } from "../../../models/student";
+import { SharedSessionsTab } from "../../inbox/sessions/SharedSessionsTab";
 import { StudentRepertoireTab } from "../../repertoire/assignments/StudentRepertoireTab";
 import { ActivitiesTab } from "./ActivitiesTab";
 import { ContactsTab } from "./ContactsTab";
@@ -16,4 +17,5 @@ export const STUDENT_TABS = [
   { id: "activities", labelKey: "students.tabs.activities", Content: ActivitiesTab },
   { id: "tutoring", labelKey: "students.tabs.tutoring", Content: TutoringTab },
   { id: "contacts", labelKey: "students.tabs.contacts", Content: ContactsTab },
+  { id: "shared", labelKey: "inbox.sessions.title", Content: SharedSessionsTab },
 ] as const satisfies SubTab<{ student: Student }>[];
