@@ -10,6 +10,8 @@ import type { AgendaItem } from "../../models/occurrences";
 import { getFullName } from "../../models/studentName";
 import { joinDetails } from "../../translations/joinDetails";
 import { ActivityRow } from "../activities/ActivityRow";
+import { getReceivedDateTime } from "../inbox/describeItem";
+import { InboxRow } from "../inbox/InboxRow";
 import type { HomeRowData } from "./homeRows";
 
 interface HomeRowProps {
@@ -45,6 +47,24 @@ export function HomeRow({ row, now, onCompleted }: HomeRowProps) {
         />
       );
     }
+    case "inboxEntry": {
+      const { item } = row.entry;
+      return (
+        <InboxRow
+          entry={row.entry}
+          timeLabel={formatRelativeDay(getReceivedDateTime(item), getDatePart(now), "short")}
+          onPress={() => navigation.navigate("InboxItem", { itemId: item.id })}
+        />
+      );
+    }
+    case "openInbox":
+      return (
+        <ActionRow
+          icon="inbox"
+          label={t("inbox.open")}
+          onPress={() => navigation.navigate("Inbox")}
+        />
+      );
     case "showAll":
       return (
         <ActionRow

@@ -2,6 +2,7 @@ import { sortBy, uniqBy } from "es-toolkit";
 
 import type { SubjectAssessment } from "../../database/assessments";
 import type { UpcomingAssessments } from "../../database/homeAgenda";
+import type { InboxEntry } from "../../database/inbox/sharedItems";
 import { type ActivityEntry, getCompletionWindow } from "../../models/activityEntry";
 import { getDatePart, isDateInRange } from "../../models/dates";
 import type { AgendaItem } from "../../models/occurrences";
@@ -9,6 +10,8 @@ import type { AgendaItem } from "../../models/occurrences";
 export type HomeRowData = { key: string } & (
   | { kind: "activity"; entry: ActivityEntry; layout: "time" | "date" }
   | { kind: "subjectAssessment"; assessment: SubjectAssessment }
+  | { kind: "inboxEntry"; entry: InboxEntry }
+  | { kind: "openInbox" }
   | { kind: "showAll"; totalCount: number; onPress: () => void }
 );
 
