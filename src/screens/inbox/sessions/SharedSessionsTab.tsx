@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import { PagedCardList } from "../../../components/lists/PagedCardList";
 import { Section } from "../../../components/lists/Section";
 import { QueryContent } from "../../../components/states/QueryContent";
 import { useCourse } from "../../../hooks/useCourse";
@@ -9,7 +10,6 @@ import { useToday } from "../../../hooks/useNow";
 import { listSessions } from "../../../models/practiceTime";
 import type { Student } from "../../../models/student";
 import { useGetStudentInboxEntriesQuery } from "../../../store/inboxApi";
-import { PagedCardList } from "../../repertoire/detail/PagedCardList";
 import { InboxRow } from "../InboxRow";
 import { PieceMinutesSection } from "./PieceMinutesSection";
 import { StudentShareCode } from "./StudentShareCode";
