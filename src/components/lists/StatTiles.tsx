@@ -16,7 +16,8 @@ export function StatTiles({ stats }: { stats: readonly { label: string; value: s
             fontScale > MAX_THREE_COLUMN_FONT_SCALE ? "grow basis-[45%]" : "grow basis-[30%]"
           }
         >
-          <View accessible className="-my-0.5">
+          {/* A German label needs the end padding in three columns on a 360-point screen. */}
+          <View accessible className="-my-0.5 -mr-2.5">
             <AppText variant="figure">{value}</AppText>
             <AppText variant="caption">{label}</AppText>
           </View>

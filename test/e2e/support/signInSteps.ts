@@ -33,7 +33,7 @@ export async function enterRecoveryKey(app: AppDriver, key: string = TEST_RECOVE
 /** Launches a fresh install and signs in to the account that `createRemoteDevice` made. */
 export async function signInFreshInstall(app: AppDriver, server: TestServer) {
   await app.open({ apiUrl: server.url });
-  await app.press("I already have a notebook");
+  await app.press(app.t("account.haveNotebook"));
   await enterEmailAndCode(app, server);
   await enterRecoveryKey(app);
 }
