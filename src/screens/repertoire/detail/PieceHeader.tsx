@@ -17,7 +17,7 @@ export function PieceHeader({ piece }: { piece: Piece }) {
       {attributes.length > 0 && (
         <Card className="flex-row flex-wrap gap-y-2.5">
           {attributes.map((name) => (
-            <View key={name} accessible className="w-1/2 pr-2">
+            <View key={name} accessible className="min-w-[50%] max-w-full pr-2">
               <AppText variant="caption">{t(`repertoire.fields.${name}`)}</AppText>
               <AppText weight="medium">
                 {describeAttributeValue(t, name, getAttributeValue(piece, name))}
