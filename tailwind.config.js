@@ -11,7 +11,7 @@ const tokenColors = Object.fromEntries(
 module.exports = {
   content: {
     relative: true,
-    files: ["./src/**/*.{ts,tsx}", "./dev/**/*.tsx", "!./dev/node_modules"],
+    files: ["./src/**/*.{ts,tsx}"],
   },
   presets: [require("nativewind/preset")],
   darkMode: "class",
@@ -27,7 +27,7 @@ module.exports = {
         display: ["Fraunces_600SemiBold", "serif"],
       },
       borderRadius: { card: "16px", button: "14px", control: "12px" },
-      maxWidth: { form: "640px" },
+      maxWidth: { form: "640px", page: "1200px" },
     },
   },
 };

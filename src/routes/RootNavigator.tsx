@@ -8,14 +8,17 @@ import { useReducedMotion } from "react-native-reanimated";
 import { ErrorFallback } from "../components/states/ErrorFallback";
 import { useOpenCourse } from "../hooks/useOpenCourse";
 import { useThemeColors } from "../hooks/useThemeColors";
+import { useWindowLayout } from "../hooks/useWindowLayout";
 import { CourseProvider } from "../provider/CourseProvider";
 import { SyncAlerts } from "../screens/account/SyncAlerts";
 import { OnboardingScreen } from "../screens/onboarding/OnboardingScreen";
 import { LINKING } from "./linking";
 import { navigationRef } from "./navigationRef";
 import { FEATURE_ROUTES, type RootStackParamList } from "./rootRoutes";
+import { RouteContent } from "./RouteContent";
 import { FORM_OPTIONS, REDUCED_MOTION_OPTIONS, SCREEN_OPTIONS } from "./stackOptions";
 import { TabNavigator } from "./TabNavigator";
+import { WindowLayout } from "./WindowLayout";
 
 const Stack = createStackNavigator<RootStackParamList>();
 
@@ -23,6 +26,7 @@ export function RootNavigator() {
   const { t } = useTranslation();
   const colors = useThemeColors();
   const isMotionReduced = useReducedMotion();
+  const { isWide } = useWindowLayout();
   const course = useOpenCourse();
 
   const theme = useMemo<Theme>(
@@ -51,12 +55,13 @@ export function RootNavigator() {
       >
         <Stack.Navigator
           screenOptions={SCREEN_OPTIONS}
-          screenLayout={({ children }) => (
+          layout={({ state, children }) => <WindowLayout state={state}>{children}</WindowLayout>}
+          screenLayout={({ route, children }) => (
             <ErrorBoundary
               FallbackComponent={ErrorFallback}
               onReset={() => navigationRef.resetRoot({ routes: [{ name: firstRouteName }] })}
             >
-              {children}
+              <RouteContent name={route.name}>{children}</RouteContent>
             </ErrorBoundary>
           )}
         >
@@ -77,7 +82,8 @@ export function RootNavigator() {
                 navigationKey={firstRouteName}
                 options={{
                   ...(route.isForm && FORM_OPTIONS),
-                  ...(isMotionReduced && REDUCED_MOTION_OPTIONS),
+                  // On a wide window the stack changes its width as the list pane comes and goes.
+                  ...((isMotionReduced || isWide) && REDUCED_MOTION_OPTIONS),
                 }}
               />
             ))}

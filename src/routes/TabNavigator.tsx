@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
+import { useServices } from "../hooks/useServices";
 import { useWindowLayout } from "../hooks/useWindowLayout";
 import { CalendarScreen } from "../screens/calendar/CalendarScreen";
 import { useRevokedCalendarToast } from "../screens/calendar/useRevokedCalendarToast";
@@ -9,7 +10,9 @@ import { MoreScreen } from "../screens/more/MoreScreen";
 import { useReminderTaps } from "../screens/reminders/useReminderTaps";
 import { RepertoireScreen } from "../screens/repertoire/RepertoireScreen";
 import { StudentsScreen } from "../screens/students/StudentsScreen";
-import { TabBar, type TabName } from "./TabBar";
+import { RouteContent } from "./RouteContent";
+import { TabBar } from "./TabBar";
+import type { TabName } from "./tabs";
 
 export type TabParamList = Record<TabName, undefined>;
 
@@ -17,13 +20,19 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
   const { isWide } = useWindowLayout();
+  const isDesktop = useServices().appInfo.formFactor === "desktop";
   useReminderTaps();
   useRevokedCalendarToast();
 
   return (
     <Tab.Navigator
-      tabBar={(tabBarProps) => <TabBar {...tabBarProps} isSidebar={isWide} />}
-      screenOptions={{ headerShown: false, tabBarPosition: isWide ? "left" : "bottom" }}
+      // A browser's Back button retraces every step; Android's returns to the first tab.
+      backBehavior={isDesktop ? "fullHistory" : "firstRoute"}
+      tabBar={(tabBarProps) => !isWide && <TabBar {...tabBarProps} />}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => (
+        <RouteContent name={route.name}>{children}</RouteContent>
+      )}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Students" component={StudentsScreen} />

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { type ReactNode, useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -8,6 +8,7 @@ import { TextButton } from "../buttons/TextButton";
 import { ArchiveBanner } from "../feedback/ArchiveBanner";
 import { OfflineBanner } from "../feedback/OfflineBanner";
 import { HeaderBar } from "./HeaderBar";
+import { IsDetailPaneContext, ListPaneContext } from "./paneContexts";
 import { Screen } from "./Screen";
 import { ScrollContent } from "./ScrollContent";
 
@@ -40,13 +41,16 @@ export function DetailScreen({
 }: DetailScreenProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const listPane = useContext(ListPaneContext);
+  const isDetailPane = useContext(IsDetailPaneContext);
+  const goBack = listPane?.closeList ?? navigation.goBack;
   return (
     <Screen>
-      <OfflineBanner />
+      {!isDetailPane && <OfflineBanner />}
       <ArchiveBanner />
       <HeaderBar
         title={title}
-        leading={<BackButton onPress={navigation.goBack} />}
+        leading={!isDetailPane && <BackButton onPress={goBack} />}
         trailing={
           <>
             {actions}

@@ -1,6 +1,8 @@
+import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { useWindowLayout } from "../../hooks/useWindowLayout";
 import { OfflineBanner } from "../feedback/OfflineBanner";
 import { AppText } from "../text/AppText";
 import { PullToSync } from "./PullToSync";
@@ -27,10 +29,12 @@ export function TabScreen({
   isScrollable = true,
   children,
 }: TabScreenProps) {
+  const { isWide } = useWindowLayout();
+
   return (
     <Screen isInTabs>
       <OfflineBanner />
-      <View className="flex-row items-center gap-2 pb-2 pl-5 pr-5 pt-2">
+      <View className={clsx("flex-row items-center gap-2 px-5 pb-2", isWide ? "pt-5" : "pt-2")}>
         <View className="flex-1">
           {eyebrow ? <AppText variant="caption">{eyebrow}</AppText> : null}
           <AppText role="heading" variant="screenTitle">

@@ -19,8 +19,6 @@ export interface ListRowProps {
   onPress?: () => void;
   onLongPress?: () => void;
   hasChevron?: boolean;
-  /** Marks the row whose detail is open beside the list. */
-  isHighlighted?: boolean;
   isDisabled?: boolean;
   role?: "button" | "link" | "radio" | "checkbox" | "switch";
   "aria-checked"?: boolean;
@@ -40,7 +38,6 @@ export function ListRow({
   onPress,
   onLongPress,
   hasChevron = false,
-  isHighlighted = false,
   isDisabled = false,
   role = "button",
   ...accessibilityProps
@@ -70,12 +67,7 @@ export function ListRow({
       {hasChevron && <Icon name="chevron-right" />}
     </>
   );
-  const className = clsx(
-    ROW_CLASS_NAME,
-    actions && "flex-1",
-    isDisabled && "opacity-40",
-    isHighlighted && "bg-action-muted",
-  );
+  const className = clsx(ROW_CLASS_NAME, actions && "flex-1", isDisabled && "opacity-40");
   const row = onPress ? (
     <Pressable
       role={role}

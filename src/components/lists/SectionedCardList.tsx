@@ -3,6 +3,7 @@ import { clsx } from "clsx";
 import { useEffect, useContext, useMemo, useRef, type ReactElement } from "react";
 import { View } from "react-native";
 
+import { ListPaneContext } from "../layout/paneContexts";
 import { RefreshControlContext } from "../layout/refreshControlContext";
 import { Divider } from "./Divider";
 import { SectionHeader } from "./SectionHeader";
@@ -62,6 +63,7 @@ export function SectionedCardList<Item>({
   scrollResetKey,
 }: SectionedCardListProps<Item>) {
   const refreshControl = useContext(RefreshControlContext);
+  const selectedId = useContext(ListPaneContext)?.selectedId;
   const entries = useMemo(() => flattenSections(sections, getItemKey), [sections, getItemKey]);
   const listRef = useRef<FlashListRef<ListEntry<Item>>>(null);
 
@@ -75,7 +77,8 @@ export function SectionedCardList<Item>({
     return (
       <View
         className={clsx(
-          "overflow-hidden bg-surface",
+          "overflow-hidden",
+          getItemKey(entry.item) === selectedId ? "bg-action-muted" : "bg-surface",
           entry.isFirst && "rounded-t-card",
           entry.isLast && "mb-2 rounded-b-card",
         )}

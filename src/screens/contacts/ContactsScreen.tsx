@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -8,15 +9,15 @@ import { SectionedCardList } from "../../components/lists/SectionedCardList";
 import { EmptyState } from "../../components/states/EmptyState";
 import { NoResultsState } from "../../components/states/NoResultsState";
 import { QueryContent } from "../../components/states/QueryContent";
-import type { ScreenProps } from "../../interfaces/ScreenProps";
 import { type Contact, CONTACT_ROLES } from "../../models/contact";
 import { createSearchMatcher, normalizeSearchText } from "../../models/search";
 import { useRoster } from "../students/useRoster";
 import { ContactRow } from "./ContactRow";
 import { useSortedContacts } from "./useSortedContacts";
 
-export function ContactsScreen({ navigation }: ScreenProps<"Contacts">) {
+export function ContactsScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const query = useSortedContacts();
   const courseStudentIds = new Set(useRoster().roster.students.map((student) => student.id));
   const [searchText, setSearchText] = useState("");

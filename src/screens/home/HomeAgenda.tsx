@@ -4,9 +4,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Banner } from "../../components/feedback/Banner";
+import { Card } from "../../components/lists/Card";
+import { Section } from "../../components/lists/Section";
 import { SectionedCardList } from "../../components/lists/SectionedCardList";
+import { AppText } from "../../components/text/AppText";
 import { useCourse } from "../../hooks/useCourse";
 import { useNow } from "../../hooks/useNow";
+import { useWindowLayout } from "../../hooks/useWindowLayout";
 import type { ActivityEntry } from "../../models/activityEntry";
 import { countCompletedItems, findCurrentItem, listOpenItems } from "../../models/homeAgenda";
 import { useGetUncompletedItemsQuery, useGetUpcomingAssessmentsQuery } from "../../store/homeApi";
@@ -37,6 +41,7 @@ export function HomeAgenda({ today, todayEntries }: HomeAgendaProps) {
   const { t } = useTranslation();
   const courseId = useCourse().id;
   const now = useNow();
+  const { isSplit } = useWindowLayout();
   const queryOptions = { skip: !useIsFocused() };
   const uncompletedQuery = useGetUncompletedItemsQuery({ courseId, today }, queryOptions);
   const assessmentsQuery = useGetUpcomingAssessmentsQuery({ courseId, today }, queryOptions);
@@ -96,29 +101,50 @@ export function HomeAgenda({ today, todayEntries }: HomeAgendaProps) {
     },
   ];
 
+  const header = (
+    <View className="gap-3 pb-2 pt-1">
+      <SyncNotices />
+      {currentEntry ? (
+        <CurrentActivityCard entry={currentEntry} now={now} onCompleted={retainItem} />
+      ) : (
+        <FreeTimeCard today={today} hadActivities={counts.totalCount > 0} />
+      )}
+      <SignInOffer />
+      {failedQuery && (
+        <Banner
+          tone="danger"
+          message={t("common.loadFailed")}
+          action={{ label: t("common.retry"), onPress: () => void failedQuery.refetch() }}
+        />
+      )}
+    </View>
+  );
+  const listProps = {
+    getItemKey: (row: HomeRowData) => row.key,
+    renderItem: (row: HomeRowData) => <HomeRow row={row} now={now} onCompleted={retainItem} />,
+  };
+
+  if (!isSplit) return <SectionedCardList sections={sections} header={header} {...listProps} />;
   return (
-    <SectionedCardList
-      sections={sections}
-      getItemKey={(row) => row.key}
-      renderItem={(row) => <HomeRow row={row} now={now} onCompleted={retainItem} />}
-      header={
-        <View className="gap-3 pb-2 pt-1">
-          <SyncNotices />
-          {currentEntry ? (
-            <CurrentActivityCard entry={currentEntry} now={now} onCompleted={retainItem} />
-          ) : (
-            <FreeTimeCard today={today} hadActivities={counts.totalCount > 0} />
-          )}
-          <SignInOffer />
-          {failedQuery && (
-            <Banner
-              tone="danger"
-              message={t("common.loadFailed")}
-              action={{ label: t("common.retry"), onPress: () => void failedQuery.refetch() }}
-            />
-          )}
-        </View>
-      }
-    />
+    <View className="flex-1 flex-row">
+      <View className="flex-[6]">
+        <SectionedCardList sections={sections.slice(0, 1)} header={header} {...listProps} />
+      </View>
+      <View className="-ml-2 flex-[5]">
+        <SectionedCardList
+          sections={sections.slice(1)}
+          emptyState={
+            assessments && (
+              <Section title={t("home.nextDays")}>
+                <Card>
+                  <AppText color="textMuted">{t("home.noAssessments")}</AppText>
+                </Card>
+              </Section>
+            )
+          }
+          {...listProps}
+        />
+      </View>
+    </View>
   );
 }

@@ -1,0 +1,117 @@
+import { buildTestStudent } from "../support/recordBuilders";
+import type { AppDriver } from "./support/AppDriver";
+import { DEMO } from "./support/demoNotebook";
+import { expect, test } from "./support/fixtures";
+
+const PHONE = { width: 390, height: 844 };
+const PORTRAIT = { width: 820, height: 1180 };
+const LANDSCAPE = { width: 1180, height: 820 };
+
+const lucia = buildTestStudent();
+const marco = buildTestStudent({ firstName: "Marco", lastName: "Conti" });
+const records = { student: [lucia, marco] };
+
+const getHeading = (app: AppDriver, name: string) =>
+  app.page.getByRole("heading", { name, exact: true });
+const getSearchBox = (app: AppDriver) =>
+  app.page.getByPlaceholder(app.t("students.searchPlaceholder"));
+
+test.use({ viewport: LANDSCAPE });
+
+test("the chosen student opens beside the list and is in the address", async ({ app }) => {
+  await app.open({ records, path: "students" });
+
+  await app.press("Lucía Ferrer");
+  await app.press("Marco Conti");
+
+  await expect(getHeading(app, "Marco Conti")).toBeVisible();
+  await expect(getHeading(app, "Students")).toBeVisible();
+  await expect(app.page).toHaveURL(new RegExp(`/students/${marco.id}$`));
+});
+
+test("resizing keeps the chosen student and the search text", async ({ app }) => {
+  await app.open({ records, path: "students" });
+  await getSearchBox(app).fill("Mar");
+  await app.press("Marco Conti");
+
+  await app.page.setViewportSize(PORTRAIT);
+  await expect(getHeading(app, "Students")).toBeHidden();
+  await expect(getHeading(app, "Marco Conti")).toBeVisible();
+  await app.page.setViewportSize(LANDSCAPE);
+
+  await expect(getSearchBox(app)).toHaveValue("Mar");
+  await expect(getHeading(app, "Marco Conti")).toBeVisible();
+});
+
+test("resizing keeps a half-filled form", async ({ app }) => {
+  await app.open({ records, path: "students" });
+  await app.press("Add");
+  await app.fill("First name", "Amara");
+
+  await app.page.setViewportSize(PHONE);
+  await expect(app.page.getByRole("navigation")).toBeHidden();
+  await app.page.setViewportSize(PORTRAIT);
+  await expect(app.page.getByRole("navigation")).toBeVisible();
+
+  await expect(app.page.getByLabel("First name")).toHaveValue("Amara");
+});
+
+test("the sidebar and the browser's Back button ask before leaving an edited form", async ({
+  app,
+}) => {
+  await app.open({ records, path: "students" });
+  await app.press("Add");
+  await app.fill("First name", "Amara");
+
+  await app.page.goBack();
+  await app.press("Keep editing");
+  await expect(app.page).toHaveURL(/\/students\/edit$/);
+  await app.openTab("groups");
+  await app.press("Discard");
+
+  await expect(getHeading(app, "Groups")).toBeVisible();
+  await expect(app.page).toHaveURL(/\/groups$/);
+});
+
+test("the browser's Back and Forward buttons retrace tabs and screens", async ({ app }) => {
+  await app.open({ records });
+  await app.openTab("groups");
+  await app.openTab("students");
+  await app.press("Marco Conti");
+  await expect(getHeading(app, "Marco Conti")).toBeVisible();
+
+  await app.page.goBack();
+  await app.waitForText("No student selected");
+  await app.page.goBack();
+  await expect(getHeading(app, "Groups")).toBeVisible();
+  await app.page.goForward();
+  await expect(getHeading(app, "Students")).toBeVisible();
+  await app.page.goForward();
+
+  await expect(getHeading(app, "Marco Conti")).toBeVisible();
+});
+
+test("after a reload on a contact, Back leads to the list and then to More", async ({ app }) => {
+  const contact = DEMO.contact![0]!;
+  await app.page.setViewportSize(PORTRAIT);
+  await app.open({ records: { contact: [{ ...contact, studentIds: [] }] }, path: "contacts" });
+  await app.press(contact.name);
+  await expect(app.page).toHaveURL(new RegExp(contact.id));
+  await app.reload();
+
+  await app.press("Back");
+  await expect(app.page).toHaveURL(/\/contacts$/);
+  await app.press("Back");
+
+  await expect(getHeading(app, "More")).toBeVisible();
+});
+
+test("deleting the chosen student empties the detail pane", async ({ app }) => {
+  await app.open({ records, path: `students/${marco.id}` });
+
+  await app.press("Delete student");
+  await app.press("Delete");
+
+  await app.waitForText("No student selected");
+  await expect(getHeading(app, "Students")).toBeVisible();
+});
