@@ -10,6 +10,8 @@ module.exports = function createMetroConfig(projectRoot) {
   // expo-sqlite runs as WebAssembly in the browser.
   config.resolver.assetExts.push("wasm");
   config.watchFolders = [REPOSITORY_ROOT];
+  // Babel inlines this variable, so a cached module could carry an earlier build's address.
+  config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? "";
   // NativeWind puts this path into Metro's cache key.
   // As a package path instead of an absolute one, it lets several checkouts share the cache.
   config.transformerPath = path.relative(

@@ -3,7 +3,7 @@ module.exports = {
   // dist also holds the iOS and Android bundles, whose assets have no extension.
   globPatterns: ["*.{html,ico,png,webmanifest}", "_expo/static/{css,js/web}/*", "assets/**/*.*"],
   // The default ignores node_modules, under which the export puts fonts and WebAssembly.
-  globIgnores: [],
+  globIgnores: ["**/*.map"],
   maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
   swDest: "dist/service-worker.js",
   inlineWorkboxRuntime: true,

@@ -1,7 +1,7 @@
 import { buildTestStudent } from "../support/recordBuilders";
 import type { AppDriver } from "./support/AppDriver";
 import { expect, test } from "./support/serverFixtures";
-import { enterEmailAndCode, enterRecoveryKey } from "./support/signInSteps";
+import { enterEmailAndCode, enterRecoveryKey, saveRecoveryKey } from "./support/signInSteps";
 
 async function editStudent(app: AppDriver, label: string, text: string) {
   await app.press("Edit");
@@ -18,16 +18,14 @@ test("two browser profiles share one notebook and merge their offline edits", as
   await app.open({ records: { student: [student] }, apiUrl: server.url });
   await app.press("Sign in to sync");
   await enterEmailAndCode(app, server);
-  const keyLabel = await (await app.findControl(/^Recovery key/, "img")).getAttribute("aria-label");
-  await app.press("I have saved my key", "switch");
-  await app.press("Continue");
+  const recoveryKey = await saveRecoveryKey(app);
   await app.openTab("more");
   await app.waitForText("Synced just now");
 
   await secondApp.open({ apiUrl: server.url });
   await secondApp.press("I already have a notebook");
   await enterEmailAndCode(secondApp, server);
-  await enterRecoveryKey(secondApp, keyLabel!.replace("Recovery key: ", ""));
+  await enterRecoveryKey(secondApp, recoveryKey);
 
   for (const device of [app, secondApp]) {
     await device.openTab("students");

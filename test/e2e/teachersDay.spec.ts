@@ -1,19 +1,5 @@
-import type { AppDriver } from "./support/AppDriver";
 import { expect, test } from "./support/fixtures";
-
-async function addMondayClass(app: AppDriver, time: string) {
-  await app.press("Add weekly class");
-  await app.press("Monday", "radio");
-  await app.fill("Time", time);
-}
-
-async function addStudent(app: AppDriver, firstName: string, classTime?: string) {
-  await app.press("Add");
-  await app.fill("First name", firstName);
-  if (classTime) await addMondayClass(app, classTime);
-  await app.press("Save");
-  await expect(app.page.getByText("New student")).toBeHidden();
-}
+import { addMondayClass, addStudent } from "./support/rosterSteps";
 
 test("a teacher sets up, completes the day's classes and finds them after a reload", async ({
   app,

@@ -1,25 +1,10 @@
-import { once } from "node:events";
-import type { AddressInfo } from "node:net";
-import { simpleParser, type ParsedMail } from "mailparser";
-import { SMTPServer, type SMTPServerOptions } from "smtp-server";
+import type { SMTPServerOptions } from "smtp-server";
 import { onTestFinished } from "vitest";
+import { openMailbox } from "./mailbox";
 
 /** Listens on loopback until the current test ends. */
 export async function startSmtpServer(options: SMTPServerOptions = {}) {
-  const messages: ParsedMail[] = [];
-  const smtp = new SMTPServer({
-    disabledCommands: ["STARTTLS", "AUTH"],
-    disableReverseLookup: true,
-    onData(stream, _session, callback) {
-      simpleParser(stream).then((message) => {
-        messages.push(message);
-        callback();
-      }, callback);
-    },
-    ...options,
-  });
-  const socket = smtp.listen(0, "127.0.0.1");
-  await once(socket, "listening");
-  onTestFinished(() => new Promise<void>((resolve) => smtp.close(resolve)));
-  return { url: `smtp://127.0.0.1:${(socket.address() as AddressInfo).port}`, messages };
+  const mailbox = await openMailbox(options);
+  onTestFinished(mailbox.close);
+  return mailbox;
 }

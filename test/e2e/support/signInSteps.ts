@@ -19,10 +19,22 @@ export function createRemoteDevice(
 }
 
 /** Fills in the first two steps of the open sign-in screen. */
-export async function enterEmailAndCode(app: AppDriver, server: TestServer, email = TEST_EMAIL) {
+export async function enterEmailAndCode(
+  app: AppDriver,
+  server: Pick<TestServer, "readSignInCode">,
+  email = TEST_EMAIL,
+) {
   await app.fill(app.t("common.email"), email);
   await app.press(app.t("account.sendCode"));
   await app.fill(app.t("account.codeLabel"), await server.readSignInCode(email));
+}
+
+/** Confirms the recovery key that a new account is shown, and returns it. */
+export async function saveRecoveryKey(app: AppDriver): Promise<string> {
+  const keyLabel = await (await app.findControl(/^Recovery key/, "img")).getAttribute("aria-label");
+  await app.press("I have saved my key", "switch");
+  await app.press("Continue");
+  return keyLabel!.replace("Recovery key: ", "");
 }
 
 export async function enterRecoveryKey(app: AppDriver, key: string = TEST_RECOVERY_KEY) {
