@@ -26,11 +26,6 @@
           background: #17171d;
         }
       }
-      /* No specificity, so that a component's own classes can move or replace the ring. */
-      :where(:focus-visible) {
-        outline: 2px solid var(--color-action, Highlight);
-        outline-offset: 2px;
-      }
     </style>
   </head>
   <body>

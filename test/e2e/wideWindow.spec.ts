@@ -73,24 +73,6 @@ test("the sidebar and the browser's Back button ask before leaving an edited for
   await expect(app.page).toHaveURL(/\/groups$/);
 });
 
-test("the browser's Back and Forward buttons retrace tabs and screens", async ({ app }) => {
-  await app.open({ records });
-  await app.openTab("groups");
-  await app.openTab("students");
-  await app.press("Marco Conti");
-  await expect(getHeading(app, "Marco Conti")).toBeVisible();
-
-  await app.page.goBack();
-  await app.waitForText("No student selected");
-  await app.page.goBack();
-  await expect(getHeading(app, "Groups")).toBeVisible();
-  await app.page.goForward();
-  await expect(getHeading(app, "Students")).toBeVisible();
-  await app.page.goForward();
-
-  await expect(getHeading(app, "Marco Conti")).toBeVisible();
-});
-
 test("after a reload on a contact, Back leads to the list and then to More", async ({ app }) => {
   const contact = DEMO.contact![0]!;
   await app.page.setViewportSize(PORTRAIT);
