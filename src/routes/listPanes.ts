@@ -5,6 +5,7 @@ import type { ComponentType } from "react";
 import type { IconName } from "../components/icons/Icon";
 import { ContactsScreen } from "../screens/contacts/ContactsScreen";
 import { GroupsScreen } from "../screens/groups/GroupsScreen";
+import { InboxScreen } from "../screens/inbox/InboxScreen";
 import { RepertoireScreen } from "../screens/repertoire/RepertoireScreen";
 import { StudentsScreen } from "../screens/students/StudentsScreen";
 import type { RootStackParamList } from "./rootRoutes";
@@ -60,6 +61,15 @@ export const LIST_PANES: ListPane[] = [
     idParam: "contactId",
     icon: "contacts",
     hintKey: "desktop.noSelection.contact",
+  },
+  {
+    listName: "Inbox",
+    tabName: "More",
+    component: InboxScreen,
+    detailName: "InboxItem",
+    idParam: "itemId",
+    icon: "inbox",
+    hintKey: "desktop.noSelection.sharedItem",
   },
 ];
 

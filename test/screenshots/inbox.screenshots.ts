@@ -4,11 +4,7 @@ import { createCompanionClient } from "../../dev/createCompanionClient";
 import { buildShareCode } from "../../src/models/shareCode";
 import { DEMO } from "../e2e/support/demoNotebook";
 import { test as serverTest } from "../e2e/support/serverFixtures";
-import {
-  createRemoteDevice,
-  enterEmailAndCode,
-  enterRecoveryKey,
-} from "../e2e/support/signInSteps";
+import { createRemoteDevice, signInFreshInstall } from "../e2e/support/signInSteps";
 import { buildTestStudent } from "../support/recordBuilders";
 import { test as screenshotTest } from "./support/fixtures";
 
@@ -50,10 +46,7 @@ test("signed in", async ({ app, capture, server }) => {
   const noah = buildTestStudent({ firstName: "Noah", lastName: "Weber" });
   const shareCode = buildShareCode(noah.personId);
   await createRemoteDevice(server, { student: [buildTestStudent(), noah], shareCode: [shareCode] });
-  await app.open({ apiUrl: server.url });
-  await app.press(t("account.haveNotebook"));
-  await enterEmailAndCode(app, server);
-  await enterRecoveryKey(app);
+  await signInFreshInstall(app, server);
   await app.openTab("more");
   await app.press(t("more.inbox"));
   await app.waitForText(t("inbox.emptyTitle"));

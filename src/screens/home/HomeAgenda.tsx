@@ -16,6 +16,7 @@ import { countCompletedItems, findCurrentItem, listOpenItems } from "../../model
 import { useGetUncompletedItemsQuery, useGetUpcomingAssessmentsQuery } from "../../store/homeApi";
 import { SignInOffer } from "../account/SignInOffer";
 import { SyncNotices } from "../account/SyncNotices";
+import { useUnreadSection } from "../inbox/useUnreadSection";
 import { CurrentActivityCard } from "./CurrentActivityCard";
 import { FreeTimeCard } from "./FreeTimeCard";
 import { HomeRow } from "./HomeRow";
@@ -47,6 +48,7 @@ export function HomeAgenda({ today, todayEntries }: HomeAgendaProps) {
   const assessmentsQuery = useGetUpcomingAssessmentsQuery({ courseId, today }, queryOptions);
   const uncompletedItems = useLatestData(uncompletedQuery) ?? [];
   const assessments = useLatestData(assessmentsQuery);
+  const unreadSection = useUnreadSection();
   const { retainedItems, retainItem } = useRetainedItems();
   const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
 
@@ -85,6 +87,7 @@ export function HomeAgenda({ today, todayEntries }: HomeAgendaProps) {
         buildScheduleRows(openEntries),
       ),
     },
+    unreadSection,
     {
       key: "uncompleted",
       title: t("home.toComplete"),
