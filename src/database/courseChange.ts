@@ -1,7 +1,6 @@
 import { chunk, union } from "es-toolkit";
 
 import type { SqlReader } from "../interfaces/SqlConnection";
-import type { Course } from "../models/course";
 import {
   buildAssignmentCopy,
   buildGroupCopy,
@@ -10,6 +9,7 @@ import {
   type CourseChangePlan,
   deriveCopyId,
   deriveNextCourseId,
+  getLastTaughtDate,
   getNewLevel,
   listLinkedCopyIds,
   suggestNextCourse,
@@ -46,7 +46,10 @@ export async function changeCourse(
     updateRecord("course", courseId, plan.details),
   ]);
 
-  const slotDates = { sourceDate: getLastTaughtDate(source), validFrom: plan.details.startDate };
+  const slotDates = {
+    sourceDate: getLastTaughtDate(source, getToday()),
+    validFrom: plan.details.startDate,
+  };
   const options = { courseId, slotDates: plan.keepsSlots ? slotDates : null };
   const batches = chunk(
     await selectCopies(transaction, plan, options),
@@ -76,7 +79,7 @@ export async function copyArchivedStudent(
     levels: {},
     keepsRepertoire: true,
   };
-  const slotDates = { sourceDate: getLastTaughtDate(source), validFrom: getToday() };
+  const slotDates = { sourceDate: getLastTaughtDate(source, getToday()), validFrom: getToday() };
   await writeChanges(
     transaction,
     await selectCopies(transaction, selection, { courseId, slotDates }),
@@ -141,11 +144,6 @@ async function findNextCourseId(reader: SqlReader, courseId: string): Promise<st
   const nextId = deriveNextCourseId(courseId);
   const nextCourse = await selectRecord(reader, "course", nextId);
   return nextCourse?.archived ? findNextCourseId(reader, nextId) : nextId;
-}
-
-function getLastTaughtDate({ endDate }: Course): string {
-  const today = getToday();
-  return today < endDate ? today : endDate;
 }
 
 async function requireRecord<Type extends EntityType>(

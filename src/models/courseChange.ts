@@ -41,6 +41,10 @@ export function deriveCopyId(courseId: string, sourceId: string): string {
   return deriveId("copy", courseId, sourceId);
 }
 
+export function getLastTaughtDate({ endDate }: Course, today: string): string {
+  return today < endDate ? today : endDate;
+}
+
 /** The same dates a year later, or the current school year if those have passed too. */
 export function suggestNextCourse(course: Course, today: string): Course {
   const addYear = (date: string) => toDateString(addYears(toInstant(date), 1));

@@ -1,9 +1,15 @@
 import { readFileSync } from "node:fs";
 
-import { chooseCsvFile } from "../e2e/support/chooseCsvFile";
+import type { AppDriver } from "../e2e/support/AppDriver";
+import { chooseFile } from "../e2e/support/chooseFile";
 import { test } from "./support/fixtures";
 
 const NEXT_COURSE = { name: "2027–28" };
+
+function chooseBackup(app: AppDriver, name: string, buffer: Buffer) {
+  const file = { name, buffer, mimeType: "application/octet-stream" };
+  return chooseFile(app, app.t("maintenance.restore.chooseFile"), file);
+}
 
 test("course change and archive", async ({ app, capture }) => {
   await app.open({ notebook: "demo", path: "archive" });
@@ -25,6 +31,8 @@ test("course change and archive", async ({ app, capture }) => {
   await app.press(app.t("common.continue"));
   await capture("summary");
   await app.press(app.t("archive.change.start", NEXT_COURSE));
+  await capture("confirmation");
+  await app.press(app.t("archive.change.confirm"));
   await app.waitForText(app.t("archive.change.doneTitle", NEXT_COURSE));
   await capture("started");
 
@@ -32,6 +40,9 @@ test("course change and archive", async ({ app, capture }) => {
   await capture("past courses");
   await app.press("2026–27");
   await capture("archived students");
+  await app.press(app.t("reports.termGrades.title"));
+  await capture("archived term grades");
+  await app.press(app.t("common.back"));
   await app.fill(app.t("common.search"), "Weber");
   await app.press("Noah Weber");
   await app.reload();
@@ -79,18 +90,11 @@ test("maintenance", async ({ app, capture }) => {
   await app.press(app.t("common.back"));
 
   await app.press(app.t("maintenance.restore.title"));
-  const chooseBackup = (content: Buffer) =>
-    chooseCsvFile(
-      app,
-      app.t("maintenance.restore.chooseFile"),
-      download.suggestedFilename(),
-      content,
-    );
-  await chooseBackup(bytes.subarray(0, 500));
+  await chooseBackup(app, download.suggestedFilename(), bytes.subarray(0, 500));
   await app.press(app.t("maintenance.restore.start"));
   await app.waitForText(app.t("maintenance.restore.problem.damaged"));
   await capture("damaged backup");
-  await chooseBackup(bytes);
+  await chooseBackup(app, download.suggestedFilename(), bytes);
   await app.waitForText(download.suggestedFilename());
   await capture("chosen backup");
   await app.press(app.t("maintenance.restore.start"));
@@ -103,7 +107,7 @@ test("restore on a new device", async ({ app, capture }) => {
   await capture("onboarding");
   await app.press(app.t("maintenance.restore.title"));
   const bytes = readFileSync("test/fixtures/releases/1.0.0/backup.ledgerline");
-  await chooseCsvFile(app, app.t("maintenance.restore.chooseFile"), "Notebook.ledgerline", bytes);
+  await chooseBackup(app, "Notebook.ledgerline", bytes);
   await app.fill(app.t("account.key.title"), "0".repeat(32));
   await app.press(app.t("common.continue"));
   await app.waitForText(app.t("maintenance.restore.problem.wrongKey"));

@@ -1,6 +1,8 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { IconButton } from "../../components/buttons/IconButton";
 import { SearchBox } from "../../components/inputs/SearchBox";
 import { SegmentedControl } from "../../components/inputs/SegmentedControl";
 import { DetailScreen } from "../../components/layout/DetailScreen";
@@ -22,6 +24,7 @@ const LIST_LABEL_KEYS = {
 /** The first screen of an archived course. */
 export function CourseOverviewScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const course = useCourse();
   const rosterQuery = useRoster();
   const [listName, setListName] = useState<(typeof LIST_NAMES)[number]>("students");
@@ -31,6 +34,15 @@ export function CourseOverviewScreen() {
   return (
     <DetailScreen
       title={course.name}
+      actions={
+        course.terms.length > 0 && (
+          <IconButton
+            icon="grading"
+            label={t("reports.termGrades.title")}
+            onPress={() => navigation.navigate("TermGrades")}
+          />
+        )
+      }
       isScrollable={false}
       toolbar={
         <>

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
 import { isEqual, pick } from "es-toolkit";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
@@ -64,11 +64,14 @@ export function CourseChangeSteps({ source, roster }: { source: Course; roster: 
   const updatePlan = (fields: Partial<CourseChangePlan>) => setPlan({ ...plan, ...fields });
   const hasEdits = form.formState.isDirty || !isEqual(plan, initialPlan);
 
-  usePreventRemove(task.status !== "done" && (step !== "course" || hasEdits), async ({ data }) => {
+  async function handleBack(action: NavigationAction) {
     if (task.status === "running") return;
     if (step !== "course") moveStep(-1);
-    else if (await confirmDiscard()) navigation.dispatch(data.action);
-  });
+    else if (await confirmDiscard()) navigation.dispatch(action);
+  }
+
+  const isGuarded = task.status !== "done" && (step !== "course" || hasEdits);
+  usePreventRemove(isGuarded, ({ data }) => void handleBack(data.action));
 
   if (task.status === "done") return <CourseStartedStep source={source} plan={plan} />;
   if (task.status === "running") {

@@ -55,8 +55,7 @@ export function LevelsStep({ frame, plan, onChange }: StepProps) {
     const { first } = row;
     const editRow = () => setEditedRow(row);
     if (row.students.length > 1) {
-      const label = t("archive.change.changeAll", { studentCount: row.students.length });
-      return <ActionRow icon="edit" label={label} onPress={editRow} />;
+      return <ActionRow icon="edit" label={t("archive.change.changeAll")} onPress={editRow} />;
     }
     return (
       <StudentRow

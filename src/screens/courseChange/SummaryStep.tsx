@@ -6,6 +6,7 @@ import { CardList } from "../../components/lists/CardList";
 import { MenuRow } from "../../components/lists/MenuRow";
 import { Section } from "../../components/lists/Section";
 import { SwitchRow } from "../../components/lists/SwitchRow";
+import { useConfirm } from "../../hooks/useConfirm";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useToday } from "../../hooks/useNow";
 import type { Course } from "../../models/course";
@@ -30,6 +31,7 @@ export function SummaryStep({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate, formatDateRange } = useFormatter();
+  const confirm = useConfirm();
   const today = useToday();
   const { details, studentIds, groupIds } = plan;
   const copiedIds = new Set(studentIds);
@@ -37,9 +39,20 @@ export function SummaryStep({
     (student) => copiedIds.has(student.id) && getNewLevel(student, plan) !== student.level,
   ).length;
 
+  // The button is where Continue was, so a double tap would otherwise archive the course.
+  async function confirmChange() {
+    const isConfirmed = await confirm({
+      title: t("archive.change.confirmTitle", { name: source.name }),
+      message: t("archive.change.confirmMessage"),
+      confirmLabel: t("archive.change.confirm"),
+    });
+    if (isConfirmed) await frame.onContinue();
+  }
+
   return (
     <StepScreen
       {...frame}
+      onContinue={confirmChange}
       title={t("archive.change.summaryTitle")}
       message={t("archive.change.summaryMessage", { name: source.name })}
       continueLabel={t("archive.change.start", { name: details.name })}

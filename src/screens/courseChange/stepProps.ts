@@ -4,7 +4,7 @@ import type { Roster } from "../students/useRoster";
 export interface StepPosition {
   stepNumber: number;
   stepCount: number;
-  onContinue: () => void;
+  onContinue: () => unknown;
 }
 
 export interface StepProps {

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { useCourse } from "../../hooks/useCourse";
-import { useToday } from "../../hooks/useNow";
+import { useCourseDate } from "../../hooks/useCourseDate";
 import type { Group } from "../../models/group";
 import { buildTimetable } from "../../models/timetable";
 import { useDeleteGroupMutation, useLazyGetGroupDependentCountsQuery } from "../../store/groupsApi";
@@ -17,7 +17,7 @@ export function GroupOverviewTab({ group }: { group: Group }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const course = useCourse();
-  const today = useToday();
+  const courseDate = useCourseDate();
   const [getDependentCounts] = useLazyGetGroupDependentCountsQuery();
   const [deleteGroup] = useDeleteGroupMutation();
   const editGroup = () => navigation.navigate("GroupForm", { groupId: group.id });
@@ -33,7 +33,7 @@ export function GroupOverviewTab({ group }: { group: Group }) {
       <CurrentRepertoireSection target={{ kind: "group", group }} />
       <ScheduleSection
         title={t("common.schedule")}
-        timetable={buildTimetable({ groups: [group] }, today)}
+        timetable={buildTimetable({ groups: [group] }, courseDate)}
         getEntryAction={() => (course.archived ? undefined : editGroup)}
         onAddSlot={editGroup}
       />

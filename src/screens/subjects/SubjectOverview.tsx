@@ -5,7 +5,7 @@ import { CardList } from "../../components/lists/CardList";
 import { Section } from "../../components/lists/Section";
 import { StatTiles } from "../../components/lists/StatTiles";
 import { useFormatter } from "../../hooks/useFormatter";
-import { useToday } from "../../hooks/useNow";
+import { useCourseDate } from "../../hooks/useCourseDate";
 import { getFullName } from "../../models/studentName";
 import type { SubjectRecord } from "../../models/subjectRecord";
 import { summarizeAssessments } from "../../models/subjectSummary";
@@ -21,11 +21,11 @@ import { useTeacher } from "./useTeacher";
 export function SubjectOverview({ record, onEdit }: { record: SubjectRecord; onEdit: () => void }) {
   const { t } = useTranslation();
   const { formatGrade, formatNumber } = useFormatter();
-  const today = useToday();
+  const courseDate = useCourseDate();
   const teacher = useTeacher(record);
   const { data: student } = useGetStudentQuery(record.studentId);
   const [deleteSubjectRecord] = useDeleteSubjectRecordMutation();
-  const { averageGrade, absenceCount } = summarizeAssessments(record.assessments, today);
+  const { averageGrade, absenceCount } = summarizeAssessments(record.assessments, courseDate);
   const count = record.assessments.length;
 
   return (
@@ -47,7 +47,7 @@ export function SubjectOverview({ record, onEdit }: { record: SubjectRecord; onE
       )}
       <ScheduleSection
         title={t("common.schedule")}
-        timetable={buildTimetable({ subjectRecords: [record] }, today)}
+        timetable={buildTimetable({ subjectRecords: [record] }, courseDate)}
         onAddSlot={onEdit}
       />
       <DeleteAction

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { MenuRow } from "../../components/lists/MenuRow";
 import { AppText } from "../../components/text/AppText";
 import { useFormatter } from "../../hooks/useFormatter";
-import { useToday } from "../../hooks/useNow";
+import { useCourseDate } from "../../hooks/useCourseDate";
 import type { SubjectRecord } from "../../models/subjectRecord";
 import { summarizeAssessments } from "../../models/subjectSummary";
 import { listCurrentSlots } from "../../models/timetable";
@@ -16,14 +16,17 @@ export function SubjectRow({ record }: { record: SubjectRecord }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const today = useToday();
+  const courseDate = useCourseDate();
   const teacher = useTeacher(record);
   const { averageGrade, absenceCount, nextAssessmentDate } = summarizeAssessments(
     record.assessments,
-    today,
+    courseDate,
   );
   const subtitleLines = [
-    joinDetails(teacher?.name, describeSlots(listCurrentSlots(record.slots, today), formatter)),
+    joinDetails(
+      teacher?.name,
+      describeSlots(listCurrentSlots(record.slots, courseDate), formatter),
+    ),
     joinDetails(
       nextAssessmentDate &&
         t("subjects.nextAssessment", { date: formatter.formatDate(nextAssessmentDate, "short") }),

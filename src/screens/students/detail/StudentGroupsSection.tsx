@@ -9,7 +9,7 @@ import { ListRow } from "../../../components/lists/ListRow";
 import { Section } from "../../../components/lists/Section";
 import { useCourse } from "../../../hooks/useCourse";
 import { useFormatter } from "../../../hooks/useFormatter";
-import { useToday } from "../../../hooks/useNow";
+import { useCourseDate } from "../../../hooks/useCourseDate";
 import type { Group } from "../../../models/group";
 import type { Student } from "../../../models/student";
 import { listCurrentSlots } from "../../../models/timetable";
@@ -22,7 +22,7 @@ export function StudentGroupsSection({ student, groups }: { student: Student; gr
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const today = useToday();
+  const courseDate = useCourseDate();
   const course = useCourse();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const otherGroups = useRoster().roster.groups.filter(
@@ -41,7 +41,7 @@ export function StudentGroupsSection({ student, groups }: { student: Student; gr
             title={name}
             subtitle={joinDetails(
               subject,
-              describeSlots(listCurrentSlots(slots, today), formatter),
+              describeSlots(listCurrentSlots(slots, courseDate), formatter),
             )}
             leading={<Avatar id={id} size="small" />}
             onPress={() => navigation.navigate("GroupDetail", { groupId: id })}

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StudentAvatar } from "../../../components/icons/StudentAvatar";
 import { DetailHeading } from "../../../components/layout/DetailHeading";
 import { StatTiles } from "../../../components/lists/StatTiles";
-import { useToday } from "../../../hooks/useNow";
+import { useCourseDate } from "../../../hooks/useCourseDate";
 import { calculateAge } from "../../../models/dates";
 import type { Student } from "../../../models/student";
 import { getFullName } from "../../../models/studentName";
@@ -15,12 +15,12 @@ import { WithdrawalBanner } from "./WithdrawalBanner";
 
 export function StudentHeader({ student }: { student: Student }) {
   const { t } = useTranslation();
-  const today = useToday();
+  const courseDate = useCourseDate();
   const { data: summaries } = useGetResultSummariesQuery({ studentIds: [student.id] });
   const resultStats = useResultStats(summaries?.[student.id]);
   const pieceStat = usePieceStat({ studentId: student.id, groupId: null });
   const { instrument, level, birthDate, withdrawnAt } = student;
-  const age = birthDate && t("students.age", { count: calculateAge(birthDate, today) });
+  const age = birthDate && t("students.age", { count: calculateAge(birthDate, courseDate) });
 
   return (
     <>

@@ -1,4 +1,4 @@
-import { useToday } from "../../../hooks/useNow";
+import { useCourseDate } from "../../../hooks/useCourseDate";
 import type { Student } from "../../../models/student";
 import { buildTimetable, type TimetableEntry } from "../../../models/timetable";
 import { useGetSubjectRecordsQuery } from "../../../store/subjectsApi";
@@ -8,5 +8,5 @@ import { useStudentGroups } from "../useStudentGroups";
 export function useStudentTimetable(student: Student): TimetableEntry[] {
   const groups = useStudentGroups(student);
   const { data: subjectRecords } = useGetSubjectRecordsQuery(student.id);
-  return buildTimetable({ students: [student], groups, subjectRecords }, useToday());
+  return buildTimetable({ students: [student], groups, subjectRecords }, useCourseDate());
 }
