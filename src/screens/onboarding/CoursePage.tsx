@@ -2,11 +2,9 @@ import type { Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../components/buttons/Button";
-import { DateTimeField } from "../../components/fields/DateTimeField";
-import { TextField } from "../../components/fields/TextField";
 import { IconTile } from "../../components/icons/IconTile";
-import { CardList } from "../../components/lists/CardList";
 import type { Course } from "../../models/course";
+import { CourseFields } from "../course/CourseFields";
 import { OnboardingPage, type PagePosition } from "./OnboardingPage";
 
 interface CoursePageProps extends PagePosition {
@@ -24,21 +22,7 @@ export function CoursePage({ control, onContinue, ...position }: CoursePageProps
       message={t("onboarding.courseMessage")}
       actions={<Button label={t("common.continue")} onPress={onContinue} />}
     >
-      <CardList>
-        <TextField
-          control={control}
-          name="name"
-          label={t("onboarding.courseName")}
-          enterKeyHint="done"
-        />
-        <DateTimeField
-          control={control}
-          name="startDate"
-          mode="date"
-          label={t("common.startDate")}
-        />
-        <DateTimeField control={control} name="endDate" mode="date" label={t("common.endDate")} />
-      </CardList>
+      <CourseFields control={control} />
     </OnboardingPage>
   );
 }
