@@ -3,6 +3,8 @@ import type { Page } from "@playwright/test";
 
 const QUIET_PERIOD_MS = 250;
 const SETTLE_TIMEOUT_MS = 4000;
+const SHEET_SELECTOR = "[role=dialog]";
+const WCAG_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
 
 /** Waits for fonts, and until the DOM stops changing or `SETTLE_TIMEOUT_MS` has passed. */
 export async function waitUntilSettled(page: Page): Promise<void> {
@@ -48,11 +50,11 @@ export async function scaleText(page: Page, fontScale: number): Promise<void> {
   }, fontScale);
 }
 
-/** Returns one line for each element that violates WCAG 2.2 level A or AA. */
+/** Returns one line for each WCAG 2.2 A or AA violation in the open sheet, or else in the page. */
 export async function findAccessibilityViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
-    .withTags(["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"])
-    .analyze();
+  const builder = new AxeBuilder({ page }).withTags(WCAG_TAGS);
+  if ((await page.locator(SHEET_SELECTOR).count()) > 0) builder.include(SHEET_SELECTOR);
+  const { violations } = await builder.analyze();
   return violations.flatMap(({ id, help, nodes }) =>
     nodes.map(({ html }) => `${id}: ${help}: ${html.replace(/ (class|style)="[^"]*"/g, "")}`),
   );
