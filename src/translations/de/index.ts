@@ -7,7 +7,6 @@ import contacts from "./contacts.json";
 import course from "./course.json";
 import csv from "./csv.json";
 import desktop from "./desktop.json";
-import grades from "./grades.json";
 import groups from "./groups.json";
 import home from "./home.json";
 import inbox from "./inbox.json";
@@ -38,7 +37,6 @@ export const de = {
   course,
   csv,
   desktop,
-  grades,
   groups,
   home,
   inbox,
