@@ -1,5 +1,6 @@
 import type { ParseKeys } from "i18next";
 
+import { isStorageFullError } from "../models/storageErrors";
 import { i18n } from "./i18n";
 
 /** Accepts an Error or the serialized error of a store endpoint. */
@@ -7,6 +8,7 @@ export function describeSaveError(error: unknown): string {
   const errorName = typeof error === "object" && error !== null && "name" in error && error.name;
   if (errorName === "ArchivedCourseError") return i18n.t("common.saveFailedArchived");
   if (errorName === "RecordNotFoundError") return i18n.t("common.saveFailedDeleted");
+  if (isStorageFullError(error)) return i18n.t("common.saveFailedStorageFull");
   return i18n.t("common.saveFailed");
 }
 

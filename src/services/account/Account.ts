@@ -58,7 +58,8 @@ export class Account {
 
   /** The server answered 401 to `session`. */
   async expireSession(session: SyncSession): Promise<void> {
-    if (session === this.session) await this.endSession("expired");
+    // If the new status cannot be stored, the next launch gets the same 401.
+    if (session === this.session) await this.endSession("expired").catch(() => undefined);
   }
 
   /** Works offline too: the server then lists the session until another device removes it. */
@@ -100,7 +101,8 @@ export class Account {
     this.closeSession();
     const endedAccount = { ...account, status };
     this.state.setValue(endedAccount);
-    await this.notebook.write((transaction) => storeLinkedAccount(transaction, endedAccount));
+    // The token goes first, so that a failed write cannot leave the device signed in.
     await this.services.secrets.delete(SESSION_TOKEN_NAME);
+    await this.notebook.write((transaction) => storeLinkedAccount(transaction, endedAccount));
   }
 }

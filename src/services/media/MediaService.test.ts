@@ -9,7 +9,7 @@ import {
 import { dropRequest, interceptOnce, setUpStandInApi } from "../../../test/support/standInApi";
 import { createId } from "../../models/ids";
 import { buildPiece } from "../../models/piece";
-import { updateRecord } from "../../models/recordChange";
+import { createRecord, updateRecord } from "../../models/recordChange";
 import { CHUNK_BYTE_COUNT } from "../crypto/fileEncryption";
 import { UNUSED_SCORE_RETENTION_MS } from "./MediaService";
 import { getScorePath } from "./scoreFiles";
@@ -100,6 +100,42 @@ test("an interrupted upload is repeated by the next sync", async () => {
   expect(getServerScore()).toBeDefined();
 });
 
+test("a failed upload is reported with its cause until it succeeds", async () => {
+  const { phone } = await createPairWithScore();
+  interceptOnce(getApi(), "PUT /media", dropRequest);
+
+  await phone.sync();
+  const transfers = phone.media.transfers.getValue();
+  await phone.sync();
+
+  expect(transfers).toEqual({ [mediaId]: { status: "uploadFailed", failure: "unreachable" } });
+  expect(phone.media.transfers.getValue()).toEqual({});
+});
+
+test("a score whose upload always fails does not block another", async () => {
+  const { phone, tablet } = await createPairWithScore();
+  const otherPiece = buildPiece({ title: "Sarabande", pdfRef: createId() });
+  await phone.services.files.write(getScorePath(otherPiece.pdfRef!), scoreBytes);
+  await phone.write(createRecord("piece", otherPiece));
+  const [failingId, otherId] = [mediaId, otherPiece.pdfRef!].sort();
+  getApi().setInterceptor((request, response, next) =>
+    request.path.endsWith(failingId!) ? dropRequest(request, response, next) : next(),
+  );
+
+  await syncInOrder(phone, phone);
+
+  expect(await tablet.media.ensureScore(otherId!)).toBe("ready");
+});
+
+test("a download to a full device is not reported as offline", async () => {
+  const { tablet } = await createPairWithScore();
+  jest
+    .spyOn(tablet.services.fileTransfer, "download")
+    .mockRejectedValue(new Error("write failed: ENOSPC (No space left on device)"));
+
+  expect(await tablet.media.ensureScore(mediaId)).toBe("failed");
+});
+
 test.each([
   ["media_too_large", "tooLarge"],
   ["quota_exceeded", "quotaExceeded"],
@@ -150,6 +186,23 @@ test("removing unused scores frees the device and the server at once", async () 
   await phone.sync();
 
   expect([await getScoreSize(phone), getServerScore()]).toEqual([null, undefined]);
+});
+
+test("an account that is too full to accept edits can still remove unused scores", async () => {
+  const { phone } = await createPairWithScore();
+  await phone.sync();
+  getApi().setInterceptor((request, response, next) =>
+    request.method === "POST" && getServerScore()
+      ? response.status(413).json({ code: "quota_exceeded" })
+      : next(),
+  );
+  await phone.write(updateRecord("piece", piece.id, { pdfRef: null }));
+
+  await phone.media.deleteUnusedScores();
+  await phone.trySync();
+  await phone.trySync();
+
+  expect([getServerScore(), await phone.getPendingCount()]).toEqual([undefined, 0]);
 });
 
 test("a score that a replaced edit refers to is not unused", async () => {

@@ -1,5 +1,5 @@
 import { Mutex } from "async-mutex";
-import { isEqual, omit, pick } from "es-toolkit";
+import { difference, isEqual, omit, partition, pick } from "es-toolkit";
 
 import type { Notebook } from "../../database/Notebook";
 import {
@@ -11,8 +11,9 @@ import {
 import { countUnreadableRecords } from "../../database/sync/unreadableRecords";
 import type { StoredFile } from "../../interfaces/FileStore";
 import type { Account } from "../account/Account";
-import { ApiError, hasErrorCode, hasErrorStatus } from "../api/ApiError";
+import { ApiError, hasErrorStatus } from "../api/ApiError";
 import { Observable } from "../Observable";
+import { classifySyncFailure, type SyncFailure } from "../sync/syncFailure";
 import type { SyncSession, SyncStep } from "../sync/SyncStep";
 import { getScorePath, listScoreFiles } from "./scoreFiles";
 import { downloadScore, type TransferServices, uploadScore } from "./transferScore";
@@ -23,19 +24,23 @@ export const UNUSED_SCORE_RETENTION_MS = 30 * 24 * 60 * 60_000;
 export type TransferState =
   | { status: "uploading" | "downloading"; fraction: number }
   /** The server answered 413. The score stays on this device. */
-  | { status: "tooLarge" | "quotaExceeded" };
+  | { status: "tooLarge" | "quotaExceeded" }
+  /** The next sync repeats the upload. */
+  | { status: "uploadFailed"; failure: SyncFailure };
 
 /** "notFound": neither this device nor the server has the file, or there is no account. */
 export type DownloadResult = "ready" | "offline" | "signedOut" | "notFound" | "failed";
 
 /** Uploads the scores that pieces refer to, downloads them on demand and deletes unused ones. */
 export class MediaService implements SyncStep {
-  /** By media id. A score without an entry is not being transferred and was not refused. */
+  /** By media id. A score without an entry has no transfer in progress, refused or failed. */
   readonly transfers = new Observable<Record<string, TransferState>>({});
   private readonly uploadMutex = new Mutex();
   private readonly downloads = new Map<string, Promise<DownloadResult>>();
   /** The referenced ids at the last complete pass. While they are the same, a pass is skipped. */
   private syncedIds: Set<string> | null = null;
+  /** Also covers the scores that became unused after the last pass, which have no expiry yet. */
+  private isCleanupRequested = false;
 
   constructor(
     private readonly notebook: Notebook,
@@ -78,6 +83,7 @@ export class MediaService implements SyncStep {
   async deleteUnusedScores(): Promise<void> {
     for (const { path } of await this.listUnusedScores()) await this.services.files.delete(path);
     await this.notebook.write(expireUnusedServerMedia);
+    this.isCleanupRequested = true;
     this.syncedIds = null;
   }
 
@@ -85,7 +91,7 @@ export class MediaService implements SyncStep {
   async deleteExpiredScores(): Promise<void> {
     const { files } = this.services;
     const storedIds = [...(await listScoreFiles(files)).keys()];
-    for (const id of await this.findExpiredIds("device", storedIds)) {
+    for (const id of await this.findExpiredIds("device", storedIds, UNUSED_SCORE_RETENTION_MS)) {
       await files.delete(getScorePath(id));
     }
   }
@@ -97,26 +103,47 @@ export class MediaService implements SyncStep {
     this.syncedIds = referencedIds;
     this.transfers.setValue(pick(this.transfers.getValue(), [...referencedIds]));
     try {
-      const serverIds = new Set((await session.api.listMedia()).media.map(({ id }) => id));
-      for (const id of await this.findExpiredIds("server", [...serverIds])) {
-        await session.api.deleteMedia(id);
+      const serverIds = (await session.api.listMedia()).media.map(({ id }) => id);
+      for (const id of serverIds) {
+        // An upload whose response was lost has succeeded.
+        if (this.hasUploadFailed(id)) this.setTransfer(id, null);
       }
-      for (const id of (await listScoreFiles(this.services.files)).keys()) {
-        if (referencedIds.has(id) && !serverIds.has(id)) await this.upload(session, id);
-      }
+      await this.deleteExpiredUploads(session, serverIds);
+      await this.uploadMissingScores(session, difference([...referencedIds], serverIds));
     } catch (error) {
       this.syncedIds = null;
       throw error;
     }
   }
 
-  private findExpiredIds(location: MediaLocation, storedIds: string[]): Promise<string[]> {
+  private async deleteExpiredUploads(session: SyncSession, serverIds: string[]): Promise<void> {
+    const retentionMs = this.isCleanupRequested ? 0 : UNUSED_SCORE_RETENTION_MS;
+    this.isCleanupRequested = false;
+    for (const id of await this.findExpiredIds("server", serverIds, retentionMs)) {
+      await session.api.deleteMedia(id);
+    }
+  }
+
+  /** Earlier failures go last, so that one score that always fails does not block the others. */
+  private async uploadMissingScores(session: SyncSession, missingIds: string[]): Promise<void> {
+    const scoreFiles = await listScoreFiles(this.services.files);
+    const [failedIds, otherIds] = partition(missingIds, (id) => this.hasUploadFailed(id));
+    for (const id of [...otherIds, ...failedIds]) {
+      if (scoreFiles.has(id)) await this.upload(session, id);
+    }
+  }
+
+  private findExpiredIds(
+    location: MediaLocation,
+    storedIds: string[],
+    retentionMs: number,
+  ): Promise<string[]> {
     return this.notebook.write(async (transaction) => {
       // A record that this app cannot read may be a piece that refers to a score.
       if ((await countUnreadableRecords(transaction)) > 0) return [];
       const referencedIds = await selectReferencedMediaIds(transaction);
       const unusedIds = storedIds.filter((id) => !referencedIds.has(id));
-      const expiresAt = Date.now() + UNUSED_SCORE_RETENTION_MS;
+      const expiresAt = Date.now() + retentionMs;
       return updateUnusedMedia(transaction, location, unusedIds, expiresAt);
     });
   }
@@ -130,10 +157,12 @@ export class MediaService implements SyncStep {
       await uploadScore(this.services, { session, mediaId, onProgress });
       this.setTransfer(mediaId, null);
     } catch (error) {
-      const isRefused = hasErrorStatus(error, 413);
-      const status = hasErrorCode(error, "quota_exceeded") ? "quotaExceeded" : "tooLarge";
-      this.setTransfer(mediaId, isRefused ? { status } : null);
-      if (!isRefused) throw error;
+      const failure = classifySyncFailure(error);
+      if (!hasErrorStatus(error, 413)) {
+        this.setTransfer(mediaId, { status: "uploadFailed", failure });
+        throw error;
+      }
+      this.setTransfer(mediaId, { status: failure === "quota" ? "quotaExceeded" : "tooLarge" });
     }
   }
 
@@ -154,6 +183,10 @@ export class MediaService implements SyncStep {
     } finally {
       this.setTransfer(mediaId, null);
     }
+  }
+
+  private hasUploadFailed(mediaId: string): boolean {
+    return this.transfers.getValue()[mediaId]?.status === "uploadFailed";
   }
 
   private setTransfer(mediaId: string, state: TransferState | null): void {

@@ -4,6 +4,7 @@ import type { FilePath } from "../../interfaces/FileStore";
 import type { TransferRequest, TransferResponse } from "../../interfaces/FileTransfer";
 import type { Services } from "../../interfaces/Services";
 import { createId } from "../../models/ids";
+import { isStorageFullError } from "../../models/storageErrors";
 import { ApiError } from "../api/ApiError";
 import { decryptFile, encryptFile } from "../crypto/fileEncryption";
 import type { SyncSession } from "../sync/SyncStep";
@@ -66,8 +67,8 @@ function buildRequest(
 }
 
 async function assertSuccess(request: Promise<TransferResponse>): Promise<void> {
-  const { status, body } = await request.catch(() => {
-    throw new ApiError(null);
+  const { status, body } = await request.catch((error: unknown) => {
+    throw isStorageFullError(error) ? error : new ApiError(null);
   });
   if (status >= 200 && status < 300) return;
   const [, parsedBody] = attempt((): unknown => JSON.parse(body));

@@ -3,13 +3,12 @@ import { Mutex } from "async-mutex";
 import type { Notebook } from "../../database/Notebook";
 import { selectLastSyncedAt, storeLastSyncedAt } from "../../database/sync/syncState";
 import type { Account } from "../account/Account";
-import { ApiError, hasErrorCode, hasErrorStatus } from "../api/ApiError";
+import { ApiError, hasErrorStatus } from "../api/ApiError";
 import { Observable } from "../Observable";
 import { type DownloadProgress, retryUnreadableRecords } from "./pullRecords";
 import { runSyncCycle } from "./runSyncCycle";
+import { classifySyncFailure, type SyncFailure } from "./syncFailure";
 import type { SyncSession, SyncStep } from "./SyncStep";
-
-export type SyncFailure = "unreachable" | "server" | "quota" | "device";
 
 export interface SyncState {
   isSyncing: boolean;
@@ -97,7 +96,7 @@ export class SyncEngine {
     if (this.account.getSession() !== session) return { failure: null, failureCount: 0 };
     const retryAfterMs = error instanceof ApiError ? error.retryAfterMs : null;
     return {
-      failure: classifyFailure(error),
+      failure: classifySyncFailure(error),
       failureCount: this.state.getValue().failureCount + 1,
       retryAt: retryAfterMs === null ? 0 : Date.now() + retryAfterMs,
     };
@@ -106,10 +105,4 @@ export class SyncEngine {
   private updateState(fields: Partial<SyncState>): void {
     this.state.setValue({ ...this.state.getValue(), ...fields });
   }
-}
-
-function classifyFailure(error: unknown): SyncFailure {
-  if (!(error instanceof ApiError)) return "device";
-  if (hasErrorCode(error, "quota_exceeded")) return "quota";
-  return error.status === null ? "unreachable" : "server";
 }

@@ -1,6 +1,6 @@
 import type { Transaction } from "../../database/Notebook";
 import { resetSyncState } from "../../database/sync/syncState";
-import { hasErrorStatus } from "../api/ApiError";
+import { hasErrorCode, hasErrorStatus } from "../api/ApiError";
 import { type DownloadProgress, pullRecords } from "./pullRecords";
 import { type PushOutcome, pushRecords, resendPendingPush } from "./pushRecords";
 import type { SyncContext, SyncStep } from "./SyncStep";
@@ -22,9 +22,14 @@ export async function runSyncCycle(
   for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt++) {
     try {
       await resendPendingPush(context);
-      const outcome = await pushRecords(context, await pullRecords(context, onPage));
+      const cursor = await pullRecords(context, onPage);
+      const outcome = await pushRecords(context, cursor).catch(async (error: unknown) => {
+        // A full account needs the steps too: they delete the unused scores that fill it.
+        if (hasErrorCode(error, "quota_exceeded")) await runSteps(context, steps);
+        throw error;
+      });
       if (outcome.isBehind) continue;
-      for (const step of steps) await step.run(context);
+      await runSteps(context, steps);
       return outcome;
     } catch (error) {
       if (!hasErrorStatus(error, 410)) throw error;
@@ -32,4 +37,8 @@ export async function runSyncCycle(
     }
   }
   throw new Error(`Sync is still behind the server after attemptCount=${MAX_ATTEMPT_COUNT}`);
+}
+
+async function runSteps(context: SyncContext, steps: SyncStep[]): Promise<void> {
+  for (const step of steps) await step.run(context);
 }
