@@ -1,5 +1,3 @@
-import { omit } from "es-toolkit";
-
 import type { Activity } from "../models/activity";
 import { ActivityStatusError } from "../models/activityErrors";
 import { findOccurrenceToTakeOver } from "../models/activityPlanning";
@@ -10,8 +8,8 @@ import { buildParticipation } from "../models/participation";
 import {
   createRecord,
   deleteRecord,
-  pickChangedFields,
   type RecordChange,
+  saveRecord,
   updateRecord,
 } from "../models/recordChange";
 import { RecordNotFoundError } from "../models/recordErrors";
@@ -19,7 +17,7 @@ import { getReferencedId } from "../models/target";
 import { selectMembers } from "./activityDetail";
 import { selectAgenda } from "./agenda";
 import type { Transaction } from "./Notebook";
-import { selectRecord, selectRecords } from "./selectRecords";
+import { loadRecord, selectRecord, selectRecords } from "./selectRecords";
 import { writeChanges } from "./writeChanges";
 
 /** An activity as a screen last read it. The first write to an occurrence stores it. */
@@ -110,8 +108,8 @@ export async function deleteActivity(
   item: ActivitySource,
 ): Promise<void> {
   await writeActivityChanges(transaction, item, [
-    ...(await listParticipationDeletions(transaction, item.activity.id)),
     deleteRecord("activity", item.activity.id),
+    ...(await listParticipationDeletions(transaction, item.activity.id)),
   ]);
 }
 
@@ -120,6 +118,8 @@ export async function saveActivity(
   transaction: Transaction,
   { original, edited, makeUpForId }: ActivityEdit,
 ): Promise<string> {
+  // An activity whose target was deleted while the editor was open would be stored but never shown.
+  await loadRecord(transaction, edited.studentId ? "student" : "group", getReferencedId(edited));
   if (makeUpForId) {
     await writeChanges(transaction, [
       updateRecord("activity", makeUpForId, { isMakeUpOwed: false }),
@@ -132,11 +132,10 @@ export async function saveActivity(
     return edited.id;
   }
 
-  const { id } = item.activity;
-  const fields = omit(pickChangedFields(item.activity, edited), ["id", "slotId", "isoWeek"]);
+  const { id, slotId, isoWeek } = item.activity;
   const hasNewTarget = getReferencedId(edited) !== getReferencedId(item.activity);
   await writeActivityChanges(transaction, item, [
-    updateRecord("activity", id, fields),
+    saveRecord("activity", { original: item.activity, edited: { ...edited, id, slotId, isoWeek } }),
     ...(hasNewTarget ? await listParticipationDeletions(transaction, id) : []),
   ]);
   return id;

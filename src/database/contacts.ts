@@ -1,20 +1,10 @@
 import { deleteRecord, type RecordEdit, saveRecord, updateRecord } from "../models/recordChange";
 import type { Transaction } from "./Notebook";
 import { selectRecords, selectRecordsWhere } from "./selectRecords";
-import { diffStudentIds, updateStudentLinks } from "./studentLinks";
 import { writeChanges } from "./writeChanges";
 
-export async function saveContact(
-  transaction: Transaction,
-  { original, edited }: RecordEdit<"contact">,
-): Promise<void> {
-  const { studentIds } = original ?? edited;
-  await writeChanges(transaction, [
-    saveRecord("contact", { original, edited: { ...edited, studentIds } }),
-  ]);
-  await updateStudentLinks(transaction, [
-    { type: "contact", id: edited.id, ...diffStudentIds(studentIds, edited.studentIds) },
-  ]);
+export function saveContact(transaction: Transaction, edit: RecordEdit<"contact">): Promise<void> {
+  return writeChanges(transaction, [saveRecord("contact", edit)]);
 }
 
 /** The subjects that the contact teaches stay, without a teacher. Archived ones are read-only. */

@@ -3,7 +3,7 @@ import { countBy } from "es-toolkit";
 import type { SqlReader } from "../interfaces/SqlConnection";
 import type { EntityType } from "../models/entities";
 
-export type OwnerKind = "student" | "group";
+export type OwnerKind = keyof typeof OWNER_COLUMNS;
 
 export interface DependentRecord {
   id: string;
@@ -12,7 +12,11 @@ export interface DependentRecord {
 
 export type RecordCounts = Partial<Record<EntityType, number>>;
 
-const OWNER_COLUMNS = { student: "student_id", group: "group_id" };
+const OWNER_COLUMNS = { student: "student_id", group: "group_id", activity: "activity_id" };
+
+export function isOwnerKind(type: string): type is OwnerKind {
+  return Object.hasOwn(OWNER_COLUMNS, type);
+}
 
 /** Returns the records that refer to the owners, and the participations in their activities. */
 export function selectDependentRecords(

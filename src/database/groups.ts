@@ -6,7 +6,6 @@ import { applySlotValidity, listSlotMoves } from "../models/slotChanges";
 import { countRecordsByType, type RecordCounts, selectDependentRecords } from "./dependentRecords";
 import type { Transaction } from "./Notebook";
 import { selectActivityMoves } from "./slotMoves";
-import { diffStudentIds, updateStudentLinks } from "./studentLinks";
 import { writeChanges } from "./writeChanges";
 
 export interface GroupEdit extends RecordEdit<"group"> {
@@ -21,13 +20,9 @@ export async function saveGroup(
   const originalSlots = original?.slots ?? [];
   const slots = applySlotValidity(originalSlots, edited.slots, getToday());
   const slotMoves = shouldMoveActivities ? listSlotMoves(originalSlots, slots) : [];
-  const { studentIds } = original ?? edited;
   await writeChanges(transaction, [
-    saveRecord("group", { original, edited: { ...edited, slots, studentIds } }),
+    saveRecord("group", { original, edited: { ...edited, slots } }),
     ...(await selectActivityMoves(transaction, { courseId: edited.courseId, slotMoves })),
-  ]);
-  await updateStudentLinks(transaction, [
-    { type: "group", id: edited.id, ...diffStudentIds(studentIds, edited.studentIds) },
   ]);
 }
 
@@ -58,7 +53,7 @@ export async function countGroupDependents(
 export async function deleteGroup(transaction: Transaction, groupId: string): Promise<void> {
   const dependents = await selectDependentRecords(transaction, "group", [groupId]);
   await writeChanges(transaction, [
-    ...dependents.map(({ type, id }) => deleteRecord(type, id)),
     deleteRecord("group", groupId),
+    ...dependents.map(({ type, id }) => deleteRecord(type, id)),
   ]);
 }

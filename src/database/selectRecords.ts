@@ -1,5 +1,6 @@
 import type { SqlReader, SqlValue } from "../interfaces/SqlConnection";
 import type { Entity, EntityType } from "../models/entities";
+import { RecordNotFoundError } from "../models/recordErrors";
 
 const FILTER_COLUMNS = {
   courseId: "course_id",
@@ -65,4 +66,15 @@ export async function selectRecord<Type extends EntityType>(
 ): Promise<Entity<Type> | null> {
   const [record] = await selectRecordsByIds(reader, type, [id]);
   return record ?? null;
+}
+
+/** Rejects with `RecordNotFoundError` if the record is missing or deleted. */
+export async function loadRecord<Type extends EntityType>(
+  reader: SqlReader,
+  type: Type,
+  id: string,
+): Promise<Entity<Type>> {
+  const record = await selectRecord(reader, type, id);
+  if (!record) throw new RecordNotFoundError(type, id);
+  return record;
 }

@@ -2,10 +2,9 @@ import { difference, union } from "es-toolkit";
 
 import type { SqlReader } from "../interfaces/SqlConnection";
 import type { Entity } from "../models/entities";
-import { RecordNotFoundError } from "../models/recordErrors";
 import { updateRecord } from "../models/recordChange";
 import type { Transaction } from "./Notebook";
-import { selectRecord, selectRecordsWhere } from "./selectRecords";
+import { loadRecord, selectRecordsWhere } from "./selectRecords";
 import { writeChanges } from "./writeChanges";
 
 /** The entity types that list students in `studentIds`. */
@@ -40,17 +39,8 @@ export async function updateStudentLinks(
   updates: StudentLinkUpdate[],
 ): Promise<void> {
   for (const { type, id, addedIds = [], removedIds = [] } of updates) {
-    const record = await selectRecord(transaction, type, id);
-    if (!record) throw new RecordNotFoundError(type, id);
+    const record = await loadRecord(transaction, type, id);
     const studentIds = union(difference(record.studentIds, removedIds), addedIds);
     await writeChanges(transaction, [updateRecord(type, id, { studentIds })]);
   }
-}
-
-/** Turns a form's edit of `studentIds` into the added and removed ids. */
-export function diffStudentIds(originalIds: string[], editedIds: string[]) {
-  return {
-    addedIds: difference(editedIds, originalIds),
-    removedIds: difference(originalIds, editedIds),
-  };
 }

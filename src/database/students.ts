@@ -94,8 +94,8 @@ export async function deleteStudents(
   const students = await selectRecordsByIds(transaction, "student", studentIds);
   const dependents = await selectDependentRecords(transaction, "student", studentIds);
   const changes = [
-    ...dependents.map(({ type, id }) => deleteRecord(type, id)),
     ...students.map(({ id }) => deleteRecord("student", id)),
+    ...dependents.map(({ type, id }) => deleteRecord(type, id)),
     ...(await selectShareCodeRevocations(transaction, students)),
   ];
   for (const type of ["group", "contact"] as const) {

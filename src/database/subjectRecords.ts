@@ -5,7 +5,7 @@ import { RecordNotFoundError } from "../models/recordErrors";
 import { applySlotValidity } from "../models/slotChanges";
 import type { Assessment } from "../models/subjectRecord";
 import type { Transaction } from "./Notebook";
-import { selectRecord } from "./selectRecords";
+import { loadRecord } from "./selectRecords";
 import { updateStudentLinks } from "./studentLinks";
 import { writeChanges } from "./writeChanges";
 
@@ -14,6 +14,7 @@ export async function saveSubjectRecord(
   transaction: Transaction,
   { original, edited }: RecordEdit<"subjectRecord">,
 ): Promise<void> {
+  await loadRecord(transaction, "student", edited.studentId);
   const slots = applySlotValidity(original?.slots ?? [], edited.slots, getToday());
   await writeChanges(transaction, [
     saveRecord("subjectRecord", { original, edited: { ...edited, slots } }),
@@ -30,23 +31,37 @@ export function deleteSubjectRecord(transaction: Transaction, id: string): Promi
   return writeChanges(transaction, [deleteRecord("subjectRecord", id)]);
 }
 
-export function saveAssessment(
+export interface AssessmentEdit {
+  subjectRecordId: string;
+  /** Null for a new assessment. */
+  original: Assessment | null;
+  edited: Assessment;
+}
+
+export async function saveAssessment(
   transaction: Transaction,
-  { subjectRecordId, assessment }: { subjectRecordId: string; assessment: Assessment },
+  { subjectRecordId, original, edited }: AssessmentEdit,
 ): Promise<void> {
-  return updateAssessments(transaction, subjectRecordId, (assessments) => [
-    ...assessments.filter(({ id }) => id !== assessment.id),
-    assessment,
+  const record = await loadRecord(transaction, "subjectRecord", subjectRecordId);
+  if (original && !record.assessments.some(({ id }) => id === original.id)) {
+    throw new RecordNotFoundError("assessment", original.id);
+  }
+  const others = record.assessments.filter(({ id }) => id !== edited.id);
+  await writeChanges(transaction, [
+    saveRecord("subjectRecord", {
+      original: { ...record, assessments: original ? [...others, original] : others },
+      edited: { ...record, assessments: [...others, edited] },
+    }),
   ]);
 }
 
-export function deleteAssessment(
+export async function deleteAssessment(
   transaction: Transaction,
   { subjectRecordId, assessmentId }: { subjectRecordId: string; assessmentId: string },
 ): Promise<void> {
-  return updateAssessments(transaction, subjectRecordId, (assessments) =>
-    assessments.filter(({ id }) => id !== assessmentId),
-  );
+  const record = await loadRecord(transaction, "subjectRecord", subjectRecordId);
+  const assessments = record.assessments.filter(({ id }) => id !== assessmentId);
+  await writeChanges(transaction, [updateRecord("subjectRecord", record.id, { assessments })]);
 }
 
 /** Returns the subject names of a course, the most used first. */
@@ -57,16 +72,4 @@ export async function selectSubjectNames(reader: SqlReader, courseId: string): P
     [courseId],
   );
   return rows.map((row) => row.subject);
-}
-
-async function updateAssessments(
-  transaction: Transaction,
-  subjectRecordId: string,
-  update: (assessments: Assessment[]) => Assessment[],
-): Promise<void> {
-  const record = await selectRecord(transaction, "subjectRecord", subjectRecordId);
-  if (!record) throw new RecordNotFoundError("subjectRecord", subjectRecordId);
-  await writeChanges(transaction, [
-    updateRecord("subjectRecord", record.id, { assessments: update(record.assessments) }),
-  ]);
 }

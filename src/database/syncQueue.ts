@@ -69,25 +69,35 @@ export async function countSyncedRecords(reader: SqlReader): Promise<number> {
 
 /**
  * Courses come first, so that another device receives both courses of a course change together.
- * A record whose server version only a newer app can read waits for that app: pushing it would
- * overwrite edits that were never merged.
+ * The rest follow in the order of writing: `attachDependents` relies on a deleted student, group
+ * or activity arriving before what was deleted with it. A record whose server version only a newer
+ * app can read waits for that app: pushing it would overwrite edits that were never merged.
  */
 export async function selectPushableIds(
   reader: SqlReader,
   limit: number,
   excludedIds: string[] = [],
 ): Promise<string[]> {
-  const rows = await reader.query<{ id: string }>(
-    `SELECT id FROM (
-       SELECT id FROM live_records WHERE type = 'course' AND id IN (SELECT record_id FROM sync_queue)
-       UNION ALL SELECT record_id FROM sync_queue
-     )
-     WHERE id NOT IN (SELECT value FROM json_each(?))
-       AND id NOT IN (SELECT id FROM unreadable_records WHERE NOT is_corrupt)
-     LIMIT ?`,
-    [JSON.stringify(excludedIds), limit],
-  );
-  return uniq(rows.map((row) => row.id));
+  const selectIds = (condition: string) =>
+    reader.query<{ id: string }>(
+      `SELECT record_id AS id FROM sync_queue
+       WHERE ${condition}
+         AND record_id NOT IN (SELECT value FROM json_each(?))
+         AND record_id NOT IN (SELECT id FROM unreadable_records WHERE NOT is_corrupt)
+       ORDER BY rowid LIMIT ?`,
+      [JSON.stringify(excludedIds), limit],
+    );
+  const rows = [
+    ...(await selectIds("record_id IN (SELECT id FROM live_records WHERE type = 'course')")),
+    ...(await selectIds("TRUE")),
+  ];
+  return uniq(rows.map((row) => row.id)).slice(0, limit);
+}
+
+/** The last synced versions of the queued records. */
+export async function selectBaseVersions(reader: SqlReader): Promise<RecordVersion[]> {
+  const rows = await reader.query<QueueRow>("SELECT * FROM sync_queue WHERE base_version NOT NULL");
+  return rows.flatMap((row) => parseQueueRow(row).baseVersion ?? []);
 }
 
 /** The entry of a record whose last synced version is `baseVersion`. */

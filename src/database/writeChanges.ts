@@ -5,8 +5,11 @@ import { ArchivedCourseError, InvalidRecordError } from "../models/recordErrors"
 import { applyChange, listChangedFields, type RecordVersion } from "../models/recordVersion";
 import type { Course } from "../models/course";
 import { findGradeOutsideScale } from "../models/gradeScale";
+import { rebaseChange } from "../models/sync/rebaseChange";
+import type { Conflict } from "../models/sync/replacedEdit";
 import type { Transaction } from "./Notebook";
 import { selectRecords } from "./selectRecords";
+import { storeConflicts } from "./sync/replacedEdits";
 import { type QueueEntry, selectQueueEntries, storeQueueEntries } from "./syncQueue";
 import { selectVersions, storeVersions } from "./versions";
 
@@ -24,11 +27,14 @@ export async function writeChanges(
   const courses = await selectRecords(transaction, "course");
   const changedVersions = new Map<string, RecordVersion>();
   const changedEntries = new Map<string, QueueEntry>();
+  const conflicts: Conflict[] = [];
   const now = Date.now();
 
   for (const change of changes) {
     const previous = changedVersions.get(change.id) ?? versions.get(change.id);
-    const next = applyChange(previous, change, now);
+    const rebased = rebaseChange(change, previous);
+    conflicts.push(...rebased.conflicts);
+    const next = applyChange(previous, rebased.change, now);
     if (!next || next === previous) continue;
     assertCourseAccepts(courses, next);
     const entry = changedEntries.get(change.id) ?? queueEntries.get(change.id);
@@ -38,6 +44,7 @@ export async function writeChanges(
 
   await storeVersions(transaction, [...changedVersions.values()]);
   await storeQueueEntries(transaction, [...changedEntries.values()]);
+  await storeConflicts(transaction, conflicts);
 }
 
 function assertCourseAccepts(courses: Course[], { id, type, data }: RecordVersion): void {

@@ -6,7 +6,8 @@ export type RecordData = Record<string, unknown>;
 
 export type RecordChange =
   | { operation: "create"; type: EntityType; id: string; data: RecordData }
-  | { operation: "update"; type: EntityType; id: string; data: RecordData }
+  /** `original` is the version that a form edited, which sync may have changed since. */
+  | { operation: "update"; type: EntityType; id: string; data: RecordData; original?: RecordData }
   | { operation: "delete"; type: EntityType; id: string };
 
 /**
@@ -46,12 +47,18 @@ export interface RecordEdit<Type extends EntityType> {
   edited: Entity<Type>;
 }
 
-/** Saves only the edited fields, so that changes synced while the form was open are kept. */
+/** Saves only what the form changed, so that changes synced while it was open are kept. */
 export function saveRecord<Type extends EntityType>(
   type: Type,
   { original, edited }: RecordEdit<Type>,
 ): RecordChange {
   return original === null
     ? createRecord(type, edited)
-    : updateRecord(type, edited.id, pickChangedFields(original, edited));
+    : {
+        operation: "update",
+        type,
+        id: edited.id,
+        data: pickChangedFields(original, edited),
+        original,
+      };
 }

@@ -1,7 +1,8 @@
 import { archiveOtherCourses } from "../database/archiveCourse";
 import { dismissArchivedWorkNotice } from "../database/sync/archivedWork";
 import { selectReplacedEditDetails } from "../database/sync/replacedEditDetails";
-import { deleteReplacedEdits, restoreReplacedEdit } from "../database/sync/replacedEdits";
+import { deleteReplacedEdits } from "../database/sync/replacedEdits";
+import { restoreReplacedEdit } from "../database/sync/restoreReplacedEdit";
 import { selectSyncNotices } from "../database/sync/syncNotices";
 import { countQueueEntries } from "../database/syncQueue";
 import { ENTITY_TYPES } from "../models/entities";

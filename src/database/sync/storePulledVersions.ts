@@ -9,6 +9,7 @@ import {
 } from "../syncQueue";
 import { selectVersions, storeVersions } from "../versions";
 import { recordArchivedWork } from "./archivedWork";
+import { attachDependents } from "./attachDependents";
 import { findOrphanedEdits } from "./orphanedEdits";
 import { storeConflicts } from "./replacedEdits";
 import { confirmRecords, selectUnconfirmedIds } from "./unconfirmedRecords";
@@ -37,10 +38,11 @@ export async function storePulledVersions(
   });
 
   await recordArchivedWork(transaction, pulledVersions);
-  await storeConflicts(transaction, [
-    ...resolutions.flatMap(({ conflicts }) => conflicts),
+  const conflicts = [
+    ...resolutions.flatMap((resolution) => resolution.conflicts),
     ...(await findOrphanedEdits(transaction, pulledVersions)),
-  ]);
+  ];
+  await storeConflicts(transaction, await attachDependents(transaction, conflicts));
   await storeVersions(
     transaction,
     resolutions.map(({ version }) => version),

@@ -67,7 +67,7 @@ export function buildDeletionConflict(liveVersion: RecordVersion): Conflict {
   return buildConflict(liveVersion, { kind: "record" });
 }
 
-function buildConflict({ id, type, data }: RecordVersion, lostValue: LostValue): Conflict {
+export function buildConflict({ id, type, data }: RecordVersion, lostValue: LostValue): Conflict {
   return { recordId: id, type, data, lostValue };
 }
 

@@ -17,6 +17,10 @@ export interface Conflict {
   /** The version of the record that held the discarded value. */
   data: RecordData;
   lostValue: LostValue;
+  /** For a deleted student, group or activity: the records that were deleted with it. */
+  dependents?: { id: string; type: string; data: RecordData }[];
+  /** For a deleted student: the groups and contacts that listed them. */
+  links?: { id: string; type: "group" | "contact" }[];
 }
 
 export interface ReplacedEdit extends Conflict {

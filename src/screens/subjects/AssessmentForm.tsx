@@ -42,7 +42,7 @@ export function AssessmentForm({ subjectRecordId, original }: AssessmentFormProp
     <FormScreen
       title={t(original ? "subjects.editAssessment" : "subjects.newAssessment")}
       form={form}
-      onSubmit={(assessment) => saveAssessment({ subjectRecordId, assessment }).unwrap()}
+      onSubmit={(edited) => saveAssessment({ subjectRecordId, original, edited }).unwrap()}
     >
       <CardList>
         <DateTimeField

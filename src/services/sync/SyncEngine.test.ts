@@ -17,7 +17,7 @@ import {
 import { dropResponse, interceptOnce, setUpStandInApi } from "../../../test/support/standInApi";
 import { archiveCourse } from "../../database/archiveCourse";
 import { selectActiveCourse } from "../../database/courses";
-import { restoreReplacedEdit } from "../../database/sync/replacedEdits";
+import { restoreReplacedEdit } from "../../database/sync/restoreReplacedEdit";
 import { selectSyncNotices } from "../../database/sync/syncNotices";
 import { selectCursor } from "../../database/sync/syncState";
 import { selectVersions } from "../../database/versions";
