@@ -35,6 +35,11 @@ export function formatShareCode(code: string): string {
   return code.replace(/.{4}(?!$)/g, "$&-");
 }
 
+/** "•••• 5TNW": enough to tell apart the codes that cannot be used. */
+export function maskShareCode(code: string): string {
+  return `•••• ${code.slice(-4)}`;
+}
+
 /** `serverState` is null until the server has confirmed anything about the code. */
 export function getShareCodeStatus(
   { revokedAt }: ShareCode,

@@ -41,7 +41,7 @@ export async function selectInboxEntries(
   const rows = await reader.query<{ data: string }>(
     `SELECT data FROM ${isUnreadOnly ? UNREAD_ITEMS : ALL_ITEMS}
        AND data ->> 'kind' = coalesce(?, data ->> 'kind')
-     ORDER BY data ->> 'receivedAt' DESC LIMIT ?`,
+     ORDER BY data ->> 'receivedAt' DESC, id LIMIT ?`,
     [courseId, kind, limit],
   );
   return selectEntries(

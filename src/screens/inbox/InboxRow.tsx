@@ -57,11 +57,13 @@ export function InboxRow({ entry, timeLabel, title, onPress }: InboxRowProps) {
           ) : null}
           {!item.read && <View className="h-2.5 w-2.5 rounded-full bg-action" />}
         </View>
-        <View className="flex-row items-center gap-1">
+        <View className="flex-row gap-1">
           {!title && (
-            <Icon name={kindStyle.icon} size={15} color={TONES[kindStyle.tone].foreground} />
+            <View className="pt-px">
+              <Icon name={kindStyle.icon} size={15} color={TONES[kindStyle.tone].foreground} />
+            </View>
           )}
-          <AppText variant="caption" numberOfLines={1} className="flex-1">
+          <AppText variant="caption" numberOfLines={2} className="flex-1">
             {description}
           </AppText>
         </View>

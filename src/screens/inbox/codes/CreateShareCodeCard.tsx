@@ -28,7 +28,7 @@ export function CreateShareCodeCard({ student, onCreated }: CreateShareCodeCardP
       <View className="flex-row gap-3">
         <IconTile icon="qr-code-2" tone="recital" />
         <View className="flex-1 gap-0.5">
-          <AppText variant="rowTitle">{t("inbox.codes.title")}</AppText>
+          <AppText variant="rowTitle">{t("inbox.codes.noActiveCode")}</AppText>
           <AppText variant="subtitle">
             {t("inbox.codes.explanation", { name: student.firstName })}
           </AppText>

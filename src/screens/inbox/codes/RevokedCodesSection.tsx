@@ -6,9 +6,8 @@ import { Section } from "../../../components/lists/Section";
 import type { ShareCodeEntry } from "../../../database/inbox/shareCodes";
 import { useFormatter } from "../../../hooks/useFormatter";
 import { toDateString } from "../../../models/dates";
+import { maskShareCode } from "../../../models/shareCode";
 import { ShareCodeBadge } from "./ShareCodeBadge";
-
-const SUFFIX_LENGTH = 4;
 
 export function RevokedCodesSection({ codes }: { codes: ShareCodeEntry[] }) {
   const { t } = useTranslation();
@@ -23,7 +22,7 @@ export function RevokedCodesSection({ codes }: { codes: ShareCodeEntry[] }) {
         {codes.map(({ id, code, createdAt, revokedAt, status }) => (
           <ListRow
             key={id}
-            title={`•••• ${code.slice(-SUFFIX_LENGTH)}`}
+            title={maskShareCode(code)}
             subtitle={formatDate(toDateString(new Date(revokedAt ?? createdAt)))}
             trailing={<ShareCodeBadge status={status} />}
           />

@@ -5,7 +5,7 @@ import { Avatar } from "../../../components/icons/Avatar";
 import { StudentAvatar } from "../../../components/icons/StudentAvatar";
 import { ListRow } from "../../../components/lists/ListRow";
 import type { ShareCodeHolder } from "../../../database/inbox/shareCodes";
-import { formatShareCode, getOverallStatus } from "../../../models/shareCode";
+import { formatShareCode, getOverallStatus, maskShareCode } from "../../../models/shareCode";
 import { getFullName } from "../../../models/studentName";
 import { joinDetails } from "../../../translations/joinDetails";
 
@@ -13,16 +13,16 @@ export function ShareCodeHolderRow({ holder }: { holder: ShareCodeHolder }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { personId, student, isInActiveCourse, codes } = holder;
-  const activeCodes = codes.filter(({ status }) => status === "active");
-  const status = getOverallStatus(codes);
+  const overallStatus = getOverallStatus(codes);
+  const formatCode = overallStatus === "active" ? formatShareCode : maskShareCode;
+  const listedCodes = codes.filter(({ status }) => status === overallStatus);
 
   return (
     <ListRow
       hasChevron
       title={student ? getFullName(student) : t("inbox.codes.deletedStudent")}
       subtitle={joinDetails(
-        ...activeCodes.map(({ code }) => formatShareCode(code)),
-        status !== "active" && t(`inbox.codes.status.${status}`),
+        ...listedCodes.map(({ code }) => formatCode(code)),
         student && !isInActiveCourse && t("inbox.codes.otherCourse"),
       )}
       leading={

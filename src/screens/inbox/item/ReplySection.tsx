@@ -21,9 +21,13 @@ export function ReplySection({ entry: { item, replyStatus } }: { entry: InboxEnt
   const isSignedIn = useIsSignedIn();
   const draftQuery = useGetReplyDraftQuery(item.id);
   const [mode, setMode] = useState<"opened" | "editing" | "closed">("opened");
+  // A reply that syncs from another device must not close the form while the teacher types.
+  const [wasUnanswered] = useState(!replyStatus);
   const draft = mode === "opened" ? draftQuery.data : "";
 
-  if (!archived && (!replyStatus || draft || mode === "editing")) {
+  const isEditing = mode === "editing" || (mode === "opened" && (wasUnanswered || Boolean(draft)));
+
+  if (!archived && (isEditing || !replyStatus)) {
     return (
       <QueryContent query={draftQuery}>
         {() => (
