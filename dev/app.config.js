@@ -1,11 +1,12 @@
+const path = require("node:path");
 const { cloneDeepWith } = require("es-toolkit");
 
 const { expo: releaseConfig } = require("../app.json");
 
-// The release's configuration, with its relative paths resolved from this directory.
-const config = cloneDeepWith(releaseConfig, (value) =>
-  typeof value === "string" && value.startsWith("./") ? `.${value}` : undefined,
+// The release's configuration with absolute paths. Expo resolves a relative path from this directory
+// or from the working directory, depending on the field.
+module.exports = cloneDeepWith(releaseConfig, (value) =>
+  typeof value === "string" && value.startsWith("./")
+    ? path.join(__dirname, "..", value)
+    : undefined,
 );
-
-// Expo resolves the favicon from the working directory instead.
-module.exports = { ...config, web: { favicon: require.resolve("../assets/favicon.png") } };

@@ -6,6 +6,14 @@ import path from "node:path";
 import { LANGUAGES } from "../src/models/deviceSettings";
 
 const REPOSITORY_ROOT = path.dirname(__dirname);
+const CONFIGURATION_PATHS = [
+  "app.json",
+  "package.json",
+  "assets",
+  "config",
+  "dev/app.config.js",
+  "dev/package.json",
+];
 const INFO_PLIST = "ios/Ledgerline/Info.plist";
 const ANDROID_MANIFEST = "android/app/src/main/AndroidManifest.xml";
 const USAGE_DESCRIPTION_KEYS = [
@@ -30,9 +38,19 @@ function readPlistArray(key: string): string[] {
   return findMatches(items, /<string>(.*?)<\/string>/g);
 }
 
+/** Runs from the repository root, as the npm scripts do. */
+function runPrebuild(relativeProjectPath: string): void {
+  const cliPath = require.resolve("expo/bin/cli");
+  execFileSync(process.execPath, [cliPath, "prebuild", "--no-install", relativeProjectPath], {
+    cwd: projectDirectory,
+    env: { ...process.env, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+    stdio: "pipe",
+  });
+}
+
 beforeAll(() => {
   projectDirectory = mkdtempSync(path.join(tmpdir(), "ledgerline-prebuild-"));
-  for (const name of ["app.json", "package.json", "assets", "config"]) {
+  for (const name of CONFIGURATION_PATHS) {
     cpSync(path.join(REPOSITORY_ROOT, name), path.join(projectDirectory, name), {
       recursive: true,
     });
@@ -41,11 +59,8 @@ beforeAll(() => {
     path.join(REPOSITORY_ROOT, "node_modules"),
     path.join(projectDirectory, "node_modules"),
   );
-  execFileSync(process.execPath, [require.resolve("expo/bin/cli"), "prebuild", "--no-install"], {
-    cwd: projectDirectory,
-    env: { ...process.env, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
-    stdio: "pipe",
-  });
+  runPrebuild(".");
+  runPrebuild("dev");
 });
 
 afterAll(() => rmSync(projectDirectory, { recursive: true }));
@@ -107,4 +122,14 @@ test("both systems let the app detect a score reader", () => {
   expect(readProjectFile(ANDROID_MANIFEST)).toContain(
     '<package android:name="com.zubersoft.mobilesheetspro"/>',
   );
+});
+
+test("the development build has the release's native settings", () => {
+  expect(readProjectFile(`dev/${INFO_PLIST}`)).toBe(readProjectFile(INFO_PLIST));
+  expect(readProjectFile(`dev/${ANDROID_MANIFEST}`)).toBe(readProjectFile(ANDROID_MANIFEST));
+});
+
+test("preparing the development build leaves its package.json unchanged", () => {
+  const expectedContent = readFileSync(path.join(REPOSITORY_ROOT, "dev/package.json"), "utf8");
+  expect(readProjectFile("dev/package.json")).toBe(expectedContent);
 });
