@@ -1,5 +1,5 @@
-// Must come first: `uuid` needs `crypto.getRandomValues`, which Hermes lacks.
-import "react-native-get-random-values";
+// Must come first: libraries look for `crypto` when they are imported.
+import "../src/platform/native/cryptoPolyfill";
 
 import { registerRootComponent } from "expo";
 
