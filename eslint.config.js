@@ -32,6 +32,41 @@ const toolingZone = {
   message: "Production code does not import dev/, test/, bench/ or server/.",
 };
 
+// TypeScript, Node and browsers accept these, but Hermes throws on them.
+const MISSING_IN_HERMES = [
+  { property: "toSorted" },
+  { property: "formatRange" },
+  { property: "formatToParts" },
+  { property: "throwIfAborted" },
+  { object: "Array", property: "fromAsync" },
+  { object: "Iterator" },
+  { object: "Map", property: "groupBy" },
+  { object: "Object", property: "groupBy" },
+  { object: "Promise", property: "try" },
+  { object: "Promise", property: "withResolvers" },
+  { object: "Uint8Array", property: "fromBase64" },
+  { object: "Uint8Array", property: "fromHex" },
+  { object: "crypto", allowProperties: ["getRandomValues", "randomUUID"] },
+  { object: "Intl", allowProperties: ["Collator", "DateTimeFormat", "NumberFormat"] },
+].map((restriction) => ({ ...restriction, message: "Not every phone's runtime has it." }));
+
+const SYNTAX_MISSING_IN_HERMES = [
+  {
+    selector:
+      "MemberExpression[object.callee.property.name=/^(entries|keys|matchAll|values)$/][object.callee.object.name!='Object'][property.name!='next']",
+    message: "Hermes has no iterator helpers. Spread the iterator into an array first.",
+  },
+  {
+    selector:
+      "CallExpression > MemberExpression.callee[property.name=/^(difference|intersection|isDisjointFrom|isSubsetOf|isSupersetOf|symmetricDifference|union)$/][object.name!='z']",
+    message: "Do not rely on Set methods in Hermes. Use the array functions of es-toolkit.",
+  },
+  {
+    selector: "NewExpression[callee.name='TextDecoder'][arguments.0][arguments.0.value!='utf-8']",
+    message: "Expo's TextDecoder supports only UTF-8.",
+  },
+];
+
 const TEST_FILES = ["**/*.test.{ts,tsx}"];
 
 module.exports = defineConfig([
@@ -98,6 +133,8 @@ module.exports = defineConfig([
     ignores: ["src/platform/web/**", ...TEST_FILES],
     rules: {
       "no-restricted-globals": ["error", "window", "document", "localStorage", "__DEV__"],
+      "no-restricted-properties": ["error", ...MISSING_IN_HERMES],
+      "no-restricted-syntax": ["error", ...SYNTAX_MISSING_IN_HERMES],
     },
   },
   { files: ["src/translations/**"], rules: { "max-lines": "off" } },
