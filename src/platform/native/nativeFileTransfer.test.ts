@@ -8,9 +8,13 @@ jest.mock("./nativeFileStore", () => {
   const { FakeFileStore } = jest.requireActual<typeof import("../../../test/fakes/FakeFileStore")>(
     "../../../test/fakes/FakeFileStore",
   );
-  return { nativeFileStore: new FakeFileStore(), resolveFile: (path: string) => ({ uri: path }) };
+  return {
+    nativeFileStore: new FakeFileStore(),
+    resolveFile: (path: string) => ({ uri: path, upload: mockUpload }),
+  };
 });
 
+const mockUpload = jest.fn();
 const REQUEST = { url: "", path: "scores/a.pdf", idleTimeoutMs: 15_000 } as const;
 
 /** Writes two bytes first, as Android does before a download fails. */
@@ -43,4 +47,20 @@ test("an interrupted download rejects and leaves no file", async () => {
   await expect(nativeFileTransfer.download(REQUEST)).rejects.toThrow("unexpected end of stream");
   expect(await nativeFileStore.list("scores")).toEqual([]);
   expect(await nativeFileStore.list("temporary")).toEqual([]);
+});
+
+test("an upload is an authorized PUT that resolves with the status of a refusal", async () => {
+  mockUpload.mockResolvedValue({ status: 413, body: "{}", headers: {} });
+  const headers = { Authorization: "Bearer token" };
+  expect(await nativeFileTransfer.upload({ ...REQUEST, headers })).toEqual({
+    status: 413,
+    body: "{}",
+  });
+  expect(mockUpload).toHaveBeenCalledWith(
+    REQUEST.url,
+    expect.objectContaining({
+      httpMethod: "PUT",
+      headers: { ...headers, "Content-Type": "application/octet-stream" },
+    }),
+  );
 });
