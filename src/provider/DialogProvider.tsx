@@ -3,7 +3,7 @@ import { useState, type ReactNode } from "react";
 import { Sheet } from "../components/sheets/Sheet";
 import { DialogContext, type Dialog } from "./dialogContext";
 
-/** Confirmations and action sheets share one Modal: iOS cannot present one while another closes. */
+/** Confirmations and action sheets share one Sheet, so one can replace another in place. */
 export function DialogProvider({ children }: { children: ReactNode }) {
   const [dialog, setDialog] = useState<Dialog | null>(null);
 

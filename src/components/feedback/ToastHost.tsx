@@ -1,10 +1,12 @@
+import { useEffect } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 
-import type { ToastActions } from "./showToast";
+import { restoreToast, type ToastActions } from "./showToast";
 import { ToastMessage } from "./ToastMessage";
 
 const TAB_BAR_CLEARANCE = 68;
+const STATUS_BAR_CLEARANCE = 8;
 
 const TOAST_CONFIG: ToastConfig = {
   // A hidden toast stays mounted off screen, where its action could still take focus.
@@ -12,12 +14,15 @@ const TOAST_CONFIG: ToastConfig = {
     isVisible ? <ToastMessage message={text1} {...props} /> : null,
 };
 
-export function ToastHost() {
+/** Toasts show in the host that was mounted last. A Modal needs its own, since it covers the root. */
+export function ToastHost({ position = "bottom" }: { position?: "top" | "bottom" }) {
   const insets = useSafeAreaInsets();
+  useEffect(() => () => restoreToast(), []);
   return (
     <Toast
       config={TOAST_CONFIG}
-      position="bottom"
+      position={position}
+      topOffset={insets.top + STATUS_BAR_CLEARANCE}
       bottomOffset={insets.bottom + TAB_BAR_CLEARANCE}
     />
   );

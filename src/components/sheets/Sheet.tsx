@@ -1,16 +1,19 @@
 import { clsx } from "clsx";
 import { use, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Modal, Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
-import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useWindowLayout } from "../../hooks/useWindowLayout";
 import { IsLockedContext } from "../../provider/lockContext";
 import { ThemeScope } from "../../provider/ThemeScope";
 import { IconButton } from "../buttons/IconButton";
+import { ToastHost } from "../feedback/ToastHost";
+import { RefreshControlContext } from "../layout/refreshControlContext";
+import { EnteringView } from "../motion/EnteringView";
 import { AppText } from "../text/AppText";
+import { SheetScrollView } from "./SheetScrollView";
 
 interface SheetProps {
   title: string;
@@ -22,14 +25,18 @@ interface SheetProps {
   hasList?: boolean;
 }
 
-const styles = StyleSheet.create({ container: { flex: 1 } });
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  bottomSheet: { width: "100%", flexShrink: 1 },
+  dialog: { width: "100%", maxWidth: 512, flexShrink: 1 },
+});
 
 /** A bottom sheet, or a centred dialog on a wide window. It is open while it is mounted. */
 export function Sheet({ title, onClose, children, footer, hasList = false }: SheetProps) {
   const { t } = useTranslation();
   const { isWide } = useWindowLayout();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
+  const bottomInset = isWide ? 0 : insets.bottom;
   // A Modal would show above the lock screen.
   const isLocked = use(IsLockedContext);
 
@@ -40,56 +47,62 @@ export function Sheet({ title, onClose, children, footer, hasList = false }: She
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      animationType={isMotionReduced ? "none" : "fade"}
-      supportedOrientations={["portrait", "landscape"]}
+      // While a Modal animates out, iOS refuses to present another one, a picker or a share sheet.
+      animationType="none"
+      supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
       onRequestClose={onClose}
     >
       <ThemeScope>
-        <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-bottomInset}
+          style={styles.container}
+        >
           <View
             className={clsx("flex-1 items-center", isWide ? "justify-center pb-6" : "justify-end")}
             style={{ paddingTop: insets.top + 24 }}
           >
-            <Pressable
-              aria-hidden
-              tabIndex={-1}
-              onPress={onClose}
-              className="absolute inset-0 bg-scrim"
-            />
-            <View
-              onAccessibilityEscape={onClose}
-              className={clsx(
-                "w-full shrink border-border bg-background",
-                isWide ? "max-w-lg rounded-3xl border" : "rounded-t-3xl border-t",
-                hasList && "h-[680px]",
-              )}
-              style={{ paddingBottom: isWide ? 0 : insets.bottom }}
+            <EnteringView effect="fade" style={StyleSheet.absoluteFill}>
+              <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="flex-1 bg-scrim" />
+            </EnteringView>
+            <EnteringView
+              effect={isWide ? "fade" : "slide"}
+              style={isWide ? styles.dialog : styles.bottomSheet}
             >
-              <View className="flex-row items-center gap-2 pb-2 pl-5 pr-2 pt-3">
-                <AppText role="heading" variant="name" className="flex-1">
-                  {title}
-                </AppText>
-                <IconButton
-                  icon="close"
-                  color="textMuted"
-                  label={t("common.close")}
-                  onPress={onClose}
-                />
+              <View
+                onAccessibilityEscape={onClose}
+                className={clsx(
+                  "shrink border-border bg-background",
+                  isWide ? "rounded-3xl border" : "rounded-t-3xl border-t",
+                  hasList && "h-[680px]",
+                )}
+                style={{ paddingBottom: bottomInset }}
+              >
+                <View className="flex-row items-center gap-2 pb-2 pl-5 pr-2 pt-3">
+                  <AppText role="heading" variant="name" className="flex-1">
+                    {title}
+                  </AppText>
+                  <IconButton
+                    icon="close"
+                    color="textMuted"
+                    label={t("common.close")}
+                    onPress={onClose}
+                  />
+                </View>
+                {hasList ? (
+                  <View className="flex-1">
+                    {/* Pulling down a picker's list must not sync, as the screen under it does. */}
+                    <RefreshControlContext value={undefined}>{children}</RefreshControlContext>
+                  </View>
+                ) : (
+                  <SheetScrollView>{children}</SheetScrollView>
+                )}
+                {footer && <View className="gap-2 px-4 pb-4 pt-2">{footer}</View>}
               </View>
-              {hasList ? (
-                <View className="flex-1">{children}</View>
-              ) : (
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerClassName="gap-3 px-4 pb-4"
-                >
-                  {children}
-                </ScrollView>
-              )}
-              {footer && <View className="gap-2 px-4 pb-4 pt-2">{footer}</View>}
-            </View>
+            </EnteringView>
           </View>
         </KeyboardAvoidingView>
+        <ToastHost position="top" />
       </ThemeScope>
     </Modal>
   );

@@ -1,0 +1,64 @@
+import { act, render, screen, within } from "@testing-library/react-native";
+import { Modal, RefreshControl } from "react-native";
+
+import "../../translations/i18n";
+import { hideToast, showToast } from "../feedback/showToast";
+import { ToastHost } from "../feedback/ToastHost";
+import { RefreshControlContext } from "../layout/refreshControlContext";
+import { SelectSheet } from "./SelectSheet";
+import { Sheet } from "./Sheet";
+
+function SheetHost({ isOpen }: { isOpen: boolean }) {
+  return (
+    <>
+      <ToastHost />
+      {isOpen && (
+        <Sheet title="Grades" onClose={jest.fn()}>
+          {null}
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+test("a sheet's Modal does not animate, so iOS can present the next one at once", () => {
+  render(<SheetHost isOpen />);
+  expect(screen.UNSAFE_getByType(Modal).props).toMatchObject({ animationType: "none" });
+});
+
+test("a toast shows above an open sheet", () => {
+  render(<SheetHost isOpen />);
+  act(() => showToast("Could not save"));
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText("Could not save")).toBeOnTheScreen();
+});
+
+test("a toast stays when its sheet closes", () => {
+  render(<SheetHost isOpen />);
+  act(() => showToast("Moved"));
+  screen.rerender(<SheetHost isOpen={false} />);
+  expect(screen.getByText("Moved")).toBeOnTheScreen();
+});
+
+test("a hidden toast does not return when its sheet closes", () => {
+  render(<SheetHost isOpen />);
+  act(() => showToast("Moved"));
+  act(() => hideToast());
+  screen.rerender(<SheetHost isOpen={false} />);
+  expect(screen.queryByText("Moved")).toBeNull();
+});
+
+test("a picker's list does not inherit the screen's pull to sync", async () => {
+  render(
+    <RefreshControlContext value={<RefreshControl refreshing={false} />}>
+      <SelectSheet
+        title="Group"
+        options={[]}
+        value={null}
+        onSelect={jest.fn()}
+        onClose={jest.fn()}
+      />
+    </RefreshControlContext>,
+  );
+  await screen.findByLabelText("Search");
+  expect(screen.UNSAFE_queryByType(RefreshControl)).toBeNull();
+});
