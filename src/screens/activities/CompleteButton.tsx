@@ -1,8 +1,10 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button } from "../../components/buttons/Button";
 import { Icon } from "../../components/icons/Icon";
+import { EnteringView } from "../../components/motion/EnteringView";
 import { AppText } from "../../components/text/AppText";
 import { joinDetails } from "../../translations/joinDetails";
 
@@ -16,12 +18,15 @@ interface CompleteButtonProps {
 /** Turns into a label of the same size, which absorbs the second tap of a double tap. */
 export function CompleteButton({ isCompleted, result, onComplete }: CompleteButtonProps) {
   const { t } = useTranslation();
+  const [wasInitiallyCompleted] = useState(isCompleted);
   if (!isCompleted) {
     return <Button icon="check" label={t("activities.complete")} onPress={onComplete} />;
   }
   return (
     <View className="min-h-12 flex-row items-center justify-center gap-1.5 rounded-button bg-success-muted px-3 py-2">
-      <Icon name="check-circle" color="success" />
+      <EnteringView effect={wasInitiallyCompleted ? null : "grow"}>
+        <Icon name="check-circle" color="success" />
+      </EnteringView>
       <AppText variant="rowTitle" color="success" className="shrink text-center">
         {joinDetails(t("common.activityStatus.completed"), result)}
       </AppText>

@@ -1,7 +1,9 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { Icon } from "../../components/icons/Icon";
+import { EnteringView } from "../../components/motion/EnteringView";
 
 interface CompletionCheckProps {
   isCompleted: boolean;
@@ -13,23 +15,32 @@ interface CompletionCheckProps {
 /** Once completed it is no longer a button, so the second tap of a double tap does nothing. */
 export function CompletionCheck({ isCompleted, activityName, onComplete }: CompletionCheckProps) {
   const { t } = useTranslation();
+  // A recycled row keeps this state, so it is reset when `activityName` changes.
+  const [pressedName, setPressedName] = useState<string | null>(null);
+  if (pressedName !== null && pressedName !== activityName) setPressedName(null);
+
   if (isCompleted) {
     return (
-      <View
-        accessible
-        role="img"
-        aria-label={t("common.activityStatus.completed")}
-        className="h-11 w-11 items-center justify-center rounded-full bg-success"
-      >
-        <Icon name="check" color="surface" />
-      </View>
+      <EnteringView effect={pressedName === null ? null : "grow"}>
+        <View
+          accessible
+          role="img"
+          aria-label={t("common.activityStatus.completed")}
+          className="h-11 w-11 items-center justify-center rounded-full bg-success"
+        >
+          <Icon name="check" color="surface" />
+        </View>
+      </EnteringView>
     );
   }
   return (
     <Pressable
       role="button"
       aria-label={t("activities.completeNamed", { name: activityName })}
-      onPress={() => onComplete()}
+      onPress={() => {
+        setPressedName(activityName);
+        onComplete();
+      }}
       className="h-11 w-11 items-center justify-center rounded-full border-2 border-border active:bg-success-muted"
     >
       <Icon name="check" />
