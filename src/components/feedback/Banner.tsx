@@ -1,6 +1,7 @@
 import { clsx } from "clsx";
 import { View } from "react-native";
 
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { TONES, type Tone } from "../../theme/tones";
 import { TextButton } from "../buttons/TextButton";
 import { Icon, type IconName } from "../icons/Icon";
@@ -20,6 +21,7 @@ export function Banner({
   action,
 }: BannerProps) {
   const { foreground, mutedClassName } = TONES[tone];
+  useAnnouncement(tone === "danger" ? message : undefined);
   return (
     <View className={clsx("flex-row gap-2.5 rounded-control px-3.5 py-3", mutedClassName)}>
       <Icon name={icon} size={20} color={foreground} />

@@ -6,6 +6,7 @@ import { ScrollView, TextInput, useWindowDimensions, View } from "react-native";
 
 import { Logo } from "../../components/icons/Logo";
 import { AppText } from "../../components/text/AppText";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useServices } from "../../hooks/useServices";
 import { PASSCODE_LENGTH } from "../../services/lock/passcodeHash";
 import { Keypad } from "./Keypad";
@@ -38,6 +39,8 @@ export function PasscodeEntry({
   const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
   const [digits, setDigits] = useState("");
   const visibleError = digits === "" ? error : undefined;
+  // During a lockout `error` is a countdown, which would be announced every second.
+  useAnnouncement(isDisabled ? undefined : visibleError);
 
   function changeDigits(nextDigits: string) {
     if (isDisabled || digits.length === PASSCODE_LENGTH) return;
