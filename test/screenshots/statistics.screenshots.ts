@@ -5,7 +5,7 @@ test("charts", async ({ app, capture }) => {
   await app.waitForText(app.t("statistics.spaceUsage"));
   await capture("overview");
   for (const pageNumber of [2, 3, 4]) {
-    await app.page.mouse.move(180, 400);
+    await app.page.mouse.move(300, 400);
     await app.page.mouse.wheel(0, 650);
     await capture(`page ${pageNumber}`);
   }
