@@ -9,6 +9,7 @@ import { CourseProvider } from "../provider/CourseProvider";
 import { CourseOverviewScreen } from "../screens/archive/CourseOverviewScreen";
 import { useGetCourseByIdQuery } from "../store/archiveApi";
 import { ARCHIVE_STACK_ROUTES } from "./archiveStackRoutes";
+import { ScreenVisibility } from "./ScreenVisibility";
 import { REDUCED_MOTION_OPTIONS, SCREEN_OPTIONS } from "./stackOptions";
 
 const Stack = createStackNavigator();
@@ -30,6 +31,9 @@ export function ArchivedCourseNavigator({ route }: ScreenProps<"ArchivedCourse">
     <CourseProvider course={course}>
       <Stack.Navigator
         screenOptions={{ ...SCREEN_OPTIONS, ...(isMotionReduced && REDUCED_MOTION_OPTIONS) }}
+        screenLayout={({ route: { key }, children }) => (
+          <ScreenVisibility routeKey={key}>{children}</ScreenVisibility>
+        )}
       >
         <Stack.Screen name="CourseOverview" component={CourseOverviewScreen} />
         {Object.entries(ARCHIVE_STACK_ROUTES).map(([name, { component }]) => (

@@ -16,6 +16,7 @@ import { LINKING } from "./linking";
 import { navigationRef } from "./navigationRef";
 import { FEATURE_ROUTES, type RootStackParamList } from "./rootRoutes";
 import { RouteContent } from "./RouteContent";
+import { ScreenVisibility } from "./ScreenVisibility";
 import { FORM_OPTIONS, REDUCED_MOTION_OPTIONS, SCREEN_OPTIONS } from "./stackOptions";
 import { TabNavigator } from "./TabNavigator";
 import { WindowLayout } from "./WindowLayout";
@@ -57,12 +58,14 @@ export function RootNavigator() {
           screenOptions={SCREEN_OPTIONS}
           layout={({ state, children }) => <WindowLayout state={state}>{children}</WindowLayout>}
           screenLayout={({ route, children }) => (
-            <ErrorBoundary
-              FallbackComponent={ErrorFallback}
-              onReset={() => navigationRef.resetRoot({ routes: [{ name: firstRouteName }] })}
-            >
-              <RouteContent name={route.name}>{children}</RouteContent>
-            </ErrorBoundary>
+            <ScreenVisibility routeKey={route.key}>
+              <ErrorBoundary
+                FallbackComponent={ErrorFallback}
+                onReset={() => navigationRef.resetRoot({ routes: [{ name: firstRouteName }] })}
+              >
+                <RouteContent name={route.name}>{children}</RouteContent>
+              </ErrorBoundary>
+            </ScreenVisibility>
           )}
         >
           {course ? (

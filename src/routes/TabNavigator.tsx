@@ -11,6 +11,7 @@ import { useReminderTaps } from "../screens/reminders/useReminderTaps";
 import { RepertoireScreen } from "../screens/repertoire/RepertoireScreen";
 import { StudentsScreen } from "../screens/students/StudentsScreen";
 import { RouteContent } from "./RouteContent";
+import { ScreenVisibility } from "./ScreenVisibility";
 import { TabBar } from "./TabBar";
 import type { TabName } from "./tabs";
 
@@ -31,7 +32,9 @@ export function TabNavigator() {
       tabBar={(tabBarProps) => !isWide && <TabBar {...tabBarProps} />}
       screenOptions={{ headerShown: false }}
       screenLayout={({ route, children }) => (
-        <RouteContent name={route.name}>{children}</RouteContent>
+        <ScreenVisibility routeKey={route.key}>
+          <RouteContent name={route.name}>{children}</RouteContent>
+        </ScreenVisibility>
       )}
     >
       <Tab.Screen name="Home" component={HomeScreen} />

@@ -43,9 +43,12 @@ export function WindowLayout({ state, children }: WindowLayoutProps) {
           // A covered list stays mounted, to keep its search text and scroll position.
           <View
             key={list.pane.listName}
+            aria-hidden={!isSideBySide && !isListOnTop}
             className={clsx(
               isSideBySide && "w-[390px] border-r border-border",
-              !isSideBySide && (isListOnTop ? "absolute inset-0 z-10" : "hidden"),
+              !isSideBySide && "absolute inset-0",
+              // Not `display: none`, under which FlashList mounts every row.
+              !isSideBySide && (isListOnTop ? "z-10" : "opacity-0 web:[content-visibility:hidden]"),
             )}
           >
             <ListPaneContext
