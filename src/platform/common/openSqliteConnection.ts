@@ -1,4 +1,5 @@
-import { openDatabaseAsync } from "expo-sqlite";
+import { Mutex } from "async-mutex";
+import { openDatabaseAsync, type SQLiteStatement } from "expo-sqlite";
 
 import type { SqlConnection, SqlValue } from "../../interfaces/SqlConnection";
 
@@ -6,16 +7,28 @@ const DATABASE_NAME = "ledgerline.db";
 
 export async function openSqliteConnection(): Promise<SqlConnection> {
   const database = await openDatabaseAsync(DATABASE_NAME);
+  // Preparing and finalizing are two round trips to SQLite's thread. Values are always parameters,
+  // so the number of distinct statements is bounded.
+  const statementsBySql = new Map<string, SQLiteStatement>();
+  // A statement has one cursor, which concurrent queries would share.
+  const mutex = new Mutex();
 
-  async function query<Row>(sql: string, parameters: SqlValue[] = []) {
-    const statement = await database.prepareAsync(sql);
+  async function executeStatement<Row>(sql: string, parameters: SqlValue[]) {
+    const statement = statementsBySql.get(sql) ?? (await database.prepareAsync(sql));
+    statementsBySql.set(sql, statement);
     try {
       const result = await statement.executeAsync<Row>(parameters);
       return await result.getAllAsync();
-    } finally {
+    } catch (error) {
+      statementsBySql.delete(sql);
       // Finalizing a failed statement rejects too, and in a browser without SQLite's message.
       await statement.finalizeAsync().catch(() => undefined);
+      throw error;
     }
+  }
+
+  function query<Row>(sql: string, parameters: SqlValue[] = []) {
+    return mutex.runExclusive(() => executeStatement<Row>(sql, parameters));
   }
 
   return {
