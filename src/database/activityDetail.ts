@@ -96,7 +96,8 @@ async function selectParticipants(
       .filter((participation) => isCompleted || !isParticipationUntouched(participation))
       .map((participation) => [participation.studentId, participation]),
   );
-  const studentIds = union(memberIds, [...enteredParticipations.keys()]);
+  // The cache compares by index: with a stable order a write leaves the other participants as they are.
+  const studentIds = union(memberIds, [...enteredParticipations.keys()].sort());
   const students = await selectRecordsByIds(reader, "student", studentIds);
   return students.map((student) => ({
     student,

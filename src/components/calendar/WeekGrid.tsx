@@ -16,6 +16,7 @@ const PLANNING_STEP_MINUTES = 30;
 const MAX_TAP_DISTANCE = 10;
 const HOURS_BEFORE_NOW = 1;
 const HOUR_LABEL_CLEARANCE = 12;
+const HORIZONTAL_MARGINS = 32;
 const COLUMNS_STYLE = {
   position: "absolute",
   top: 0,
@@ -49,9 +50,10 @@ function getInitialOffset(days: WeekDay[], viewportHeight: number): number {
 export function WeekGrid({ days, today, onPlan, ...handlers }: WeekGridProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const [measuredWidth, setMeasuredWidth] = useState<number | null>(null);
-  const windowWidth = useWindowDimensions().width;
+  // Exact on a phone, so the measurement does not lay the tiles out a second time.
+  const estimatedWidth = useWindowDimensions().width - HORIZONTAL_MARGINS;
   const columnWidth =
-    ((measuredWidth ?? windowWidth) - COLUMNS_STYLE.left - COLUMNS_STYLE.right) / days.length;
+    ((measuredWidth ?? estimatedWidth) - COLUMNS_STYLE.left - COLUMNS_STYLE.right) / days.length;
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     // A browser reports no width while another tab is shown.

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { clsx } from "clsx";
 import { useEffect, useContext, useMemo, useRef, type ReactElement } from "react";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 
 import { ListPaneContext } from "../layout/paneContexts";
 import { RefreshControlContext } from "../layout/refreshControlContext";
@@ -33,6 +33,8 @@ interface SectionedCardListProps<Item> {
 }
 
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 16 };
+// FlashList's default on phones. Its default in a browser doubles the rows outside the viewport.
+const DRAW_DISTANCE = 250;
 // After a search or a sort the list must not follow the row that was on top.
 const UNANCHORED_SCROLLING = { disabled: true };
 
@@ -93,6 +95,7 @@ export function SectionedCardList<Item>({
     <FlashList
       ref={listRef}
       data={entries}
+      drawDistance={DRAW_DISTANCE}
       refreshControl={refreshControl}
       renderItem={renderEntry}
       keyExtractor={(entry) => entry.key}
@@ -103,6 +106,8 @@ export function SectionedCardList<Item>({
       contentContainerStyle={CONTENT_STYLE}
       maintainVisibleContentPosition={UNANCHORED_SCROLLING}
       keyboardShouldPersistTaps="handled"
+      // In a browser `keyboardDismissMode` would also blur on the scroll reset after a keystroke.
+      onScrollBeginDrag={Keyboard.dismiss}
     />
   );
 }
