@@ -92,6 +92,7 @@ test("deleting the chosen student empties the detail pane", async ({ app }) => {
   await app.open({ records, path: `students/${marco.id}` });
 
   await app.press("Delete student");
+  await app.waitForText(/^Delete Marco/);
   await app.press("Delete");
 
   await app.waitForText("No student selected");

@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
 import { isEqual, pick } from "es-toolkit";
 import { useState } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { ProgressScreen } from "../../components/layout/ProgressScreen";
@@ -62,7 +62,8 @@ export function CourseChangeSteps({ source, roster }: { source: Course; roster: 
   const moveStep = (offset: number) =>
     setStep(shownSteps[shownSteps.indexOf(step) + offset] ?? step);
   const updatePlan = (fields: Partial<CourseChangePlan>) => setPlan({ ...plan, ...fields });
-  const hasEdits = form.formState.isDirty || !isEqual(plan, initialPlan);
+  const { isDirty } = useFormState({ control: form.control });
+  const hasEdits = isDirty || !isEqual(plan, initialPlan);
 
   async function handleBack(action: NavigationAction) {
     if (task.status === "running") return;
