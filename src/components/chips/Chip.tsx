@@ -1,5 +1,5 @@
 import { clsx } from "clsx";
-import { Pressable, View } from "react-native";
+import { Pressable, View, type ViewProps } from "react-native";
 
 import { Icon, type IconName } from "../icons/Icon";
 import { AppText } from "../text/AppText";
@@ -14,6 +14,7 @@ interface ChipProps {
   /** Uses a background that stays visible on a card. */
   isOnSurface?: boolean;
   "aria-label"?: string;
+  onLayout?: ViewProps["onLayout"];
 }
 
 export function Chip({
@@ -24,6 +25,7 @@ export function Chip({
   role = "button",
   isOnSurface = false,
   "aria-label": accessibleName = label,
+  onLayout,
 }: ChipProps) {
   const color = isSelected ? "surface" : "text";
   const unselectedClassName = isOnSurface ? "bg-background" : "bg-surface";
@@ -34,6 +36,7 @@ export function Chip({
       aria-checked={role === "radio" || role === "checkbox" ? isSelected : undefined}
       aria-selected={role === "tab" ? isSelected : undefined}
       onPress={() => onPress()}
+      onLayout={onLayout}
       className="min-h-11 min-w-11 justify-center active:opacity-70"
     >
       <View

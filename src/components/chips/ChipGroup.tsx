@@ -1,3 +1,6 @@
+import { useState } from "react";
+import type { LayoutChangeEvent } from "react-native";
+
 import type { Option } from "../inputs/option";
 import { Chip } from "./Chip";
 import { ChipRow } from "./ChipRow";
@@ -19,8 +22,19 @@ export function ChipGroup<Value>({
   onChange,
   role = "radio",
 }: ChipGroupProps<Value>) {
+  const [initialValue] = useState(value);
+  const [revealedX, setRevealedX] = useState(0);
+
+  function revealChip({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    setRevealedX(layout.x + layout.width);
+  }
+
   return (
-    <ChipRow role={role === "tab" ? "tablist" : "radiogroup"} aria-label={label}>
+    <ChipRow
+      role={role === "tab" ? "tablist" : "radiogroup"}
+      aria-label={label}
+      revealedX={revealedX}
+    >
       {options.map((option) => (
         <Chip
           key={String(option.value)}
@@ -28,6 +42,7 @@ export function ChipGroup<Value>({
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={option.value === initialValue ? revealChip : undefined}
         />
       ))}
     </ChipRow>
