@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { View } from "react-native";
 
+import { BottomBar } from "../components/layout/BottomBar";
 import { TabItems } from "./TabItems";
 import type { TabName } from "./tabs";
 
@@ -12,16 +13,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   }
 
   return (
-    <View
-      role="tablist"
-      className="flex-row border-t border-border bg-surface px-1"
-      style={{ paddingBottom: insets.bottom }}
-    >
-      <TabItems
-        selectedName={state.routeNames[state.index]}
-        isInSidebar={false}
-        onSelect={selectTab}
-      />
+    <View className="bg-surface" style={{ paddingBottom: insets.bottom }}>
+      <BottomBar role="tablist" className="flex-row border-t border-border px-1">
+        <TabItems
+          selectedName={state.routeNames[state.index]}
+          isInSidebar={false}
+          onSelect={selectTab}
+        />
+      </BottomBar>
     </View>
   );
 }

@@ -5,13 +5,14 @@ import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-to
 import { restoreToast, type ToastActions } from "./showToast";
 import { ToastMessage } from "./ToastMessage";
 
-const TAB_BAR_CLEARANCE = 68;
-const STATUS_BAR_CLEARANCE = 8;
+const EDGE_GAP = 12;
 
 const TOAST_CONFIG: ToastConfig = {
   // A hidden toast stays mounted off screen, where its action could still take focus.
-  message: ({ isVisible, text1, props }: ToastConfigParams<ToastActions>) =>
-    isVisible ? <ToastMessage message={text1} {...props} /> : null,
+  message: ({ isVisible, position, text1, props }: ToastConfigParams<ToastActions>) =>
+    isVisible ? (
+      <ToastMessage message={text1} isAtBottom={position === "bottom"} {...props} />
+    ) : null,
 };
 
 /** Toasts show in the host that was mounted last. A Modal needs its own, since it covers the root. */
@@ -22,8 +23,8 @@ export function ToastHost({ position = "bottom" }: { position?: "top" | "bottom"
     <Toast
       config={TOAST_CONFIG}
       position={position}
-      topOffset={insets.top + STATUS_BAR_CLEARANCE}
-      bottomOffset={insets.bottom + TAB_BAR_CLEARANCE}
+      topOffset={insets.top + EDGE_GAP}
+      bottomOffset={insets.bottom + EDGE_GAP}
     />
   );
 }

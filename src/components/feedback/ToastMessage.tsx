@@ -1,16 +1,37 @@
+import { clsx } from "clsx";
+import { useSyncExternalStore } from "react";
 import { View } from "react-native";
 
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { FLOATING_SHADOW } from "../../theme/colors";
 import { AppText } from "../text/AppText";
 import type { ToastActions } from "./showToast";
 import { ToastButton } from "./ToastButton";
+import { getToastClearance, subscribeToToastClearance } from "./toastClearance";
 
-export function ToastMessage({ message, action, followUp }: ToastActions & { message?: string }) {
+interface ToastMessageProps extends ToastActions {
+  message?: string;
+  isAtBottom: boolean;
+}
+
+export function ToastMessage({ message, action, followUp, isAtBottom }: ToastMessageProps) {
+  const isTextLarge = useIsTextLarge();
+  // The library fixes `bottomOffset` when a toast appears, but the screen under it can change.
+  const clearance = useSyncExternalStore(subscribeToToastClearance, getToastClearance);
   return (
-    <View className="w-full max-w-lg px-4">
+    <View
+      className="w-full max-w-lg px-4"
+      pointerEvents="box-none"
+      style={{ paddingBottom: isAtBottom ? clearance : 0 }}
+    >
       <View className="rounded-button bg-text" style={FLOATING_SHADOW}>
-        <View className="min-h-12 flex-row items-center">
-          <AppText role="status" color="surface" weight="medium" className="flex-1 px-4 py-3">
+        <View className={clsx("min-h-12", isTextLarge ? "items-start" : "flex-row items-center")}>
+          <AppText
+            role="status"
+            color="surface"
+            weight="medium"
+            className={clsx("px-4 py-3", !isTextLarge && "flex-1")}
+          >
             {message}
           </AppText>
           {action && <ToastButton {...action} />}

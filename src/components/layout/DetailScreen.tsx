@@ -7,6 +7,7 @@ import { BackButton } from "../buttons/BackButton";
 import { TextButton } from "../buttons/TextButton";
 import { ArchiveBanner } from "../feedback/ArchiveBanner";
 import { OfflineBanner } from "../feedback/OfflineBanner";
+import { BottomBar } from "./BottomBar";
 import { HeaderBar } from "./HeaderBar";
 import { IsDetailPaneContext, ListPaneContext } from "./paneContexts";
 import { Screen } from "./Screen";
@@ -64,7 +65,9 @@ export function DetailScreen({
       ) : (
         <View className="flex-1">{children}</View>
       )}
-      {footer && <View className="w-full max-w-form gap-2 self-center px-4 py-3">{footer}</View>}
+      {footer && (
+        <BottomBar className="w-full max-w-form gap-2 self-center px-4 py-3">{footer}</BottomBar>
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,28 @@
+import { DEMO } from "./support/demoNotebook";
+import { expect, test } from "./support/fixtures";
+
+const student = DEMO.student[0]!;
+
+test("a link to a student's last sub-tab shows its chip", async ({ app, page }) => {
+  await app.open({ notebook: "demo", path: `students/${student.id}?tab=contacts` });
+
+  await expect(page.getByRole("tab", { name: "Contacts" })).toBeInViewport({ ratio: 1 });
+});
+
+test("a toast follows the bottom edge from the tab bar to a screen without one", async ({
+  app,
+  page,
+}) => {
+  const getToastGap = async (edgeY: number) => {
+    const box = await page.getByRole("button", { name: "Undo" }).boundingBox();
+    return box && Math.round(edgeY - box.y - box.height);
+  };
+  await app.open({ notebook: "demo" });
+  await app.press("Complete");
+  const tabBarBox = await page.getByRole("tablist").boundingBox();
+  await expect.poll(() => getToastGap(tabBarBox!.y)).toBe(12);
+
+  await app.press("Lucía Ferrer");
+
+  await expect.poll(() => getToastGap(page.viewportSize()!.height)).toBe(12);
+});
