@@ -43,3 +43,16 @@ test("items past the last lane are counted by hour", () => {
     ),
   ).toEqual(["16h lane 1/2", "16h lane 2/2 +2", "17h lane 2/2 +1"]);
 });
+
+test("a single lane merges overlapping items into one block", () => {
+  expect(
+    layOutHours(
+      [
+        [16, 18],
+        [17, 19],
+        [19, 20],
+      ],
+      1,
+    ),
+  ).toEqual(["16h lane 1/1 +2", "19h lane 1/1"]);
+});

@@ -20,12 +20,16 @@ interface Cluster<Item> extends TimeSpan {
   lanes: Item[][];
 }
 
-/** Puts overlapping items side by side. Past `maxLaneCount`, the last lane sums them up by hour. */
+/**
+ * Puts overlapping items side by side. Past `maxLaneCount`, the last lane sums them up by hour.
+ * With a `maxLaneCount` of 1, one block covers all items that overlap.
+ */
 export function layOutDay<Item extends TimeSpan>(
   items: Item[],
   maxLaneCount: number,
 ): DayBlock<Item>[] {
   return buildClusters(items).flatMap((cluster) => {
+    if (maxLaneCount === 1) return [mergeCluster(cluster)];
     const laneCount = Math.min(cluster.lanes.length, maxLaneCount);
     const shownLaneCount = cluster.lanes.length > maxLaneCount ? laneCount - 1 : laneCount;
     const itemBlocks = cluster.lanes.slice(0, shownLaneCount).flatMap((lane, laneIndex) =>
@@ -47,6 +51,12 @@ export function layOutDay<Item extends TimeSpan>(
     }));
     return [...itemBlocks, ...overflowBlocks];
   });
+}
+
+function mergeCluster<Item>({ startMinute, endMinute, lanes }: Cluster<Item>): DayBlock<Item> {
+  const items = lanes.flat();
+  const isOverflow = items.length > 1;
+  return { items, isOverflow, startMinute, endMinute, laneIndex: 0, laneCount: 1 };
 }
 
 /** A cluster is a run of items that overlap directly or through one another. */

@@ -1,5 +1,5 @@
 import { clamp } from "es-toolkit";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { useFormatter } from "../../hooks/useFormatter";
 import type { Activity } from "../../models/activity";
@@ -7,7 +7,7 @@ import { type DayBlock, layOutDay } from "../../models/dayLayout";
 import { getNameInitials } from "../../models/initials";
 import { joinDetails } from "../../translations/joinDetails";
 import type { IconName } from "../icons/Icon";
-import { ITEM_ICONS, POINTS_PER_MINUTE } from "./calendarStyles";
+import { GRID_FONT_SCALE_LIMIT, ITEM_ICONS, POINTS_PER_MINUTE } from "./calendarStyles";
 import { getTileAccessibleName, getTileLabel } from "./describeGridItem";
 import { GridTile } from "./GridTile";
 import { NowLine } from "./NowLine";
@@ -17,6 +17,8 @@ import type { TimedItem, WeekDay, WeekHandlers } from "./weekDays";
 const MIN_LANE_WIDTH = 44;
 const MIN_LANE_COUNT = 2;
 const MAX_LANE_COUNT = 4;
+/** The smallest touch target that WCAG 2.2 allows. */
+const MIN_TILE_WIDTH = 24;
 const MIN_DETAIL_WIDTH = 84;
 const MIN_NAME_WIDTH = 34;
 const AVERAGE_CHARACTER_WIDTH = 5.6;
@@ -36,17 +38,23 @@ function getTileIcon({ type, status }: Activity): IconName | undefined {
   return type === "class" ? undefined : ITEM_ICONS[type];
 }
 
+function getMaxLaneCount(columnWidth: number): number {
+  if (columnWidth / MIN_LANE_COUNT - TILE_GAP < MIN_TILE_WIDTH) return 1;
+  return clamp(Math.floor(columnWidth / MIN_LANE_WIDTH), MIN_LANE_COUNT, MAX_LANE_COUNT);
+}
+
 /** Keeps a word from breaking across lines: a narrow tile has initials, or one shortened line. */
-function fitLabel(label: string, tileWidth: number, maxLineCount: number) {
+function fitLabel(label: string, tileWidth: number, maxLineCount: number, fontScale: number) {
   if (tileWidth < MIN_NAME_WIDTH) return { text: getNameInitials(label), lineCount: 1 };
-  const charactersPerLine = (tileWidth - TILE_INDENT) / AVERAGE_CHARACTER_WIDTH;
+  const charactersPerLine = (tileWidth - TILE_INDENT) / (AVERAGE_CHARACTER_WIDTH * fontScale);
   const hasLongWord = label.split(" ").some((word) => word.length > charactersPerLine);
   return { text: label, lineCount: hasLongWord ? 1 : maxLineCount };
 }
 
 export function DayColumn({ day, width, isToday, onOpenItem, onOpenDay }: DayColumnProps) {
   const formatter = useFormatter();
-  const maxLaneCount = clamp(Math.floor(width / MIN_LANE_WIDTH), MIN_LANE_COUNT, MAX_LANE_COUNT);
+  const fontScale = Math.min(useWindowDimensions().fontScale, GRID_FONT_SCALE_LIMIT);
+  const maxLaneCount = getMaxLaneCount(width);
 
   function renderBlock(block: DayBlock<TimedItem>, index: number) {
     const laneWidth = width / block.laneCount;
@@ -72,9 +80,17 @@ export function DayColumn({ day, width, isToday, onOpenItem, onOpenDay }: DayCol
 
     const { activity } = item;
     const isCancelled = activity.status === "cancelled";
-    const lineCount = Math.max(1, Math.floor((style.height - TILE_PADDING) / LINE_HEIGHT));
+    const lineCount = Math.max(
+      1,
+      Math.floor((style.height - TILE_PADDING) / (LINE_HEIGHT * fontScale)),
+    );
     const hasDetail = laneWidth >= MIN_DETAIL_WIDTH && lineCount > 1;
-    const label = fitLabel(getTileLabel(item), style.width, hasDetail ? lineCount - 1 : lineCount);
+    const label = fitLabel(
+      getTileLabel(item),
+      style.width,
+      hasDetail ? lineCount - 1 : lineCount,
+      fontScale,
+    );
     return (
       <GridTile
         key={index}
