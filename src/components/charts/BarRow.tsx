@@ -1,6 +1,7 @@
 import { clsx } from "clsx";
 import { View } from "react-native";
 
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { type Tone, TONES } from "../../theme/tones";
 import { AppText } from "../text/AppText";
 import type { ChartDatum } from "./chartData";
@@ -17,11 +18,12 @@ interface BarRowProps {
 /** Built from views, because SVG text neither wraps a long name nor follows the font size. */
 export function BarRow({ datum, maxValue, tone }: BarRowProps) {
   const { label, value, valueLabel } = datum;
+  const isTextLarge = useIsTextLarge();
 
   return (
-    <View accessible className="min-h-[34px] flex-row items-center gap-3 py-1">
-      <AppText className="w-[40%]">{label}</AppText>
-      <View className="flex-1 flex-row items-center gap-2">
+    <View accessible className="min-h-[34px] flex-row flex-wrap items-center gap-x-3 py-1">
+      <AppText className={isTextLarge ? "w-full" : "w-[40%]"}>{label}</AppText>
+      <View className="min-w-[50%] flex-1 flex-row items-center gap-2">
         {value > 0 && (
           <View
             className={clsx(

@@ -3,6 +3,7 @@ import { useController, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useInlineIcon } from "./useInlineIcon";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useServices } from "../../hooks/useServices";
 import type { DateTimeMode } from "../../interfaces/DateTimeInput";
@@ -27,11 +28,12 @@ export function DateTimeField<Values extends FieldValues, Output>({
   control,
   name,
   label,
-  icon,
+  icon: preferredIcon,
   mode,
   isClearable = false,
   onValueChange,
 }: DateTimeFieldProps<Values, Output>) {
+  const icon = useInlineIcon(preferredIcon);
   const { t } = useTranslation();
   const { DateTimeInput } = useServices();
   const { locale } = useFormatter();

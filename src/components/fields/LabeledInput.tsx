@@ -2,6 +2,7 @@ import { clsx } from "clsx";
 import { useState, type ReactNode } from "react";
 import { KeyboardController } from "react-native-keyboard-controller";
 
+import { useInlineIcon } from "./useInlineIcon";
 import { FONT_FAMILIES } from "../../theme/fonts";
 import type { IconName } from "../icons/Icon";
 import { AppTextInput, type AppTextInputProps } from "../inputs/AppTextInput";
@@ -23,7 +24,7 @@ export interface LabeledInputProps extends AppTextInputProps {
 /** A text field without form state. Return moves to the next field unless `enterKeyHint` is set. */
 export function LabeledInput({
   label,
-  icon,
+  icon: preferredIcon,
   error,
   unit,
   trailing,
@@ -32,6 +33,7 @@ export function LabeledInput({
   onBlur,
   ...inputProps
 }: LabeledInputProps) {
+  const icon = useInlineIcon(preferredIcon);
   const [isFocused, setIsFocused] = useState(false);
   const returnKeyProps: AppTextInputProps =
     inputProps.multiline || inputProps.enterKeyHint

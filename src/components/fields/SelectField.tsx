@@ -3,6 +3,7 @@ import { useController, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard, Pressable } from "react-native";
 
+import { useInlineIcon } from "./useInlineIcon";
 import { describeFieldError } from "../../translations/describeError";
 import { Icon } from "../icons/Icon";
 import type { Option } from "../inputs/option";
@@ -25,11 +26,12 @@ export function SelectField<Values extends FieldValues, Output, Value>({
   control,
   name,
   label,
-  icon,
+  icon: preferredIcon,
   options,
   placeholder,
   onValueChange,
 }: SelectFieldProps<Values, Output, Value>) {
+  const icon = useInlineIcon(preferredIcon);
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);

@@ -1,6 +1,7 @@
 import { clsx } from "clsx";
 import { Pressable, View } from "react-native";
 
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { RAISED_SHADOW } from "../../theme/colors";
 import { AppText } from "../text/AppText";
 import type { Option } from "./option";
@@ -19,6 +20,7 @@ export function SegmentedControl<Value>({
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
+  const isTextLarge = useIsTextLarge();
   return (
     <View role="radiogroup" aria-label={label} className="-my-[3px] flex-row px-[3px]">
       {/* The track is 38 points high; the touch targets above it are 44. */}
@@ -32,7 +34,10 @@ export function SegmentedControl<Value>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 flex-1 py-1.5 active:opacity-70"
+            className={clsx(
+              "min-h-11 py-1.5 active:opacity-70",
+              isTextLarge ? "shrink grow" : "flex-1",
+            )}
           >
             <View
               className={clsx(

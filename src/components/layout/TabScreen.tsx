@@ -36,8 +36,18 @@ export function TabScreen({
       <OfflineBanner />
       <View className={clsx("flex-row items-center gap-2 px-5 pb-2", isWide ? "pt-5" : "pt-2")}>
         <View className="flex-1">
-          {eyebrow ? <AppText variant="caption">{eyebrow}</AppText> : null}
-          <AppText role="heading" variant="screenTitle">
+          {eyebrow ? (
+            <AppText variant="caption" maxFontSizeMultiplier={1.4}>
+              {eyebrow}
+            </AppText>
+          ) : null}
+          <AppText
+            role="heading"
+            variant="screenTitle"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.2}
+          >
             {title}
           </AppText>
         </View>

@@ -2,6 +2,7 @@ import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { Icon } from "../icons/Icon";
 import { AppText, type TextColor } from "../text/AppText";
 
@@ -26,6 +27,9 @@ export interface ListRowProps {
 }
 
 const ROW_CLASS_NAME = "min-h-[53px] flex-row items-center gap-3 px-3.5 py-2.5";
+// With large text, trailing content and actions wrap to a second line below these widths.
+const MIN_TEXT_WIDTH_CLASS_NAME = "min-w-[160px]";
+const MIN_ROW_WIDTH_CLASS_NAME = "min-w-[250px]";
 
 export function ListRow({
   title,
@@ -42,32 +46,48 @@ export function ListRow({
   role = "button",
   ...accessibilityProps
 }: ListRowProps) {
+  const isTextLarge = useIsTextLarge();
+  const isValueBesideText = Boolean(subtitle) && !isTextLarge;
   const content = (
     <>
       {leading}
       {/* With large text the value moves under the title instead of breaking its words. */}
-      <View className={clsx("flex-1 flex-row items-center gap-x-3", !subtitle && "flex-wrap")}>
+      <View
+        className={clsx(
+          "flex-1 flex-row items-center gap-x-3",
+          !isValueBesideText && "flex-wrap",
+          isTextLarge && MIN_TEXT_WIDTH_CLASS_NAME,
+        )}
+      >
         <View className="shrink grow gap-px">
           <AppText variant="rowTitle" color={titleColor}>
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="caption" numberOfLines={3}>
+            <AppText variant="caption" numberOfLines={isTextLarge ? 6 : 3}>
               {subtitle}
             </AppText>
           ) : null}
         </View>
         {value ? (
-          <AppText color="textMuted" className={subtitle ? "max-w-[50%] text-right" : undefined}>
+          <AppText
+            color="textMuted"
+            className={isValueBesideText ? "max-w-[50%] text-right" : undefined}
+          >
             {value}
           </AppText>
         ) : null}
       </View>
       {trailing}
-      {hasChevron && <Icon name="chevron-right" />}
+      {hasChevron && !isTextLarge && <Icon name="chevron-right" />}
     </>
   );
-  const className = clsx(ROW_CLASS_NAME, actions && "flex-1", isDisabled && "opacity-40");
+  const className = clsx(
+    ROW_CLASS_NAME,
+    actions && "flex-1",
+    isTextLarge && ["flex-wrap gap-y-1", actions && MIN_ROW_WIDTH_CLASS_NAME],
+    isDisabled && "opacity-40",
+  );
   const row = onPress ? (
     <Pressable
       role={role}
@@ -85,7 +105,7 @@ export function ListRow({
 
   if (!actions) return row;
   return (
-    <View className="flex-row items-center">
+    <View className={clsx("flex-row items-center", isTextLarge && "flex-wrap justify-end")}>
       {row}
       <View className="flex-row items-center gap-3 py-2.5 pr-3.5">{actions}</View>
     </View>

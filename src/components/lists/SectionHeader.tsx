@@ -12,10 +12,19 @@ export interface SectionHeaderProps {
 export function SectionHeader({ title, caption, action }: SectionHeaderProps) {
   return (
     <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-1">
-      <AppText role="heading" variant="sectionTitle" className="shrink py-2">
+      <AppText
+        role="heading"
+        variant="sectionTitle"
+        maxFontSizeMultiplier={1.8}
+        className="shrink py-2"
+      >
         {title}
       </AppText>
-      {caption ? <AppText variant="caption">{caption}</AppText> : null}
+      {caption ? (
+        <AppText variant="caption" className="py-1.5">
+          {caption}
+        </AppText>
+      ) : null}
       {action && <TextButton size="small" {...action} />}
     </View>
   );

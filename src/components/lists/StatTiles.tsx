@@ -13,7 +13,9 @@ export function StatTiles({ stats }: { stats: readonly { label: string; value: s
         <Card
           key={label}
           className={
-            fontScale > MAX_THREE_COLUMN_FONT_SCALE ? "grow basis-[45%]" : "grow basis-[30%]"
+            fontScale > MAX_THREE_COLUMN_FONT_SCALE
+              ? "min-w-[45%] max-w-full grow"
+              : "grow basis-[30%]"
           }
         >
           {/* A German label needs the end padding in three columns on a 360-point screen. */}

@@ -15,7 +15,7 @@ export function LastTasks({ lastClass, numberOfLines }: LastTasksProps) {
   const { formatDate } = useFormatter();
   return (
     <View className="gap-px">
-      <View className="flex-row justify-between gap-2">
+      <View className="flex-row flex-wrap justify-between gap-x-2">
         <AppText variant="caption" className="shrink">
           {t("activities.lastTasks")}
         </AppText>

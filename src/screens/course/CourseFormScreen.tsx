@@ -42,7 +42,7 @@ export function CourseFormScreen() {
 
   return (
     <FormScreen
-      title={t("settings.course")}
+      title={t("course.title")}
       form={form}
       onSubmit={(edited) => saveCourse({ original, edited: sortCoursePeriods(edited) }).unwrap()}
     >

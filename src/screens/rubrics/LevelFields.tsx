@@ -1,7 +1,9 @@
+import { clsx } from "clsx";
 import { useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { IconButton } from "../../components/buttons/IconButton";
 import { NumberField } from "../../components/fields/NumberField";
 import { TextField } from "../../components/fields/TextField";
@@ -15,12 +17,13 @@ interface LevelFieldsProps {
 }
 
 export function LevelFields({ path, levelNumber, onRemove }: LevelFieldsProps) {
+  const isTextLarge = useIsTextLarge();
   const { t } = useTranslation();
   const { control } = useFormContext<Rubric>();
   const label = t("rubrics.levelNumber", { number: levelNumber });
   return (
-    <View className="flex-row">
-      <View className="flex-[3]">
+    <View className={clsx("flex-row", isTextLarge && "flex-wrap")}>
+      <View className={isTextLarge ? "w-full" : "flex-[3]"}>
         <TextField control={control} name={`${path}.label`} label={label} />
       </View>
       <View className="flex-[2]">

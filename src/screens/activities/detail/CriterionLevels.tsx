@@ -20,7 +20,7 @@ export function CriterionLevels({ criterion, points, onChange }: CriterionLevels
   const { archived } = useCourse();
   return (
     <View className="gap-2 px-3.5 py-3">
-      <View className="flex-row items-baseline justify-between gap-3">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <AppText variant="rowTitle" className="shrink">
           {criterion.label}
         </AppText>

@@ -8,6 +8,7 @@ import { AppTextInput } from "../../../components/inputs/AppTextInput";
 import { AppText } from "../../../components/text/AppText";
 import { useCourse } from "../../../hooks/useCourse";
 import { useFormatter } from "../../../hooks/useFormatter";
+import { useIsTextLarge } from "../../../hooks/useIsTextLarge";
 import { parseDecimal } from "../../../models/decimal";
 import { createGradeSchema } from "../../../models/fields";
 import { FONT_FAMILIES } from "../../../theme/fonts";
@@ -53,6 +54,7 @@ export function GradeField({
     describeFieldError(
       createGradeSchema(gradeScale).safeParse(parseDecimal(text)).error?.issues[0],
     );
+  const isTextLarge = useIsTextLarge();
   const { inputProps, isFocused, error, retrySave } = useAutosavedText({
     storedText,
     onSave: (text) => onSave(parseDecimal(text)),
@@ -61,9 +63,9 @@ export function GradeField({
 
   return (
     <View className="gap-1 px-3.5 py-1.5">
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-3">
         <IconTile icon="star" tone="warning" />
-        <AppText variant="rowTitle" className="flex-1">
+        <AppText variant="rowTitle" className={isTextLarge ? "min-w-[75%] flex-1" : "flex-1"}>
           {label}
         </AppText>
         {retrySave && <IconButton icon="refresh" label={t("common.retry")} onPress={retrySave} />}
