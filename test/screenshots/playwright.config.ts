@@ -19,8 +19,8 @@ export default defineConfig<VariantOptions>({
     { name: "small", default: false, use: { viewport: { width: 360, height: 640 } } },
     { name: "german", default: false, use: { locale: "de-DE" } },
     { name: "large-text", default: false, use: { fontScale: 2 } },
-    { name: "tablet", default: false, use: { viewport: { width: 820, height: 1180 } } },
-    { name: "desktop", default: false, use: { viewport: { width: 1280, height: 800 } } },
+    { name: "tablet", use: { viewport: { width: 820, height: 1180 } } },
+    { name: "desktop", use: { viewport: { width: 1280, height: 800 } } },
     {
       name: "accessibility",
       default: false,
