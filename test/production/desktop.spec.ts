@@ -21,6 +21,7 @@ test("a day's work survives an offline reload and then reaches a second computer
   await app.press("Sign in to sync");
   await enterEmailAndCode(app, server);
   const recoveryKey = await saveRecoveryKey(app);
+  await expect(app.page.getByRole("heading", { name: "Today", exact: true })).toBeVisible();
   await app.openTab("more");
   await app.waitForText("Synced just now");
   await app.page.waitForFunction(() => navigator.serviceWorker.controller);
