@@ -11,7 +11,10 @@ import { useSignInSteps } from "./useSignInSteps";
 
 export function SignInScreen({ navigation, route }: ScreenProps<"SignIn">) {
   const { t } = useTranslation();
-  const close = () => navigation.goBack();
+  // Sign-in can complete after the screen was left.
+  const close = () => {
+    if (navigation.isFocused()) navigation.goBack();
+  };
   const { step, ...steps } = useSignInSteps(Boolean(route.params?.expectsNotebook), close);
 
   switch (step.name) {

@@ -49,10 +49,16 @@ export function useSignInSteps(expectsNotebook: boolean, onSignedIn: () => void)
   }
 
   async function submitKey(session: PendingSession, key: RecoveryKey): Promise<boolean> {
-    if (!(await signIn.completeWithKey(session, key))) return false;
+    // Leaving the screen meanwhile must not revoke the session that is being stored.
     unfinishedSession.current = null;
-    onSignedIn();
-    return true;
+    let isSignedIn = false;
+    try {
+      isSignedIn = await signIn.completeWithKey(session, key);
+    } finally {
+      if (!isSignedIn) unfinishedSession.current = session;
+    }
+    if (isSignedIn) onSignedIn();
+    return isSignedIn;
   }
 
   async function registerKey(session: PendingSession, key: RecoveryKey) {
