@@ -72,7 +72,7 @@ export function ListRow({
         {value ? (
           <AppText
             color="textMuted"
-            className={isValueBesideText ? "max-w-[50%] text-right" : undefined}
+            className={isValueBesideText ? "max-w-[50%] shrink-0 text-right" : undefined}
           >
             {value}
           </AppText>
