@@ -30,6 +30,8 @@ interface SectionedCardListProps<Item> {
   emptyState?: ReactElement;
   /** The list returns to the top when this changes, as after a search or a sort. */
   scrollResetKey?: string;
+  /** Set to 0 when no row takes focus, so that a keyboard can still scroll the list. */
+  tabIndex?: 0;
 }
 
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 16 };
@@ -63,6 +65,7 @@ export function SectionedCardList<Item>({
   footer,
   emptyState,
   scrollResetKey,
+  tabIndex,
 }: SectionedCardListProps<Item>) {
   const refreshControl = useContext(RefreshControlContext);
   const selectedId = useContext(ListPaneContext)?.selectedId;
@@ -94,6 +97,7 @@ export function SectionedCardList<Item>({
   return (
     <FlashList
       ref={listRef}
+      tabIndex={tabIndex}
       data={entries}
       drawDistance={DRAW_DISTANCE}
       refreshControl={refreshControl}

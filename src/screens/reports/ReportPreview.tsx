@@ -43,6 +43,7 @@ export function ReportPreview({ data, options }: { data: ReportData; options: Re
   return (
     <View className="w-full max-w-form flex-1 self-center">
       <SectionedCardList
+        tabIndex={0}
         header={
           <View className="gap-3 pb-2 pt-1">
             <View className="gap-0.5 px-1">

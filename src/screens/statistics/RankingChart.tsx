@@ -34,6 +34,7 @@ export function RankingChart({ title, data, tone }: ChartProps) {
       {isSheetOpen && (
         <Sheet hasList title={title} onClose={() => setIsSheetOpen(false)}>
           <SectionedCardList
+            tabIndex={0}
             sections={[{ key: title, items: data }]}
             getItemKey={({ label }) => label}
             renderItem={(datum) => (
