@@ -25,7 +25,7 @@ export async function selectTimetableTargets(
     "$.slots",
     weekdayList,
   ]);
-  return buildTargets(students, groups);
+  return buildTargets(reader, students, groups);
 }
 
 export function selectStudentGroups(
@@ -45,14 +45,38 @@ export function selectStudentGroups(
 export async function selectTargets(reader: SqlReader, ids: string[]): Promise<Target[]> {
   if (ids.length === 0) return [];
   return buildTargets(
+    reader,
     await selectRecordsByIds(reader, "student", ids),
     await selectRecordsByIds(reader, "group", ids),
   );
 }
 
-function buildTargets(students: Student[], groups: Group[]): Target[] {
+async function buildTargets(
+  reader: SqlReader,
+  students: Student[],
+  groups: Group[],
+): Promise<Target[]> {
+  const memberCounts = await countMembers(reader, groups);
   return [
     ...students.map((student): Target => ({ kind: "student", student })),
-    ...groups.map((group): Target => ({ kind: "group", group })),
+    ...groups.map((group, index): Target => ({
+      kind: "group",
+      group,
+      memberCount: memberCounts.get(index) ?? 0,
+    })),
   ];
+}
+
+/** Returns the number of enrolled members by index in `groups`. */
+async function countMembers(reader: SqlReader, groups: Group[]): Promise<Map<number, number>> {
+  if (groups.length === 0) return new Map();
+  const rows = await reader.query<{ groupIndex: number; memberCount: number }>(
+    `SELECT members.key AS groupIndex, count(*) AS memberCount FROM json_each(?) AS members
+     CROSS JOIN json_each(members.value) AS member
+     CROSS JOIN live_records AS student ON student.id = member.value
+     WHERE student.data ->> 'withdrawnAt' IS NULL
+     GROUP BY members.key`,
+    [JSON.stringify(groups.map((group) => group.studentIds))],
+  );
+  return new Map(rows.map(({ groupIndex, memberCount }) => [groupIndex, memberCount]));
 }

@@ -4,7 +4,10 @@ import type { Student } from "./student";
 import { getFullName } from "./studentName";
 
 /** The student or group that an activity or assignment is for. */
-export type Target = { kind: "student"; student: Student } | { kind: "group"; group: Group };
+export type Target =
+  | { kind: "student"; student: Student }
+  /** `memberCount` leaves out withdrawn students. It is absent where the students are not loaded. */
+  | { kind: "group"; group: Group; memberCount?: number };
 
 /** How records refer to a target: exactly one of the two ids is set. */
 export interface TargetReference {

@@ -49,7 +49,7 @@ export const ActivityRow = memo(function ActivityRow({
   const title = layout === "target" ? dateTime : targetName;
   const isPlainClass = activity.type === "class" && activity.title === "";
   const result = describeResult(t, formatter, entry);
-  const memberCount = target.kind === "group" && target.group.studentIds.length;
+  const memberCount = target.kind === "group" && target.memberCount;
   const details = joinDetails(
     layout === "date" && dateTime,
     layout === "target" && getTargetId(target) !== pageTargetId && targetName,

@@ -16,8 +16,8 @@ export function describeTarget(t: TFunction, target: Target): string {
   if (target.kind === "student") {
     return joinDetails(target.student.instrument, target.student.level);
   }
-  const { subject, studentIds } = target.group;
-  return joinDetails(subject, t("common.studentCount", { count: studentIds.length }));
+  const { group, memberCount: count } = target;
+  return joinDetails(group.subject, count !== undefined && t("common.studentCount", { count }));
 }
 
 /** "2 present · 1 absent" */

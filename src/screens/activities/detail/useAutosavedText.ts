@@ -22,10 +22,13 @@ export function useAutosavedText({ storedText, onSave, validateText }: AutosaveO
   const [lastStoredText, setLastStoredText] = useState(storedText);
   const [scheduleSave] = useState(() => debounce((save: () => void) => save(), SAVE_DELAY_MS));
 
-  // An edit from elsewhere replaces the draft, but never under the caret.
-  if (storedText !== lastStoredText) {
+  const value = draft ?? storedText;
+  const validationError = validateText(value);
+
+  // An edit from elsewhere replaces the draft, but only once the caret has left the field.
+  if (storedText !== lastStoredText && !isFocused) {
     setLastStoredText(storedText);
-    if (!isFocused && !saveError) setDraft(null);
+    if (!saveError && !validationError) setDraft(null);
   }
 
   useEffect(() => {
@@ -48,12 +51,11 @@ export function useAutosavedText({ storedText, onSave, validateText }: AutosaveO
 
   function changeText(text: string) {
     setDraft(text);
+    setLastStoredText(storedText);
     if (validateText(text)) scheduleSave.cancel();
     else scheduleSave(() => saveText(text));
   }
 
-  const value = draft ?? storedText;
-  const validationError = validateText(value);
   return {
     inputProps: {
       value,

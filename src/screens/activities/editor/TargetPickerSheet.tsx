@@ -9,7 +9,7 @@ import { ErrorState } from "../../../components/states/ErrorState";
 import { useCourse } from "../../../hooks/useCourse";
 import { useLanguage } from "../../../hooks/useLanguage";
 import { useToday } from "../../../hooks/useNow";
-import { getTextComparator } from "../../../models/collation";
+import { buildGroupEntries } from "../../../models/groupList";
 import { isEnrolledOn } from "../../../models/student";
 import { createNameComparator } from "../../../models/studentName";
 import { getTargetId, getTargetName, type Target } from "../../../models/target";
@@ -39,11 +39,10 @@ export function TargetPickerSheet({ target, onSelect, onClose }: TargetPickerShe
 
   const targets = useMemo(() => {
     if (!students || !groups) return null;
-    const compareText = getTextComparator(language);
     return [
-      ...[...groups]
-        .sort((left, right) => compareText(left.name, right.name))
-        .map((group): Target => ({ kind: "group", group })),
+      ...buildGroupEntries(groups, students, { language, today }).map(
+        ({ group, memberCount }): Target => ({ kind: "group", group, memberCount }),
+      ),
       ...students
         .filter((student) => isEnrolledOn(student, today))
         .sort(createNameComparator(language, nameOrder))
