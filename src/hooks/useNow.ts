@@ -1,9 +1,8 @@
-import { useMemo, useSyncExternalStore } from "react";
+import { millisecondsInMinute } from "date-fns/constants";
+import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 
-import { getToday, toDateTimeString, toInstant } from "../models/dates";
-
-const MINUTE_MS = 60_000;
+import { getToday, toDateTimeString } from "../models/dates";
 
 function subscribeToClock(onTick: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;
@@ -13,7 +12,7 @@ function subscribeToClock(onTick: () => void): () => void {
         onTick();
         scheduleTick();
       },
-      MINUTE_MS - (Date.now() % MINUTE_MS),
+      millisecondsInMinute - (Date.now() % millisecondsInMinute),
     );
   }
   scheduleTick();
@@ -28,12 +27,6 @@ function subscribeToClock(onTick: () => void): () => void {
 /** The wall-clock time as `YYYY-MM-DDTHH:mm`. Renders again every minute. */
 export function useNow(): string {
   return useSyncExternalStore(subscribeToClock, () => toDateTimeString(new Date()));
-}
-
-/** `useNow` as a Date, stable within a minute. */
-export function useNowDate(): Date {
-  const now = useNow();
-  return useMemo(() => toInstant(now), [now]);
 }
 
 /** The date as `YYYY-MM-DD`. Renders again only when the day changes. */

@@ -1,6 +1,7 @@
 import { sortBy } from "es-toolkit";
 
 import { type Activity, getActivityEnd } from "./activity";
+import { DAYS_PER_WEEK } from "./calendarPeriod";
 import { type Course, findHoliday } from "./course";
 import {
   addDaysToDate,
@@ -13,8 +14,6 @@ import type { Group } from "./group";
 import type { AgendaItem } from "./occurrences";
 import { isSlotValidOn, type Slot } from "./slot";
 import { getReferencedId, getTargetSlots, type Target } from "./target";
-
-const DAYS_PER_WEEK = 7;
 
 export type ActivityTiming = Pick<Activity, "start" | "durationMin" | "room">;
 

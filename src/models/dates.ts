@@ -8,11 +8,10 @@ import {
   lightFormat,
   parseISO,
 } from "date-fns";
+import { millisecondsInMinute } from "date-fns/constants";
 
 // Dates are "YYYY-MM-DD", times "HH:mm" and date-times "YYYY-MM-DDTHH:mm". All are wall-clock
 // values without a zone, and they order correctly as strings.
-
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 /** Both ends are included. */
 export interface DateRange {
@@ -59,7 +58,7 @@ export function addDaysToDate(date: string, dayCount: number): string {
 
 /** Computes in UTC, which has no clock changes. */
 export function addMinutesToDateTime(dateTime: string, minuteCount: number): string {
-  const timestamp = Date.parse(`${dateTime}:00Z`) + minuteCount * MILLISECONDS_PER_MINUTE;
+  const timestamp = Date.parse(`${dateTime}:00Z`) + minuteCount * millisecondsInMinute;
   return new Date(timestamp).toISOString().slice(0, 16);
 }
 

@@ -7,7 +7,6 @@ export const LANGUAGES = ["en", "es", "fr", "de", "it"] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 export const THEME_PREFERENCES = ["system", "light", "dark"] as const;
-export type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
 export const REMINDER_TYPES = [...ACTIVITY_TYPES, "assessment"] as const;
 export type ReminderType = (typeof REMINDER_TYPES)[number];

@@ -1,3 +1,5 @@
+import { isEqual } from "es-toolkit";
+
 /** An immutable value with change listeners, in the shape that `useSyncExternalStore` expects. */
 export class Observable<Value> {
   private readonly listeners = new Set<() => void>();
@@ -12,7 +14,9 @@ export class Observable<Value> {
     return () => this.listeners.delete(listener);
   };
 
+  /** An equal `value` notifies no listener. */
   setValue(value: Value): void {
+    if (isEqual(value, this.value)) return;
     this.value = value;
     this.listeners.forEach((listener) => listener());
   }

@@ -29,5 +29,3 @@ export async function createStore(notebook: Notebook) {
 }
 
 export type AppStore = Awaited<ReturnType<typeof createStore>>;
-export type AppState = ReturnType<AppStore["getState"]>;
-export type AppDispatch = AppStore["dispatch"];

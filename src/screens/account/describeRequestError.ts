@@ -1,15 +1,15 @@
+import { millisecondsInMinute } from "date-fns/constants";
+
 import { ApiError } from "../../services/api/ApiError";
 import { describeSaveError } from "../../translations/describeError";
 import { i18n } from "../../translations/i18n";
-
-const MINUTE_MS = 60_000;
 
 export function describeRequestError(error: unknown): string {
   if (!(error instanceof ApiError)) return describeSaveError(error);
   if (error.status === null) return i18n.t("account.errors.unreachable");
   if (error.status === 401) return i18n.t("account.errors.sessionEnded");
   if (error.status === 429) {
-    const count = Math.max(1, Math.ceil((error.retryAfterMs ?? 0) / MINUTE_MS));
+    const count = Math.max(1, Math.ceil((error.retryAfterMs ?? 0) / millisecondsInMinute));
     return i18n.t("account.errors.rateLimited", { count });
   }
   switch (error.code) {

@@ -1,11 +1,10 @@
+import { millisecondsInMinute } from "date-fns/constants";
 import { useTranslation } from "react-i18next";
 
 import { useFormatter } from "../../hooks/useFormatter";
 import { useNow } from "../../hooks/useNow";
 import { useIsSignedIn, useSyncState } from "../../hooks/useSync";
 import { getDatePart, toDateTimeString, toInstant } from "../../models/dates";
-
-const MINUTE_MS = 60_000;
 
 /** "Synced just now" and its older forms. Null without a session. */
 export function useSyncSummary(): string | null {
@@ -17,7 +16,7 @@ export function useSyncSummary(): string | null {
 
   if (!isSignedIn) return null;
   if (lastSyncedAt === null) return isSyncing ? t("sync.syncing") : t("sync.notSyncedYet");
-  const minuteCount = Math.floor((toInstant(now).getTime() - lastSyncedAt) / MINUTE_MS);
+  const minuteCount = Math.floor((toInstant(now).getTime() - lastSyncedAt) / millisecondsInMinute);
   if (minuteCount < 1) return t("sync.syncedJustNow");
   if (minuteCount < 60) return t("sync.syncedMinutesAgo", { minuteCount });
   const time = formatRelativeDateTime(toDateTimeString(new Date(lastSyncedAt)), getDatePart(now));

@@ -7,13 +7,13 @@ import { CardList } from "../../components/lists/CardList";
 import { ListRow } from "../../components/lists/ListRow";
 import { Section } from "../../components/lists/Section";
 import { useBackgroundServices } from "../../hooks/useBackgroundServices";
-import { useServiceStatus } from "../../hooks/useServiceStatus";
+import { useObservable } from "../../hooks/useObservable";
 import { SystemCalendarCard } from "./SystemCalendarCard";
 
 export function SystemCalendarScreen() {
   const { t } = useTranslation();
   const { systemCalendar } = useBackgroundServices();
-  const status = useServiceStatus(systemCalendar);
+  const status = useObservable(systemCalendar?.status);
 
   return (
     <DetailScreen isNarrow title={t("systemCalendar.title")}>

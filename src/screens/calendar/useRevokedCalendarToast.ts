@@ -12,7 +12,7 @@ export function useRevokedCalendarToast(): void {
   useEffect(
     () =>
       systemCalendar?.status.subscribe(() => {
-        const status = systemCalendar.status.get();
+        const status = systemCalendar.status.getValue();
         if (status.phase === "denied" && status.wasRevoked)
           showToast(i18n.t("systemCalendar.denied"), settingsAction);
       }),

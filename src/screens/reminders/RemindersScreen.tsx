@@ -11,7 +11,7 @@ import { useBackgroundServices } from "../../hooks/useBackgroundServices";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useToday } from "../../hooks/useNow";
 import { useServices } from "../../hooks/useServices";
-import { useServiceStatus } from "../../hooks/useServiceStatus";
+import { useObservable } from "../../hooks/useObservable";
 import { toDateTimeString } from "../../models/dates";
 import { useDeviceSettings } from "../../store/settingsApi";
 import { ReminderOptions } from "./ReminderOptions";
@@ -24,7 +24,7 @@ export function RemindersScreen() {
   const isDesktop = useServices().appInfo.formFactor === "desktop";
   const { reminders } = useBackgroundServices();
   const { areRemindersEnabled, isPasscodeSet } = useDeviceSettings();
-  const nextFireAt = useServiceStatus(reminders)?.nextFireAt;
+  const nextFireAt = useObservable(reminders?.status)?.nextFireAt;
 
   if (!reminders) {
     return (

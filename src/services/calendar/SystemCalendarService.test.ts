@@ -87,7 +87,7 @@ describe("turning it on", () => {
   test("writes stored activities and upcoming classes to a new Ledgerline calendar", async () => {
     const device = await createSyncedDevice();
     expect(device.listStarts()).toEqual(ALL_STARTS);
-    expect(device.service.status.get()).toMatchObject({
+    expect(device.service.status.getValue()).toMatchObject({
       phase: "upToDate",
       calendar: { title: "Ledgerline" },
       eventCount: 5,
@@ -144,7 +144,7 @@ describe("turning it on", () => {
     const { personalCalendar } = device.account;
     device.calendarSync.acceptsNewCalendars = false;
     await device.turnOn();
-    expect(device.service.status.get()).toEqual({
+    expect(device.service.status.getValue()).toEqual({
       phase: "needsCalendar",
       calendars: [personalCalendar],
     });
@@ -303,14 +303,14 @@ describe("recovery", () => {
     );
     expect(device.listStarts()).toEqual(ALL_STARTS);
     expect(device.account.listEvents()[3]?.location).toBe("Hall");
-    expect(device.service.status.get().phase).toBe("hidden");
+    expect(device.service.status.getValue().phase).toBe("hidden");
   });
 
   test("a failure shows in the status and is retried", async () => {
     const device = await createDevice();
     device.calendarSync.isFailing = true;
     await device.turnOn();
-    expect(device.service.status.get().phase).toBe("failed");
+    expect(device.service.status.getValue().phase).toBe("failed");
 
     device.calendarSync.isFailing = false;
     await jest.advanceTimersByTimeAsync(15_000);
@@ -329,7 +329,7 @@ describe("recovery", () => {
     const { calendarSync, service, notebook } = await createSyncedDevice();
     calendarSync.permissionState = "denied";
     await service.syncNow();
-    expect(service.status.get()).toEqual({ phase: "denied", wasRevoked: true });
+    expect(service.status.getValue()).toEqual({ phase: "denied", wasRevoked: true });
     expect((await notebook.read(selectDeviceSettings)).calendarSync).toBe(false);
   });
 });

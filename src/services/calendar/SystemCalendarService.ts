@@ -16,7 +16,7 @@ import type { CalendarSync, SystemCalendar } from "../../interfaces/CalendarSync
 import { toDateTimeString } from "../../models/dates";
 import { i18n } from "../../translations/i18n";
 import { BackgroundTask } from "../BackgroundTask";
-import { StatusStore } from "../StatusStore";
+import { Observable } from "../Observable";
 import type { Progress, ReconciliationContext } from "./applyEventChanges";
 import { listChangedActivities } from "./listChangedActivities";
 import { reconcileAllEvents, reconcileChangedEvents, removeAllEvents } from "./reconcileCalendar";
@@ -40,7 +40,7 @@ export type SystemCalendarStatus =
 
 /** Keeps the system calendar equal to the notebook while the `calendarSync` setting is on. */
 export class SystemCalendarService {
-  readonly status = new StatusStore<SystemCalendarStatus>({ phase: "off" });
+  readonly status = new Observable<SystemCalendarStatus>({ phase: "off" });
   private readonly task = new BackgroundTask((signal) => this.runPass(signal));
   /** The notebook as the calendar reflects it. Null makes the next pass compare the whole calendar. */
   private syncedVersions: CalendarVersions | null = null;
@@ -90,25 +90,25 @@ export class SystemCalendarService {
   /** Asks for the permission. Resolves once the setting is stored, before any event is written. */
   async turnOn(): Promise<void> {
     if ((await this.calendarSync.requestPermission()) !== "granted") {
-      this.status.set({ phase: "denied", wasRevoked: false });
+      this.status.setValue({ phase: "denied", wasRevoked: false });
       return;
     }
     this.task.cancel();
     await this.storeSetting(true, { isRemovalPending: false });
-    this.status.set({ phase: "checking" });
+    this.status.setValue({ phase: "checking" });
     void this.syncNow();
   }
 
   async turnOff({ shouldRemoveEvents }: { shouldRemoveEvents: boolean }): Promise<void> {
     this.task.cancel();
     await this.storeSetting(false, { isRemovalPending: shouldRemoveEvents });
-    this.status.set({ phase: "off" });
+    this.status.setValue({ phase: "off" });
     void this.syncNow();
   }
 
   async chooseCalendar(calendar: SystemCalendar): Promise<void> {
     await this.notebook.write((transaction) => updateCalendarState(transaction, { calendar }));
-    this.status.set({ phase: "checking" });
+    this.status.setValue({ phase: "checking" });
     void this.syncNow();
   }
 
@@ -122,10 +122,10 @@ export class SystemCalendarService {
   private async runPass(signal: AbortSignal): Promise<void> {
     try {
       const status = await this.updateCalendar(signal);
-      if (status && !signal.aborted) this.status.set(status);
+      if (status && !signal.aborted) this.status.setValue(status);
     } catch (error) {
       this.syncedVersions = null;
-      if (!signal.aborted) this.status.set({ phase: "failed" });
+      if (!signal.aborted) this.status.setValue({ phase: "failed" });
       throw error;
     }
   }
@@ -134,12 +134,12 @@ export class SystemCalendarService {
   private async updateCalendar(signal: AbortSignal): Promise<SystemCalendarStatus | null> {
     const { calendarSync: isEnabled } = await this.notebook.read(selectDeviceSettings);
     const state = await this.notebook.read(selectCalendarState);
-    const isDenialShown = this.status.get().phase === "denied";
+    const isDenialShown = this.status.getValue().phase === "denied";
     if (!isEnabled && !state.isRemovalPending && !isDenialShown) return { phase: "off" };
 
     if ((await this.calendarSync.getPermission()) !== "granted") {
       if (isEnabled) await this.storeSetting(false, {});
-      if (!isDenialShown) this.status.set({ phase: "denied", wasRevoked: isEnabled });
+      if (!isDenialShown) this.status.setValue({ phase: "denied", wasRevoked: isEnabled });
       return null;
     }
     if (isEnabled) return this.writeEvents(state, signal);
@@ -200,7 +200,7 @@ export class SystemCalendarService {
   ): ReconciliationContext {
     const { notebook, calendarSync } = this;
     const onProgress = (progress: Progress) => {
-      if (!signal.aborted) this.status.set({ phase, ...progress });
+      if (!signal.aborted) this.status.setValue({ phase, ...progress });
     };
     return { notebook, calendarSync, calendar, signal, onProgress };
   }

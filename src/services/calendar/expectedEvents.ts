@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from "date-fns/constants";
 import { chunk, memoize } from "es-toolkit";
 
 import { selectAgenda } from "../../database/agenda";
@@ -20,7 +21,6 @@ import { addDaysToDate, getToday, toInstant } from "../../models/dates";
 import { getItemTitle, getItemTypeLabel } from "../../translations/describeCalendarItem";
 
 const ACTIVITY_PAGE_SIZE = 500;
-const MILLISECONDS_PER_MINUTE = 60_000;
 const MAX_DATE = "9999-12-31";
 
 export interface ExpectedEvent extends EventContent {
@@ -83,6 +83,6 @@ function toExpectedEvent(item: CalendarItem, typeLabel: string): ExpectedEvent {
   }
   const { slotId, room, start, durationMin } = item.activity;
   const startTime = toInstant(start).getTime();
-  const endTime = startTime + durationMin * MILLISECONDS_PER_MINUTE;
+  const endTime = startTime + durationMin * millisecondsInMinute;
   return { ...identity, slotId, location: room, startTime, endTime, isAllDay: false };
 }

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from "date-fns/constants";
 import ical, { ICalEventTransparency } from "ical-generator";
 
 import type { Notebook } from "../../database/Notebook";
@@ -7,7 +8,6 @@ import { toDateString } from "../../models/dates";
 import { type ExpectedEvent, readExpectedEvents } from "./expectedEvents";
 
 const FILE_PATH = "temporary/calendar.ics";
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 /** Shares the course's events as an iCalendar file. Resolves to their number; 0 shares nothing. */
 export async function exportCalendarFile(
@@ -28,7 +28,7 @@ export async function exportCalendarFile(
 function formatCalendar(name: string, events: ExpectedEvent[]): string {
   const calendar = ical({ name, prodId: { company: "Ledgerline", product: "Ledgerline" } });
   // Calendar apps replace an imported event only when its sequence number has grown.
-  const sequence = Math.floor(Date.now() / MILLISECONDS_PER_MINUTE);
+  const sequence = Math.floor(Date.now() / millisecondsInMinute);
   for (const { itemId, title, location, startTime, endTime, isAllDay } of events) {
     // The library prints the UTC date of an all-day event.
     const toDate = (time: number) => new Date(isAllDay ? toDateString(new Date(time)) : time);

@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from "date-fns/constants";
+
 import type { Notebook } from "../../database/Notebook";
 import { selectDeviceSettings, updateDeviceSettings } from "../../database/settings";
 import type { Services } from "../../interfaces/Services";
@@ -6,7 +8,6 @@ import type { BackgroundService } from "../backgroundServices";
 import { Observable } from "../Observable";
 import { Passcode } from "./Passcode";
 
-const MILLISECONDS_PER_MINUTE = 60_000;
 /** A picker or share sheet moves the app to the background without the teacher leaving it. */
 const SYSTEM_DIALOG_TIMEOUT_MINUTES = 5;
 
@@ -58,7 +59,7 @@ export class AppLock implements BackgroundService {
     this.backgroundPeriod = {
       wallClockTime: Date.now(),
       monotonicTime: performance.now(),
-      timeoutMs: timeoutMinutes * MILLISECONDS_PER_MINUTE,
+      timeoutMs: timeoutMinutes * millisecondsInMinute,
     };
   }
 

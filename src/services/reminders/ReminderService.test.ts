@@ -161,9 +161,9 @@ test("blocked reminders resume once the system allows them", async () => {
   const { notifier, service, listReminders } = await startReminders();
   notifier.permissionState = "denied";
   await service.refill();
-  expect([service.status.get().isBlocked, listReminders().length]).toEqual([true, 0]);
+  expect([service.status.getValue().isBlocked, listReminders().length]).toEqual([true, 0]);
 
   notifier.permissionState = "granted";
   await service.refill();
-  expect([service.status.get().isBlocked, listReminders().length]).toEqual([false, 1]);
+  expect([service.status.getValue().isBlocked, listReminders().length]).toEqual([false, 1]);
 });

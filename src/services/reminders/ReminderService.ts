@@ -9,7 +9,7 @@ import { getFormatter } from "../../translations/formatter";
 import { i18n } from "../../translations/i18n";
 import { resolveLanguage } from "../../translations/languages";
 import { BackgroundTask } from "../BackgroundTask";
-import { StatusStore } from "../StatusStore";
+import { Observable } from "../Observable";
 import { readUpcomingReminders, type Reminder, type UpcomingReminders } from "./upcomingReminders";
 
 const CHANGE_DELAY_MILLISECONDS = 500;
@@ -26,7 +26,7 @@ export interface ReminderStatus {
 
 /** Keeps the nearest reminders scheduled while the `areRemindersEnabled` setting is on. */
 export class ReminderService {
-  readonly status = new StatusStore<ReminderStatus>({
+  readonly status = new Observable<ReminderStatus>({
     isBlocked: false,
     hasFailed: false,
     nextFireAt: null,
@@ -81,7 +81,7 @@ export class ReminderService {
     try {
       await this.updateReminders(signal);
     } catch (error) {
-      this.status.set({ ...this.status.get(), hasFailed: true });
+      this.status.setValue({ ...this.status.getValue(), hasFailed: true });
       throw error;
     }
   }
@@ -100,7 +100,7 @@ export class ReminderService {
     const dueIds = settings.isPasscodeSet ? [] : upcoming.dueIds;
     await this.replaceScheduledReminders({ ...upcoming, dueIds });
     const nextFireAt = upcoming.reminders[0]?.fireAt ?? null;
-    this.status.set({ isBlocked: isEnabled && !isActive, hasFailed: false, nextFireAt });
+    this.status.setValue({ isBlocked: isEnabled && !isActive, hasFailed: false, nextFireAt });
     if (isActive && !signal.aborted) this.task.schedule(REFILL_INTERVAL_MILLISECONDS);
   }
 
