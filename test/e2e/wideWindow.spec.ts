@@ -74,7 +74,7 @@ test("the sidebar and the browser's Back button ask before leaving an edited for
 });
 
 test("after a reload on a contact, Back leads to the list and then to More", async ({ app }) => {
-  const contact = DEMO.contact![0]!;
+  const contact = DEMO.contact[0]!;
   await app.page.setViewportSize(PORTRAIT);
   await app.open({ records: { contact: [{ ...contact, studentIds: [] }] }, path: "contacts" });
   await app.press(contact.name);

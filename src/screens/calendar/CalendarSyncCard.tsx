@@ -1,4 +1,3 @@
-import { useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -9,6 +8,7 @@ import { CardList } from "../../components/lists/CardList";
 import { SwitchRow } from "../../components/lists/SwitchRow";
 import { useActionSheet } from "../../hooks/useActionSheet";
 import { useFormatter } from "../../hooks/useFormatter";
+import { useObservable } from "../../hooks/useObservable";
 import type {
   SystemCalendarService,
   SystemCalendarStatus,
@@ -43,7 +43,7 @@ export function CalendarSyncCard({ service }: { service: SystemCalendarService }
   const formatter = useFormatter();
   const showActionSheet = useActionSheet();
   const { calendarSync: isEnabled } = useDeviceSettings();
-  const status = useSyncExternalStore(service.status.subscribe, service.status.get);
+  const status = useObservable(service.status);
 
   const turnOn = () => void service.turnOn().catch(showSaveError);
   const turnOff = (shouldRemoveEvents: boolean) =>
