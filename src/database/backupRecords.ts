@@ -1,4 +1,7 @@
+import { isSubset, union } from "es-toolkit";
+
 import type { SqlReader } from "../interfaces/SqlConnection";
+import type { RecordData } from "../models/recordChange";
 import type { RecordVersion } from "../models/recordVersion";
 import type { Transaction } from "./Notebook";
 import {
@@ -8,6 +11,13 @@ import {
   storeQueueEntries,
 } from "./syncQueue";
 import { ROWS_PER_STATEMENT, selectVersions, storeVersions } from "./versions";
+
+/** By record type, the list from which deleting a student or a piece removes its id. */
+const LINK_FIELDS: Record<string, string | undefined> = {
+  group: "studentIds",
+  contact: "studentIds",
+  activity: "pieceIds",
+};
 
 /** Tombstones included. */
 export async function countVersions(reader: SqlReader): Promise<number> {
@@ -34,31 +44,78 @@ export async function selectVersionsAfter(
 
 /**
  * Stores and queues those of the validated `versions` that are missing or deleted here, in archived
- * courses too. Returns how many of them are not tombstones.
+ * courses too. `recordCount` excludes tombstones.
  */
 export async function restoreVersions(
   transaction: Transaction,
   versions: RecordVersion[],
-): Promise<number> {
-  const ids = versions.map(({ id }) => id);
-  const localVersions = await selectVersions(transaction, ids);
-  const localEntries = await selectQueueEntries(transaction, [...localVersions.keys()]);
-  const restoredVersions: RecordVersion[] = [];
-  const entries: QueueEntry[] = [];
-
-  for (const version of versions) {
+): Promise<{ recordCount: number; undeletedIds: string[] }> {
+  const localVersions = await selectVersions(
+    transaction,
+    versions.map(({ id }) => id),
+  );
+  const missingVersions = versions.filter(({ id }) => !localVersions.has(id));
+  const undeletions = versions.flatMap((version) => {
     const local = localVersions.get(version.id);
-    if (!local) {
-      // Without a base version, whatever the account holds for this id prevails at the next sync.
-      restoredVersions.push(version);
-      entries.push({ recordId: version.id, baseVersion: null, changedFields: [] });
-    } else if (local.isDeleted && !version.isDeleted) {
-      const restored = { ...version, updatedAt: Math.max(Date.now(), local.updatedAt + 1) };
-      restoredVersions.push(restored);
-      entries.push(buildSyncedEntry(localEntries.get(version.id)?.baseVersion ?? local, restored));
-    }
+    return local?.isDeleted && !version.isDeleted ? { local, data: version.data } : [];
+  });
+
+  await storeVersions(transaction, missingVersions);
+  // Without a base version, whatever the account holds for an id prevails at the next sync.
+  await storeQueueEntries(
+    transaction,
+    missingVersions.map(({ id }) => ({ recordId: id, baseVersion: null, changedFields: [] })),
+  );
+  await storeEdits(transaction, undeletions);
+  return {
+    recordCount: missingVersions.filter(({ isDeleted }) => !isDeleted).length + undeletions.length,
+    undeletedIds: undeletions.map(({ local }) => local.id),
+  };
+}
+
+/** Adds each of `undeletedIds` back to the records that list it in the backup's `versions`. */
+export async function restoreLinks(
+  transaction: Transaction,
+  versions: RecordVersion[],
+  undeletedIds: ReadonlySet<string>,
+): Promise<void> {
+  const links = versions.flatMap(({ id, type, data, isDeleted }) => {
+    const field = LINK_FIELDS[type];
+    if (!field || isDeleted) return [];
+    const linkedIds = (data[field] as string[]).filter((linkedId) => undeletedIds.has(linkedId));
+    return linkedIds.length > 0 ? { id, field, linkedIds } : [];
+  });
+  const localVersions = await selectVersions(
+    transaction,
+    links.map(({ id }) => id),
+  );
+  const edits = links.flatMap(({ id, field, linkedIds }) => {
+    const local = localVersions.get(id);
+    if (!local) return [];
+    const localIds = local.data[field] as string[];
+    if (isSubset(localIds, linkedIds)) return [];
+    return { local, data: { ...local.data, [field]: union(localIds, linkedIds) } };
+  });
+  await storeEdits(transaction, edits);
+}
+
+/** Bypasses `writeChanges`, which refuses archived courses and strips a newer app's fields. */
+async function storeEdits(
+  transaction: Transaction,
+  edits: { local: RecordVersion; data: RecordData }[],
+): Promise<void> {
+  const localEntries = await selectQueueEntries(
+    transaction,
+    edits.map(({ local }) => local.id),
+  );
+  const versions: RecordVersion[] = [];
+  const entries: QueueEntry[] = [];
+  for (const { local, data } of edits) {
+    const updatedAt = Math.max(Date.now(), local.updatedAt + 1);
+    const version = { ...local, data, isDeleted: false, updatedAt };
+    versions.push(version);
+    entries.push(buildSyncedEntry(localEntries.get(local.id)?.baseVersion ?? local, version));
   }
-  await storeVersions(transaction, restoredVersions);
+  await storeVersions(transaction, versions);
   await storeQueueEntries(transaction, entries);
-  return restoredVersions.filter(({ isDeleted }) => !isDeleted).length;
 }

@@ -17,9 +17,17 @@ import {
 } from "../../../test/support/createTestDevice";
 import { storeTestRecords, type TestRecords } from "../../../test/support/createTestNotebook";
 import { readAllVersions } from "../../../test/support/readAllVersions";
-import { buildTestStudent } from "../../../test/support/recordBuilders";
+import {
+  buildTestActivity,
+  buildTestGroup,
+  buildTestStudent,
+  COURSE,
+} from "../../../test/support/recordBuilders";
 import { setUpStandInApi } from "../../../test/support/standInApi";
+import { deletePiece } from "../../database/pieces";
+import { deleteStudents } from "../../database/students";
 import type { FilePath } from "../../interfaces/FileStore";
+import { buildContact } from "../../models/contact";
 import { createId } from "../../models/ids";
 import { buildPiece } from "../../models/piece";
 import { deleteRecord, updateRecord } from "../../models/recordChange";
@@ -125,6 +133,40 @@ test("a restored deletion reaches the other devices", async () => {
   await syncInOrder(phone, tablet);
 
   expect(await tablet.getRecord("student", student.id)).toEqual(student);
+});
+
+test("a restored student rejoins their groups and contacts on every device", async () => {
+  const noah = buildTestStudent({ firstName: "Noah" });
+  const group = buildTestGroup({ studentIds: [student.id, noah.id] });
+  const contact = buildContact({ name: "Elena", studentIds: [student.id] });
+  const records = { student: [student, noah], group: [group], contact: [contact] };
+  const { phone, tablet } = await createDevicePair(getApi(), records);
+  const bytes = await backUpDevice(phone);
+  await phone.write(updateRecord("group", group.id, { name: "Solo", studentIds: [student.id] }));
+  await phone.notebook.write((transaction) => deleteStudents(transaction, [student.id]));
+  await syncInOrder(phone, tablet);
+
+  await restoreDevice(phone, bytes);
+  await syncInOrder(phone, tablet);
+
+  expect(await tablet.getRecord("contact", contact.id)).toEqual(contact);
+  expect(await tablet.getRecord("group", group.id)).toMatchObject({
+    name: "Solo",
+    studentIds: [student.id],
+  });
+});
+
+test("a restored piece returns to the activities that listed it", async () => {
+  const activity = buildTestActivity({ studentId: student.id, pieceIds: [piece.id] });
+  const device = await openDevice({ ...RECORDS, activity: [activity] });
+  const bytes = await backUpDevice(device);
+  await device.notebook.write((transaction) =>
+    deletePiece(transaction, { courseId: COURSE.id, pieceId: piece.id }),
+  );
+
+  await restoreDevice(device, bytes);
+
+  expect(await device.getRecord("activity", activity.id)).toEqual(activity);
 });
 
 test("signing in after a restore keeps the account's later edits", async () => {

@@ -1,4 +1,5 @@
-import { restoreVersions } from "../../database/backupRecords";
+import { restoreLinks, restoreVersions } from "../../database/backupRecords";
+import type { Transaction } from "../../database/Notebook";
 import { selectReferencedMediaIds } from "../../database/sync/media";
 import type { FilePath, FileStore } from "../../interfaces/FileStore";
 import { createId } from "../../models/ids";
@@ -59,17 +60,12 @@ async function restoreFrames(context: BackupContext, frames: Frame[]): Promise<R
   const { notebook, files } = context;
   const recordFrames = frames.filter(({ kind }) => kind === FrameKind.records);
   const scoreFrames = frames.filter(({ kind }) => kind === FrameKind.score);
-  const reportRecordProgress = createPhaseReporter(context, 1, PHASE_COUNT);
   const reportScoreProgress = createPhaseReporter(context, 2, PHASE_COUNT);
   const addedPaths: FilePath[] = [];
 
   try {
     return await notebook.write(async (transaction) => {
-      let recordCount = 0;
-      for (const [index, frame] of recordFrames.entries()) {
-        recordCount += await restoreVersions(transaction, await readRecordsFrame(files, frame));
-        reportRecordProgress((index + 1) / recordFrames.length);
-      }
+      const recordCount = await restoreRecords(context, transaction, recordFrames);
       const referencedIds = await selectReferencedMediaIds(transaction);
       for (const [index, frame] of scoreFrames.entries()) {
         const { mediaId, score } = await readScoreFrame(files, frame);
@@ -86,6 +82,27 @@ async function restoreFrames(context: BackupContext, frames: Frame[]): Promise<R
     for (const path of addedPaths) await files.delete(path);
     throw error;
   }
+}
+
+/** Returns the number of restored records. */
+async function restoreRecords(context: BackupContext, transaction: Transaction, frames: Frame[]) {
+  const { files } = context;
+  const reportProgress = createPhaseReporter(context, 1, PHASE_COUNT);
+  const undeletedIds = new Set<string>();
+  let recordCount = 0;
+  for (const [index, frame] of frames.entries()) {
+    const result = await restoreVersions(transaction, await readRecordsFrame(files, frame));
+    recordCount += result.recordCount;
+    result.undeletedIds.forEach((id) => undeletedIds.add(id));
+    reportProgress((index + 1) / frames.length);
+  }
+  // A second pass, because a group's frame can precede its member's.
+  if (undeletedIds.size > 0) {
+    for (const frame of frames) {
+      await restoreLinks(transaction, await readRecordsFrame(files, frame), undeletedIds);
+    }
+  }
+  return recordCount;
 }
 
 /** Goes through a temporary file, so that an interruption leaves no partial score. */
