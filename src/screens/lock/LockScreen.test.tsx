@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { AppState } from "react-native";
 
 import { createFakeServices } from "../../../test/fakes/createFakeServices";
 import { enterPasscode, PASSCODE, renderLockedApp } from "../../../test/support/lockedApp";
@@ -66,6 +67,18 @@ test("the device's own lock resets a forgotten passcode", async () => {
   await enterPasscode("314159");
 
   expect(await findHomeTab()).toBeOnTheScreen();
+});
+
+test("leaving the app during a reset asks for the passcode again", async () => {
+  const listenerSpy = jest.spyOn(AppState, "addEventListener");
+  const app = await renderLockedApp();
+  await app.press("Forgot your passcode?");
+  await app.press("Use this device’s lock");
+  await screen.findByText("New passcode");
+
+  await act(async () => listenerSpy.mock.calls.forEach(([, listener]) => listener("background")));
+
+  expect(screen.getByText("Enter your passcode")).toBeOnTheScreen();
 });
 
 test("the recovery key resets a forgotten passcode", async () => {

@@ -24,6 +24,14 @@ export function LockScreen() {
 
   useOnceInForeground(biometrics !== null, unlockWithBiometrics);
   useEffect(() => {
+    if (step !== "choose") return;
+    // Otherwise whoever opens the app next could choose the passcode without any verification.
+    const subscription = AppState.addEventListener("change", (appState) => {
+      if (appState === "background") setStep("unlock");
+    });
+    return () => subscription.remove();
+  }, [step]);
+  useEffect(() => {
     if (Platform.OS !== "android") return;
     // Android's back button would otherwise navigate the screens under the lock.
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
