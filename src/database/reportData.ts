@@ -12,6 +12,7 @@ import type {
 import { isEnrolledOn } from "../models/student";
 import { getTargetId, type Target } from "../models/target";
 import { isTermGradeBlank } from "../models/termGradeList";
+import { selectPieceSummaries } from "./pieces";
 import { RESULT_TOPICS } from "./results";
 import {
   selectRecord,
@@ -89,7 +90,7 @@ export async function selectReportData(
     assignments,
     subjectRecords,
     groups: await selectRecordsByIds(reader, "group", uniq(compact(groupIds))),
-    pieces: await selectRecordsByIds(reader, "piece", uniq(pieceIds)),
+    pieces: await selectPieceSummaries(reader, uniq(pieceIds)),
     teachers: await selectRecordsByIds(reader, "contact", uniq(compact(teacherIds))),
     practice: await selectPracticeTotals(reader, studentIds, range),
   };

@@ -6,7 +6,7 @@ import type { Contact } from "./contact";
 import type { Course, Period } from "./course";
 import type { Group } from "./group";
 import type { Participation } from "./participation";
-import type { Piece } from "./piece";
+import type { PieceSummary } from "./pieceSummary";
 import type { ResultSummary } from "./results";
 import type { Student } from "./student";
 import type { SubjectRecord } from "./subjectRecord";
@@ -72,7 +72,7 @@ export interface ReportData {
   entries: ReportEntry[];
   termGrades: TermGrade[];
   assignments: Assignment[];
-  pieces: Piece[];
+  pieces: PieceSummary[];
   subjectRecords: SubjectRecord[];
   teachers: Contact[];
   practice: PracticeTotals[];

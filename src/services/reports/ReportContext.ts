@@ -3,7 +3,7 @@ import type { TFunction } from "i18next";
 
 import { getTextComparator, type TextComparator } from "../../models/collation";
 import { getDatePart } from "../../models/dates";
-import type { Piece } from "../../models/piece";
+import type { PieceSummary } from "../../models/pieceSummary";
 import {
   type CombinedTotals,
   combineTotals,
@@ -35,7 +35,7 @@ export class ReportContext {
   readonly isGroupReport: boolean;
   /** In name order. */
   readonly students: Student[];
-  readonly piecesById: Record<string, Piece | undefined>;
+  readonly piecesById: Record<string, PieceSummary | undefined>;
   readonly dateColumn: ReportColumn;
 
   constructor(

@@ -1,3 +1,4 @@
+import { changeTestCourse } from "../../../test/support/changeTestCourse";
 import {
   applyTestChanges,
   createTestNotebook,
@@ -16,7 +17,7 @@ import {
 } from "../../../test/support/workedNotebook";
 import type { Notebook } from "../../database/Notebook";
 import { selectReportData } from "../../database/reportData";
-import { updateRecord } from "../../models/recordChange";
+import { deleteRecord, updateRecord } from "../../models/recordChange";
 import { REPORT_SECTIONS, type ReportSectionName } from "../../models/report";
 import { getFormatter } from "../../translations/formatter";
 import { buildReport } from "./buildReport";
@@ -149,6 +150,16 @@ describe("a student's report", () => {
         "Trio in G | Haydn | Piano Trio | Performed",
       ],
     ]);
+  });
+
+  test("an archived course still names the pieces that were deleted later", async () => {
+    await changeTestCourse(notebook);
+    const deletions = WORKED_NOTEBOOK.piece!.map(({ id }) => deleteRecord("piece", id));
+    await applyTestChanges(notebook, ...deletions);
+
+    expect((await readTables("repertoire", ANA.id)).flat()).toContain(
+      "Trio in G | Haydn | Piano Trio | Performed",
+    );
   });
 
   test("a concert on the term's last evening has its programme and recording link", async () => {
