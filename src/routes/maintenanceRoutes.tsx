@@ -9,7 +9,6 @@ export type MaintenanceParamList = {
   RenameValues: undefined;
   Backup: undefined;
   RestoreBackup: undefined;
-  About: undefined;
 };
 
 export const maintenanceRoutes: FeatureRoutes<MaintenanceParamList> = {
