@@ -17,6 +17,7 @@ import type { EntityType } from "../models/entities";
 import { createId } from "../models/ids";
 import { buildPiece, type Piece } from "../models/piece";
 import { createRecord, deleteRecord, updateRecord } from "../models/recordChange";
+import { buildShareCode } from "../models/shareCode";
 import { selectOtherYears } from "./archive";
 import { copyArchivedStudent } from "./courseChange";
 import { selectActiveCourse } from "./courses";
@@ -137,6 +138,17 @@ describe("on one device", () => {
     expect(await notebook.read((reader) => selectRecords(reader, "shareCode"))).toMatchObject([
       { code, personId: copy?.personId, revokedAt: null },
     ]);
+  });
+
+  test("the code of a student who is never copied is revoked at the following change", async () => {
+    const codes = [lucia, noah].map(({ personId }) => buildShareCode(personId));
+    await applyTestChanges(notebook, ...codes.map((code) => createRecord("shareCode", code)));
+    await changeTestCourse(notebook, { studentIds: [lucia.id] });
+
+    await changeTestCourse(notebook, { sourceCourseId: NEXT_COURSE_ID });
+
+    const storedCodes = await notebook.read((reader) => selectRecords(reader, "shareCode"));
+    expect(storedCodes.filter(({ revokedAt }) => revokedAt === null)).toEqual([codes[0]]);
   });
 
   test("the records of the archived course refuse edits", async () => {

@@ -15,17 +15,18 @@ import {
   suggestNextCourse,
 } from "../models/courseChange";
 import { getToday } from "../models/dates";
-import type { Entity, EntityType } from "../models/entities";
 import { createRecord, type RecordChange, updateRecord } from "../models/recordChange";
-import { ArchivedCourseError, RecordNotFoundError } from "../models/recordErrors";
+import { ArchivedCourseError } from "../models/recordErrors";
 import { archiveOtherCourses } from "./archiveCourse";
 import type { Transaction } from "./Notebook";
 import {
+  loadRecord,
   selectRecord,
   selectRecords,
   selectRecordsByIds,
   selectRecordsWhere,
 } from "./selectRecords";
+import { selectShareCodeRevocations } from "./students";
 import { writeChanges } from "./writeChanges";
 
 const CHANGES_PER_PROGRESS_REPORT = 1_000;
@@ -38,7 +39,7 @@ export async function changeCourse(
   plan: CourseChangePlan,
   onProgress?: (fraction: number) => void,
 ): Promise<void> {
-  const source = await requireRecord(transaction, "course", plan.sourceCourseId);
+  const source = await loadRecord(transaction, "course", plan.sourceCourseId);
   if (source.archived) throw new ArchivedCourseError("course", source.id, source.id);
   const courseId = await findNextCourseId(transaction, source.id);
   await writeChanges(transaction, [
@@ -60,6 +61,7 @@ export async function changeCourse(
     onProgress?.((COPYING_FRACTION * (index + 1)) / batches.length);
   }
   await linkCopies(transaction, plan, courseId);
+  await revokeFormerStudentCodes(transaction, source.id);
   await archiveOtherCourses(transaction, courseId);
   onProgress?.(1);
 }
@@ -69,8 +71,8 @@ export async function copyArchivedStudent(
   transaction: Transaction,
   { studentId, courseId }: { studentId: string; courseId: string },
 ): Promise<void> {
-  const student = await requireRecord(transaction, "student", studentId);
-  const source = await requireRecord(transaction, "course", student.courseId);
+  const student = await loadRecord(transaction, "student", studentId);
+  const source = await loadRecord(transaction, "course", student.courseId);
   const selection = {
     sourceCourseId: source.id,
     studentIds: [studentId],
@@ -139,19 +141,22 @@ async function linkCopies(
   await writeChanges(transaction, changes);
 }
 
+/**
+ * Revokes the codes of those who were absent from the whole course `endingCourseId`. A student who
+ * is left out now keeps theirs, because another device or the Archive may still copy them.
+ */
+async function revokeFormerStudentCodes(transaction: Transaction, endingCourseId: string) {
+  const formerStudents = await transaction.query<{ personId: string }>(
+    `SELECT data ->> 'personId' AS personId FROM live_records WHERE type = 'student'
+     EXCEPT SELECT data ->> 'personId' FROM live_records WHERE type = 'student' AND course_id = ?`,
+    [endingCourseId],
+  );
+  await writeChanges(transaction, await selectShareCodeRevocations(transaction, formerStudents));
+}
+
 /** The derived course is already archived if the teacher chose to continue its predecessor. */
 async function findNextCourseId(reader: SqlReader, courseId: string): Promise<string> {
   const nextId = deriveNextCourseId(courseId);
   const nextCourse = await selectRecord(reader, "course", nextId);
   return nextCourse?.archived ? findNextCourseId(reader, nextId) : nextId;
-}
-
-async function requireRecord<Type extends EntityType>(
-  reader: SqlReader,
-  type: Type,
-  id: string,
-): Promise<Entity<Type>> {
-  const record = await selectRecord(reader, type, id);
-  if (!record) throw new RecordNotFoundError(type, id);
-  return record;
 }

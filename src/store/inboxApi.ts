@@ -14,17 +14,21 @@ import {
   selectStudentEntries,
   setItemsRead,
 } from "../database/inbox/sharedItems";
+import { hasItemsOutsideCourse } from "../services/inbox/hasItemsOutsideCourse";
 import { defineMutation, defineQuery, notebookApi } from "./notebookApi";
 
 const ITEM_TOPICS = ["sharedItem", "student"] as const;
 const HOLDER_TOPICS = ["shareCode", "student", "course"] as const;
 
-export const inboxApi = notebookApi.injectEndpoints({
+const inboxApi = notebookApi.injectEndpoints({
   endpoints: (build) => ({
     getInboxEntries: build.query(defineQuery(selectInboxEntries, ITEM_TOPICS)),
     getInboxEntry: build.query(defineQuery(selectInboxEntry, ITEM_TOPICS)),
     getStudentInboxEntries: build.query(defineQuery(selectStudentEntries, ITEM_TOPICS)),
     getUnreadItemCount: build.query(defineQuery(countUnreadItems, ITEM_TOPICS)),
+    hasItemsOutsideCourse: build.query(
+      defineQuery(hasItemsOutsideCourse, [...HOLDER_TOPICS, "sharedItem"]),
+    ),
     // Typing invalidates nothing, so a draft is read again each time its question opens.
     getReplyDraft: build.query({ ...defineQuery(selectReplyDraft, []), keepUnusedDataFor: 0 }),
     getShareCodes: build.query(
@@ -48,6 +52,7 @@ export const {
   useGetInboxEntryQuery,
   useGetStudentInboxEntriesQuery,
   useGetUnreadItemCountQuery,
+  useHasItemsOutsideCourseQuery,
   useGetReplyDraftQuery,
   useGetShareCodesQuery,
   useGetShareCodeHoldersQuery,

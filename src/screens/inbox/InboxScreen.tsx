@@ -15,12 +15,13 @@ import { useFormatter } from "../../hooks/useFormatter";
 import { useToday } from "../../hooks/useNow";
 import { useIsSignedIn } from "../../hooks/useSync";
 import { getDatePart } from "../../models/dates";
-import { useGetInboxEntriesQuery } from "../../store/inboxApi";
+import { useGetInboxEntriesQuery, useHasItemsOutsideCourseQuery } from "../../store/inboxApi";
 import { getReceivedDateTime } from "./describeItem";
 import { EmptyInbox } from "./EmptyInbox";
 import { InboxFilters } from "./InboxFilters";
 import { InboxRow } from "./InboxRow";
 import { MarkAllReadButton } from "./MarkAllReadButton";
+import { OutsideCourseBanner } from "./OutsideCourseBanner";
 import { SignInBanner } from "./SignInBanner";
 import { useUnreadCount } from "./useUnreadCount";
 
@@ -40,6 +41,8 @@ export function InboxScreen() {
   const query = useGetInboxEntriesQuery({ courseId, ...filter, limit });
   const newestQuery = useGetInboxEntriesQuery({ courseId, ...NO_FILTER, limit: PAGE_SIZE });
   const hasItems = Boolean(newestQuery.data?.length);
+  const outsideCourseQuery = useHasItemsOutsideCourseQuery(undefined, { skip: archived });
+  const outsideCourseBanner = outsideCourseQuery.data ? <OutsideCourseBanner /> : undefined;
 
   function changeFilter(nextFilter: InboxFilter) {
     setFilter(nextFilter);
@@ -93,7 +96,9 @@ export function InboxScreen() {
                 sections={buildSections(entries)}
                 getItemKey={({ item }) => item.id}
                 scrollResetKey={`${filter.kind}/${filter.isUnreadOnly}`}
-                header={isSignedIn ? undefined : <SignInBanner message={t("inbox.signedOut")} />}
+                header={
+                  isSignedIn ? outsideCourseBanner : <SignInBanner message={t("inbox.signedOut")} />
+                }
                 emptyState={filteredEmptyState}
                 footer={entries.length === limit ? showMoreButton : undefined}
                 renderItem={(entry) => (
@@ -105,7 +110,10 @@ export function InboxScreen() {
                 )}
               />
             ) : (
-              <EmptyInbox />
+              <>
+                {outsideCourseBanner}
+                <EmptyInbox />
+              </>
             )
           }
         </QueryContent>

@@ -24,6 +24,7 @@ import { deleteStudents, withdrawStudents } from "../../database/students";
 import { createId } from "../../models/ids";
 import { createRecord, deleteRecord } from "../../models/recordChange";
 import { buildShareCode } from "../../models/shareCode";
+import { hasItemsOutsideCourse } from "./hasItemsOutsideCourse";
 
 const getApi = setUpStandInApi();
 const student = buildTestStudent();
@@ -238,6 +239,16 @@ describe("course change", () => {
     expect(await readInbox(phone, NEXT_COURSE_ID)).toMatchObject([
       { student: { personId: student.personId, courseId: NEXT_COURSE_ID } },
     ]);
+  });
+
+  test("an item of a student who was not copied is reported until the code is revoked", async () => {
+    await changeTestCourse(phone.notebook);
+    await receiveQuestion();
+    expect(await phone.notebook.read(hasItemsOutsideCourse)).toBe(true);
+
+    await phone.notebook.write((transaction) => revokeShareCodes(transaction, student.personId));
+
+    expect(await phone.notebook.read(hasItemsOutsideCourse)).toBe(false);
   });
 
   test("the items of a student who was not copied arrive once the student is", async () => {
