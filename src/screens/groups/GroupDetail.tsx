@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { SubTabs } from "../../components/chips/SubTabs";
 import { DetailScreen } from "../../components/layout/DetailScreen";
 import { QueryContent } from "../../components/states/QueryContent";
 import { useCourse } from "../../hooks/useCourse";
 import { ReportButton } from "../reports/ReportButton";
-import { SubTabs } from "../students/detail/SubTabs";
 import { useRoster } from "../students/useRoster";
 import { GroupHeader } from "./GroupHeader";
 import { GROUP_TABS } from "./groupTabs";

@@ -1,6 +1,6 @@
+import type { SubTab } from "../../components/chips/SubTabs";
 import type { Group } from "../../models/group";
 import { GroupRepertoireTab } from "../repertoire/assignments/GroupRepertoireTab";
-import type { SubTab } from "../students/detail/SubTabs";
 import { GroupActivitiesTab } from "./GroupActivitiesTab";
 import { GroupOverviewTab } from "./GroupOverviewTab";
 

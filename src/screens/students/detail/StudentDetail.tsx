@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { SubTabs } from "../../../components/chips/SubTabs";
 import { DetailScreen } from "../../../components/layout/DetailScreen";
 import { QueryContent } from "../../../components/states/QueryContent";
 import { useCourse } from "../../../hooks/useCourse";
@@ -8,7 +9,6 @@ import { ReportButton } from "../../reports/ReportButton";
 import { useRoster } from "../useRoster";
 import { StudentHeader } from "./StudentHeader";
 import { STUDENT_TABS } from "./studentTabs";
-import { SubTabs } from "./SubTabs";
 
 interface StudentDetailProps {
   studentId: string;

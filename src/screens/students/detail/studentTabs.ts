@@ -1,3 +1,4 @@
+import type { SubTab } from "../../../components/chips/SubTabs";
 import type { Student } from "../../../models/student";
 import { SharedSessionsTab } from "../../inbox/sessions/SharedSessionsTab";
 import { StudentRepertoireTab } from "../../repertoire/assignments/StudentRepertoireTab";
@@ -6,7 +7,6 @@ import { ContactsTab } from "./ContactsTab";
 import { OverviewTab } from "./OverviewTab";
 import { ScheduleTab } from "./ScheduleTab";
 import { SubjectsTab } from "./SubjectsTab";
-import type { SubTab } from "./SubTabs";
 import { TutoringTab } from "./TutoringTab";
 
 export const STUDENT_TABS = [

@@ -2,7 +2,7 @@ import type { ParseKeys } from "i18next";
 import { type ComponentType, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ChipGroup } from "../../../components/chips/ChipGroup";
+import { ChipGroup } from "./ChipGroup";
 
 export interface SubTab<Props> {
   id: string;
