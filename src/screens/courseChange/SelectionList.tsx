@@ -7,9 +7,9 @@ import type { Option } from "../../components/inputs/option";
 import { SearchBox } from "../../components/inputs/SearchBox";
 import { ChoiceRow } from "../../components/lists/ChoiceRow";
 import { SectionedCardList } from "../../components/lists/SectionedCardList";
+import { SelectionHeader } from "../../components/lists/SelectionHeader";
 import { NoResultsState } from "../../components/states/NoResultsState";
 import { useOptionSearch } from "../../hooks/useOptionSearch";
-import { SelectionHeader } from "../students/list/SelectionHeader";
 
 const MIN_SEARCHABLE_COUNT = 10;
 

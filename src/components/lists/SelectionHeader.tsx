@@ -1,7 +1,7 @@
 import { difference, union } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 
-import { SectionHeader } from "../../../components/lists/SectionHeader";
+import { SectionHeader } from "./SectionHeader";
 
 interface SelectionHeaderProps {
   selectedIds: string[];
