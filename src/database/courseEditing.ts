@@ -20,7 +20,7 @@ export interface CourseGradeUsage {
   termGradeCounts: Record<string, number>;
 }
 
-export class GradeScaleLockedError extends Error {
+class GradeScaleLockedError extends Error {
   override name = "GradeScaleLockedError";
 
   constructor(courseId: string) {

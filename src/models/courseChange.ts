@@ -51,7 +51,9 @@ export function suggestNextCourse(course: Course, today: string): Course {
   const range = { startDate: addYear(course.startDate), endDate: addYear(course.endDate) };
   const hasYearInName = /\d{4}/.test(course.name);
   const name = hasYearInName
-    ? course.name.replace(/\d{4}(\s*[-–/]\s*\d{2,4})?/, (years) => years.replace(/\d+/g, increment))
+    ? course.name.replace(/\d{4}(\s*[-–/]\s*\d{2,4})?/, (years) =>
+        years.replace(/\d+/g, incrementDigits),
+      )
     : suggestSchoolYear(range.startDate).name;
   return {
     id: deriveNextCourseId(course.id),
@@ -65,7 +67,7 @@ export function suggestNextCourse(course: Course, today: string): Course {
 
 /** "Grade 3" becomes "Grade 4". A level without exactly one number stays as it is. */
 export function suggestNextLevel(level: string): string {
-  return level.match(/\d+/g)?.length === 1 ? level.replace(/\d+/, increment) : level;
+  return level.match(/\d+/g)?.length === 1 ? level.replace(/\d+/, incrementDigits) : level;
 }
 
 export function getNewLevel(
@@ -126,6 +128,6 @@ function copySlots(slots: Slot[], { courseId, slotDates }: CopyOptions): Slot[] 
     }));
 }
 
-function increment(digits: string): string {
+function incrementDigits(digits: string): string {
   return String(Number(digits) + 1).padStart(digits.length, "0");
 }

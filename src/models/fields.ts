@@ -3,8 +3,8 @@ import { z } from "zod";
 import { ValidationMessage } from "./validationMessage";
 
 export const MAX_TEXT_LENGTH = 10_000;
-export const MIN_DURATION_MINUTES = 5;
-export const MAX_DURATION_MINUTES = 600;
+const MIN_DURATION_MINUTES = 5;
+const MAX_DURATION_MINUTES = 600;
 
 export const idSchema = z.uuid();
 

@@ -9,7 +9,7 @@ import { copyArchivedStudent } from "../database/courseChange";
 import { selectRecord } from "../database/selectRecords";
 import { defineMutation, defineQuery, notebookApi } from "./notebookApi";
 
-export const archiveApi = notebookApi.injectEndpoints({
+const archiveApi = notebookApi.injectEndpoints({
   endpoints: (build) => ({
     getArchivedCourses: build.query(
       defineQuery(selectArchivedCourses, ["course", "student", "group", "activity"]),

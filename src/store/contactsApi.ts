@@ -2,7 +2,7 @@ import { deleteContact, saveContact } from "../database/contacts";
 import { selectRecord, selectRecords } from "../database/selectRecords";
 import { defineMutation, defineQuery, notebookApi } from "./notebookApi";
 
-export const contactsApi = notebookApi.injectEndpoints({
+const contactsApi = notebookApi.injectEndpoints({
   endpoints: (build) => ({
     getContacts: build.query(
       defineQuery((reader) => selectRecords(reader, "contact"), ["contact"]),

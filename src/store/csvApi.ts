@@ -2,7 +2,7 @@ import { countExportRecords, EXPORT_TOPICS } from "../database/exportRecords";
 import { selectExistingRecords } from "../services/csv/import/importTable";
 import { defineQuery, notebookApi } from "./notebookApi";
 
-export const csvApi = notebookApi.injectEndpoints({
+const csvApi = notebookApi.injectEndpoints({
   endpoints: (build) => ({
     getExportCounts: build.query(defineQuery(countExportRecords, EXPORT_TOPICS)),
     getExistingRecords: build.query(

@@ -8,7 +8,7 @@ import { RESULT_TOPICS } from "../database/results";
 import { ENTITY_TYPES } from "../models/entities";
 import { defineMutation, defineQuery, notebookApi } from "./notebookApi";
 
-export const groupsApi = notebookApi.injectEndpoints({
+const groupsApi = notebookApi.injectEndpoints({
   endpoints: (build) => ({
     getGroupDependentCounts: build.query(defineQuery(countGroupDependents, ENTITY_TYPES)),
     getGroupSummary: build.query(defineQuery(selectGroupSummary, RESULT_TOPICS)),

@@ -7,7 +7,7 @@ import {
 } from "../database/homeAgenda";
 import { defineQuery, notebookApi } from "./notebookApi";
 
-export const homeApi = notebookApi.injectEndpoints({
+const homeApi = notebookApi.injectEndpoints({
   endpoints: (build) => ({
     getUncompletedItems: build.query(defineQuery(selectUncompletedItems, AGENDA_TOPICS)),
     getUpcomingAssessments: build.query(

@@ -1,7 +1,7 @@
 import { RENAME_TOPICS, renameValue, selectFieldValues } from "../database/renameValue";
 import { defineMutation, defineQuery, notebookApi } from "./notebookApi";
 
-export const maintenanceApi = notebookApi.injectEndpoints({
+const maintenanceApi = notebookApi.injectEndpoints({
   endpoints: (build) => ({
     getFieldValues: build.query(defineQuery(selectFieldValues, RENAME_TOPICS)),
     renameValue: build.mutation(defineMutation(renameValue)),

@@ -23,7 +23,7 @@ import { defineMutation, defineQuery, notebookApi } from "./notebookApi";
 const ASSIGNMENT_TOPICS = ["assignment", "student", "group"] as const;
 const ATTENDANCE_TOPICS = ["activity", "participation"] as const;
 
-export const repertoireApi = notebookApi.injectEndpoints({
+const repertoireApi = notebookApi.injectEndpoints({
   endpoints: (build) => ({
     getPieces: build.query(defineQuery((reader) => selectRecords(reader, "piece"), ["piece"])),
     getPiece: build.query(

@@ -3,7 +3,7 @@ import { RESULT_TOPICS } from "../database/results";
 import { selectTermGradeEntries, updateTermGrades } from "../database/termGrades";
 import { defineMutation, defineQuery, notebookApi } from "./notebookApi";
 
-export const reportsApi = notebookApi.injectEndpoints({
+const reportsApi = notebookApi.injectEndpoints({
   endpoints: (build) => ({
     getTermGradeEntries: build.query(
       defineQuery(selectTermGradeEntries, [...RESULT_TOPICS, "student", "group", "termGrade"]),

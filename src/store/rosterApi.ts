@@ -3,7 +3,7 @@ import { selectRecord, selectRecords } from "../database/selectRecords";
 import { defineQuery, notebookApi } from "./notebookApi";
 
 /** The reads of students and groups that several features share. */
-export const rosterApi = notebookApi.injectEndpoints({
+const rosterApi = notebookApi.injectEndpoints({
   endpoints: (build) => ({
     getStudents: build.query(
       defineQuery(

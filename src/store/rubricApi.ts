@@ -3,7 +3,7 @@ import { writeChanges } from "../database/writeChanges";
 import { deleteRecord, type RecordEdit, saveRecord } from "../models/recordChange";
 import { defineMutation, defineQuery, notebookApi } from "./notebookApi";
 
-export const rubricApi = notebookApi.injectEndpoints({
+const rubricApi = notebookApi.injectEndpoints({
   endpoints: (build) => ({
     getRubrics: build.query(defineQuery((reader) => selectRecords(reader, "rubric"), ["rubric"])),
     getRubric: build.query(

@@ -2,7 +2,7 @@ import { RESULT_TOPICS } from "../database/results";
 import { selectCategoryStatistics, selectResultStatistics } from "../database/statistics";
 import { defineQuery, notebookApi } from "./notebookApi";
 
-export const statisticsApi = notebookApi.injectEndpoints({
+const statisticsApi = notebookApi.injectEndpoints({
   endpoints: (build) => ({
     getResultStatistics: build.query(
       defineQuery(selectResultStatistics, [...RESULT_TOPICS, "student", "group"]),

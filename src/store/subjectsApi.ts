@@ -8,7 +8,7 @@ import {
 } from "../database/subjectRecords";
 import { defineMutation, defineQuery, notebookApi } from "./notebookApi";
 
-export const subjectsApi = notebookApi.injectEndpoints({
+const subjectsApi = notebookApi.injectEndpoints({
   endpoints: (build) => ({
     getSubjectRecords: build.query(
       defineQuery(

@@ -8,7 +8,7 @@ import { countQueueEntries } from "../database/syncQueue";
 import { ENTITY_TYPES } from "../models/entities";
 import { defineMutation, defineQuery, notebookApi } from "./notebookApi";
 
-export const syncApi = notebookApi.injectEndpoints({
+const syncApi = notebookApi.injectEndpoints({
   endpoints: (build) => ({
     getPendingCount: build.query(defineQuery(countQueueEntries, ["syncQueue"])),
     getSyncNotices: build.query(

@@ -12,7 +12,7 @@ export function PullToSync({ children }: { children: ReactNode }) {
   const isSignedIn = useIsSignedIn();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  async function refresh() {
+  async function handleRefresh() {
     setIsRefreshing(true);
     await engine.sync();
     setIsRefreshing(false);
@@ -21,7 +21,7 @@ export function PullToSync({ children }: { children: ReactNode }) {
   const refreshControl = isSignedIn ? (
     <RefreshControl
       refreshing={isRefreshing}
-      onRefresh={refresh}
+      onRefresh={handleRefresh}
       tintColor={colors.textMuted}
       colors={[colors.action]}
       progressBackgroundColor={colors.surface}

@@ -108,7 +108,7 @@ function mergeItems(listField: string, lists: MergeInput<ListItem[]>): MergeResu
   return { merged, lostValues };
 }
 
-export function listLostFields(lostValue: LostValue): string[] {
+function listLostFields(lostValue: LostValue): string[] {
   if (lostValue.kind === "fields") return Object.keys(lostValue.values);
   return lostValue.kind === "item" ? [lostValue.listField] : [];
 }

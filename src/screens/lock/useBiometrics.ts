@@ -6,8 +6,6 @@ import type { BiometricType } from "../../interfaces/Biometrics";
 
 const BIOMETRIC_ICONS = { face: "face", fingerprint: "fingerprint" } as const;
 
-export type AvailableBiometrics = NonNullable<ReturnType<typeof useBiometrics>>;
-
 /** Null until the device reports an enrolled face or fingerprint. */
 export function useBiometrics() {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import type { components } from "./generated/schema";
 
 export type ApiSchemas = components["schemas"];
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 interface ApiClientOptions {
   apiUrl: string;

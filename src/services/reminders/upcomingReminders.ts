@@ -14,7 +14,7 @@ import { joinDetails } from "../../translations/joinDetails";
 import { formatReminderId } from "./reminderId";
 
 /** iOS keeps 64 pending notifications, and not reliably the soonest ones. */
-export const MAX_SCHEDULED_REMINDERS = 60;
+const MAX_SCHEDULED_REMINDERS = 60;
 /** The time from which the lead of an assessment is counted. */
 export const ASSESSMENT_TIME = "08:00";
 const HORIZON_DAYS = 365;

@@ -28,7 +28,7 @@ type ExportServices = Pick<Services, "appInfo" | "files" | "printer" | "sharing"
 // From the Unicode CLDR measurement data.
 const LETTER_REGIONS = "BZ CA CL CO CR GT MX NI PA PH PR SV US VE".split(" ");
 
-export function getPaperSize(regionCode: string | null): PaperSize {
+function getPaperSize(regionCode: string | null): PaperSize {
   return LETTER_REGIONS.includes(regionCode ?? "") ? "Letter" : "A4";
 }
 
