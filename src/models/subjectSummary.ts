@@ -1,5 +1,6 @@
-import { mean, round, sortBy, sumBy } from "es-toolkit";
+import { mean, sortBy, sumBy } from "es-toolkit";
 
+import { roundToTenth } from "./decimal";
 import type { Assessment } from "./subjectRecord";
 
 export interface SubjectSummary {
@@ -20,7 +21,7 @@ export function summarizeAssessments(assessments: Assessment[], today: string): 
     ({ date, grade }) => date !== null && date >= today && grade === null,
   );
   return {
-    averageGrade: grades.length === 0 ? null : round(mean(grades), 1),
+    averageGrade: grades.length === 0 ? null : roundToTenth(mean(grades)),
     absenceCount: sumBy(assessments, ({ absences }) => absences),
     nextAssessmentDate: nextAssessment?.date ?? null,
   };

@@ -1,6 +1,7 @@
-import { round, sortBy } from "es-toolkit";
+import { sortBy } from "es-toolkit";
 
 import type { Period } from "./course";
+import { roundToTenth } from "./decimal";
 import type { ResultSummary } from "./results";
 import type { Student } from "./student";
 import type { TermGrade } from "./termGrade";
@@ -16,7 +17,7 @@ export interface TermGradeEntry {
 /** The average rounded to one decimal; null without a grade. */
 export function roundAverageGrade(summary: Pick<ResultSummary, "averageGrade"> | null) {
   const averageGrade = summary?.averageGrade ?? null;
-  return averageGrade === null ? null : round(averageGrade, 1);
+  return averageGrade === null ? null : roundToTenth(averageGrade);
 }
 
 export function isTermGradeBlank({ grade, comment }: TermGrade): boolean {

@@ -1,10 +1,10 @@
-import { round } from "es-toolkit";
 import type { TFunction } from "i18next";
 
 import type { ChartDatum, ChartProps } from "../../components/charts/chartData";
 import { ACTIVITY_TYPES } from "../../models/activity";
 import { ASSIGNMENT_STATUSES } from "../../models/assignment";
 import type { GradeScale } from "../../models/course";
+import { roundToTenth } from "../../models/decimal";
 import { calculateAttendanceRate } from "../../models/results";
 import {
   type CategoryStatistics,
@@ -58,7 +58,7 @@ export function defineResultCharts(
       kind: "columns",
       title: t("statistics.grades"),
       caption: t("statistics.average", {
-        grade: formatGrade(round(statistics.averageGrade ?? 0, 1)),
+        grade: formatGrade(roundToTenth(statistics.averageGrade ?? 0)),
       }),
       tone: "class",
       data: omitIfAllZero(toChartData(gradeTotals, formatNumber)),

@@ -1,7 +1,7 @@
-import { round } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 
 import { useFormatter } from "../../../hooks/useFormatter";
+import { roundToTenth } from "../../../models/decimal";
 import { calculateAttendanceRate, type ResultSummary } from "../../../models/results";
 
 /** The attendance and average tiles of a student or a group. */
@@ -16,7 +16,7 @@ export function useResultStats(summary: ResultSummary | undefined) {
     },
     {
       label: t("common.average"),
-      value: formatGrade(averageGrade === null ? null : round(averageGrade, 1)),
+      value: formatGrade(averageGrade === null ? null : roundToTenth(averageGrade)),
     },
   ];
 }
