@@ -1,7 +1,7 @@
 import { AGENDA_TOPICS, selectAgenda } from "../database/agenda";
 import { defineQuery, notebookApi } from "./notebookApi";
 
-export const agendaApi = notebookApi.injectEndpoints({
+const agendaApi = notebookApi.injectEndpoints({
   endpoints: (build) => ({
     getAgenda: build.query(defineQuery(selectAgenda, AGENDA_TOPICS)),
   }),

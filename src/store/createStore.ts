@@ -27,5 +27,3 @@ export async function createStore(notebook: Notebook) {
   ]);
   return store;
 }
-
-export type AppStore = Awaited<ReturnType<typeof createStore>>;
