@@ -154,7 +154,7 @@ describe("a student's report", () => {
 
   test("an archived course still names the pieces that were deleted later", async () => {
     await changeTestCourse(notebook);
-    const deletions = WORKED_NOTEBOOK.piece!.map(({ id }) => deleteRecord("piece", id));
+    const deletions = WORKED_NOTEBOOK.piece.map(({ id }) => deleteRecord("piece", id));
     await applyTestChanges(notebook, ...deletions);
 
     expect((await readTables("repertoire", ANA.id)).flat()).toContain(
