@@ -4,6 +4,8 @@ const iosPreset = require("jest-expo/ios/jest-preset");
 // Workers inherit the zone. Madrid has clock changes and is not UTC, so both kinds of date bug show.
 process.env.TZ = "Europe/Madrid";
 
+const SCRIPT_PATTERN = "\\.[jt]sx?$";
+
 const PACKAGES_TO_TRANSFORM = [
   "react-native",
   "@react-native",
@@ -40,7 +42,7 @@ const nodeProject = {
   testEnvironment: "node",
   testMatch: ["**/*.test.ts"],
   transform: {
-    "\\.[jt]sx?$": [
+    [SCRIPT_PATTERN]: [
       "babel-jest",
       { configFile: false, presets: ["babel-preset-expo"], caller: { isServer: true } },
     ],
@@ -49,6 +51,7 @@ const nodeProject = {
 
 function createDeviceProject(platform, preset) {
   const { watchPlugins: _watchPlugins, ...projectOptions } = preset;
+  const [transformer, { caller }] = preset.transform[SCRIPT_PATTERN];
   return {
     ...projectOptions,
     ...commonOptions,
@@ -59,6 +62,8 @@ function createDeviceProject(platform, preset) {
     moduleNameMapper: { ...preset.moduleNameMapper, "^axios$": require.resolve("axios") },
     transform: {
       ...preset.transform,
+      // Metro passes the same flag, so tests render the components as the app ships them.
+      [SCRIPT_PATTERN]: [transformer, { caller: { ...caller, supportsReactCompiler: true } }],
       "\\.css$": "jest-expo/src/preset/assetFileTransformer.js",
     },
     setupFiles: [...preset.setupFiles, "react-native-gesture-handler/jestSetup.js"],

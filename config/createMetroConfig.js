@@ -12,6 +12,10 @@ module.exports = function createMetroConfig(projectRoot) {
   config.watchFolders = [REPOSITORY_ROOT];
   // Babel inlines this variable, so a cached module could carry an earlier build's address.
   config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? "";
+  // A module is evaluated on first use instead of at launch.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
   // NativeWind puts this path into Metro's cache key.
   // As a package path instead of an absolute one, it lets several checkouts share the cache.
   config.transformerPath = path.relative(
