@@ -1,6 +1,7 @@
 import { StudentDetailScreen } from "../screens/students/detail/StudentDetailScreen";
 import { StudentFormScreen } from "../screens/students/form/StudentFormScreen";
 import { TutoringSessionFormScreen } from "../screens/students/form/TutoringSessionFormScreen";
+import { ScheduleFormScreen } from "../screens/students/slots/ScheduleFormScreen";
 import { AssessmentFormScreen } from "../screens/subjects/AssessmentFormScreen";
 import { SubjectDetailScreen } from "../screens/subjects/SubjectDetailScreen";
 import { SubjectFormScreen } from "../screens/subjects/SubjectFormScreen";
@@ -10,6 +11,8 @@ export type StudentParamList = {
   /** `tab` is the id of one of `STUDENT_TABS`. */
   StudentDetail: { studentId: string; tab?: string };
   StudentForm: { studentId?: string } | undefined;
+  /** `targetId` is the id of a student or a group. */
+  ScheduleForm: { targetId: string };
   TutoringSessionForm: { studentId: string };
   SubjectDetail: { subjectRecordId: string };
   SubjectForm: { studentId: string; subjectRecordId?: string };
@@ -19,6 +22,7 @@ export type StudentParamList = {
 export const studentRoutes: FeatureRoutes<StudentParamList> = {
   StudentDetail: { component: StudentDetailScreen, path: "students/:studentId" },
   StudentForm: { component: StudentFormScreen, path: "students/edit", isForm: true },
+  ScheduleForm: { component: ScheduleFormScreen, path: "schedule/:targetId", isForm: true },
   TutoringSessionForm: {
     component: TutoringSessionFormScreen,
     path: "students/:studentId/tutoring",

@@ -20,7 +20,7 @@ export function GroupOverviewTab({ group }: { group: Group }) {
   const courseDate = useCourseDate();
   const [getDependentCounts] = useLazyGetGroupDependentCountsQuery();
   const [deleteGroup] = useDeleteGroupMutation();
-  const editGroup = () => navigation.navigate("GroupForm", { groupId: group.id });
+  const editSchedule = () => navigation.navigate("ScheduleForm", { targetId: group.id });
 
   async function describeConsequences(): Promise<string> {
     const counts = await getDependentCounts(group.id).unwrap();
@@ -34,8 +34,8 @@ export function GroupOverviewTab({ group }: { group: Group }) {
       <ScheduleSection
         title={t("common.schedule")}
         timetable={buildTimetable({ groups: [group] }, courseDate)}
-        getEntryAction={() => (course.archived ? undefined : editGroup)}
-        onAddSlot={editGroup}
+        getEntryAction={() => (course.archived ? undefined : editSchedule)}
+        onAddSlot={editSchedule}
       />
       <MembersSection group={group} />
       <DeleteAction

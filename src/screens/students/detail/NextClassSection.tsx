@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { ACTIVITY_TYPE_ICONS } from "../../../components/icons/activityTypeIcons";
+import { ActionRow } from "../../../components/lists/ActionRow";
 import { CardList } from "../../../components/lists/CardList";
 import { ListRow } from "../../../components/lists/ListRow";
 import { MenuRow } from "../../../components/lists/MenuRow";
@@ -45,6 +46,8 @@ export function NextClassSection({ target, groupIds = [] }: NextClassSectionProp
       activity.type === "class" && activity.status === "planned" && getActivityEnd(activity) > now,
   );
   const pendingTitle = t(isError ? "common.loadFailed" : "common.loading");
+  // A group's overview has its own schedule section.
+  const canAddSlot = target.kind === "student" && target.student.classSlots.length === 0;
 
   const planActivity = () =>
     navigation.navigate(
@@ -74,6 +77,12 @@ export function NextClassSection({ target, groupIds = [] }: NextClassSectionProp
           <ListRow
             title={agenda ? t("students.noNextClass") : pendingTitle}
             titleColor="textMuted"
+          />
+        )}
+        {canAddSlot && !nextClass && agenda && (
+          <ActionRow
+            label={t("students.slot.add")}
+            onPress={() => navigation.navigate("ScheduleForm", { targetId })}
           />
         )}
       </CardList>

@@ -12,12 +12,12 @@ export function ScheduleTab({ student }: { student: Student }) {
   const navigation = useNavigation();
   const course = useCourse();
   const timetable = useStudentTimetable(student);
-  const editStudent = () => navigation.navigate("StudentForm", { studentId: student.id });
+  const editSchedule = () => navigation.navigate("ScheduleForm", { targetId: student.id });
 
   function getEntryAction({ ownerKind, ownerId }: TimetableEntry) {
     switch (ownerKind) {
       case "student":
-        return course.archived ? undefined : editStudent;
+        return course.archived ? undefined : editSchedule;
       case "group":
         return () => navigation.navigate("GroupDetail", { groupId: ownerId });
       case "subject":
@@ -30,7 +30,8 @@ export function ScheduleTab({ student }: { student: Student }) {
       title={t("students.slot.week")}
       timetable={timetable}
       getEntryAction={getEntryAction}
-      onAddSlot={editStudent}
+      canAddSlot={!timetable.some(({ ownerKind }) => ownerKind === "student")}
+      onAddSlot={editSchedule}
     />
   );
 }

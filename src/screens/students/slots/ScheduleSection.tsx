@@ -12,29 +12,29 @@ import { WeekTimetable } from "./WeekTimetable";
 
 interface ScheduleSectionProps extends ComponentProps<typeof WeekTimetable> {
   title: string;
-  /** Opens the form, offered while there is no slot. */
+  /** By default, true while the timetable is empty. */
+  canAddSlot?: boolean;
   onAddSlot: () => void;
 }
 
-export function ScheduleSection({ title, onAddSlot, ...timetableProps }: ScheduleSectionProps) {
+export function ScheduleSection({
+  title,
+  canAddSlot,
+  onAddSlot,
+  ...timetableProps
+}: ScheduleSectionProps) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
   const course = useCourse();
   const minuteCount = sumBy(timetableProps.timetable, ({ slot }) => slot.durationMin);
+  const isEmpty = minuteCount === 0;
+  const caption = t("students.slot.weeklyTotal", { duration: formatDuration(minuteCount) });
 
-  if (minuteCount > 0) {
-    const caption = t("students.slot.weeklyTotal", { duration: formatDuration(minuteCount) });
-    return (
-      <Section title={title} caption={caption}>
-        <WeekTimetable {...timetableProps} />
-      </Section>
-    );
-  }
   return (
-    <Section title={title}>
-      {course.archived ? (
-        <HintCard message={t("students.noSchedule")} />
-      ) : (
+    <Section title={title} caption={isEmpty ? undefined : caption}>
+      {!isEmpty && <WeekTimetable {...timetableProps} />}
+      {isEmpty && course.archived && <HintCard message={t("students.noSchedule")} />}
+      {(canAddSlot ?? isEmpty) && !course.archived && (
         <CardList>
           <ActionRow label={t("students.slot.add")} onPress={onAddSlot} />
         </CardList>
