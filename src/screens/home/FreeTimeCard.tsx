@@ -1,8 +1,7 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useIsFocused } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button } from "../../components/buttons/Button";
 import { StaffDrawing } from "../../components/icons/StaffDrawing";
 import { Card } from "../../components/lists/Card";
 import { CardList } from "../../components/lists/CardList";
@@ -14,6 +13,7 @@ import { findHoliday } from "../../models/course";
 import { getTargetName } from "../../models/target";
 import { useGetNextItemQuery } from "../../store/homeApi";
 import { ActivityRow } from "../activities/ActivityRow";
+import { NextStep } from "./NextStep";
 import { useLatestData } from "./useLatestData";
 
 interface FreeTimeCardProps {
@@ -25,7 +25,6 @@ interface FreeTimeCardProps {
 /** Stands in for the current activity and names the next one. */
 export function FreeTimeCard({ today, hadActivities }: FreeTimeCardProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { formatDate, formatRelativeDateTime } = useFormatter();
   const course = useCourse();
   const nextItem = useLatestData(
@@ -49,17 +48,6 @@ export function FreeTimeCard({ today, hadActivities }: FreeTimeCardProps) {
   }
 
   const holiday = findHoliday(course, today);
-  const hasCourseEnded = today > course.endDate;
-  const isTimetableEmpty = nextItem === null && !hasCourseEnded;
-
-  function getMessage(): string | null {
-    if (holiday) {
-      return t("home.holiday", { name: holiday.name, date: formatDate(holiday.endDate, "short") });
-    }
-    if (hasCourseEnded) return t("home.courseEnded", { name: course.name });
-    return isTimetableEmpty ? t("home.emptyTimetable") : null;
-  }
-  const message = getMessage();
 
   return (
     <>
@@ -68,27 +56,12 @@ export function FreeTimeCard({ today, hadActivities }: FreeTimeCardProps) {
         <AppText role="heading" variant="figure" className="mt-3 text-center">
           {t("home.emptyTitle")}
         </AppText>
-        {message && (
+        {holiday && (
           <AppText color="textMuted" className="max-w-[300px] text-center">
-            {message}
+            {t("home.holiday", { name: holiday.name, date: formatDate(holiday.endDate, "short") })}
           </AppText>
         )}
-        {isTimetableEmpty && (
-          <Button
-            variant="tonal"
-            className="mt-3"
-            label={t("home.addStudent")}
-            onPress={() => navigation.navigate("StudentForm")}
-          />
-        )}
-        {hasCourseEnded && (
-          <Button
-            variant="tonal"
-            className="mt-3"
-            label={t("more.courseChange")}
-            onPress={() => navigation.navigate("CourseChange")}
-          />
-        )}
+        {(nextItem === null || today > course.endDate) && <NextStep today={today} />}
       </View>
       {nextItem && (
         <Section title={t("home.next")}>

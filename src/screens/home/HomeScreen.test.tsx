@@ -5,6 +5,7 @@ import {
   buildTestActivity,
   buildTestSlot,
   buildTestStudent,
+  COURSE,
 } from "../../../test/support/recordBuilders";
 import { renderApp } from "../../../test/support/renderApp";
 import { toInstant } from "../../models/dates";
@@ -114,4 +115,34 @@ test("Home shows an absence on return from the class", async () => {
 
   expect(await screen.findByText("Absent")).toBeOnTheScreen();
   expect(await screen.findByText("No more classes today")).toBeOnTheScreen();
+});
+
+test("with students but no weekly classes, Home leads to the students", async () => {
+  const app = await renderApp({ records: { student: [buildTestStudent()] } });
+
+  await app.press("Go to students");
+
+  expect(await screen.findByText("Lucía Ferrer")).toBeOnTheScreen();
+});
+
+test("after the last class of the course, Home offers the course change", async () => {
+  await renderApp({
+    records: { course: [{ ...COURSE, endDate: "2027-01-15" }], student: [lucia] },
+    now: "2027-01-12T10:00",
+  });
+
+  expect(await screen.findByText(`No classes are left in ${COURSE.name}.`)).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Course change" })).toBeOnTheScreen();
+});
+
+test("on return the next day, yesterday's class is never shown as today's", async () => {
+  const listenerSpy = jest.spyOn(AppState, "addEventListener");
+  await renderApp({ records: { student: [lucia] } });
+  await screen.findByRole("button", { name: "Complete" });
+
+  jest.setSystemTime(toInstant("2027-01-12T08:00"));
+  act(() => listenerSpy.mock.calls.forEach(([, listener]) => listener("active")));
+
+  expect(screen.queryByText("Lucía Ferrer")).not.toBeOnTheScreen();
+  expect(await screen.findByText("No classes today")).toBeOnTheScreen();
 });

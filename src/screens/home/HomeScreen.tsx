@@ -1,15 +1,12 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { AddButton } from "../../components/buttons/AddButton";
 import { TabScreen } from "../../components/layout/TabScreen";
-import { QueryContent } from "../../components/states/QueryContent";
 import { useCourse } from "../../hooks/useCourse";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useToday } from "../../hooks/useNow";
-import { useGetActivityEntriesQuery } from "../../store/activityApi";
-import { HomeAgenda } from "./HomeAgenda";
-import { useLatestData } from "./useLatestData";
+import { TodayAgenda } from "./TodayAgenda";
 
 export function HomeScreen() {
   const { t } = useTranslation();
@@ -17,15 +14,6 @@ export function HomeScreen() {
   const { formatDateHeading } = useFormatter();
   const course = useCourse();
   const today = useToday();
-  const query = useGetActivityEntriesQuery(
-    {
-      courseId: course.id,
-      startDate: today,
-      endDate: today,
-    },
-    { skip: !useIsFocused() },
-  );
-  const data = useLatestData(query);
 
   return (
     <TabScreen
@@ -39,9 +27,7 @@ export function HomeScreen() {
       }
       isScrollable={false}
     >
-      <QueryContent query={{ ...query, data }}>
-        {(todayEntries) => <HomeAgenda today={today} todayEntries={todayEntries} />}
-      </QueryContent>
+      <TodayAgenda key={`${course.id}/${today}`} courseId={course.id} today={today} />
     </TabScreen>
   );
 }
