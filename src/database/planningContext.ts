@@ -1,19 +1,32 @@
 import type { SqlReader } from "../interfaces/SqlConnection";
+import type { Activity } from "../models/activity";
 import type { Group } from "../models/group";
 import type { Target } from "../models/target";
-import { selectRecords } from "./selectRecords";
+import { selectRecord, selectRecords } from "./selectRecords";
 import { selectTargets } from "./targets";
 
 /** What the editor needs to prefill a new activity from the timetable. */
 export interface PlanningContext {
   target: Target | null;
   groups: Group[];
+  /** The activity that `makeUpForId` names. */
+  cancelledActivity: Activity | null;
+}
+
+interface PlanningQuery {
+  courseId: string;
+  targetId?: string;
+  makeUpForId?: string;
 }
 
 export async function selectPlanningContext(
   reader: SqlReader,
-  { courseId, targetId }: { courseId: string; targetId?: string },
+  { courseId, targetId, makeUpForId }: PlanningQuery,
 ): Promise<PlanningContext> {
   const [target = null] = await selectTargets(reader, targetId ? [targetId] : []);
-  return { target, groups: await selectRecords(reader, "group", { courseId }) };
+  return {
+    target,
+    groups: await selectRecords(reader, "group", { courseId }),
+    cancelledActivity: makeUpForId ? await selectRecord(reader, "activity", makeUpForId) : null,
+  };
 }

@@ -32,8 +32,12 @@ export function countRepertoirePieces(entries: RepertoireEntry[]): number {
   return new Set(keptEntries.map(({ piece }) => piece.id)).size;
 }
 
-export function hasPerformedPieces({ type, pieceIds }: Activity): boolean {
-  return (type === "recital" || type === "concert") && pieceIds.length > 0;
+export function isPerformance({ type }: Activity): boolean {
+  return type === "recital" || type === "concert";
+}
+
+export function hasPerformedPieces(activity: Activity): boolean {
+  return isPerformance(activity) && activity.pieceIds.length > 0;
 }
 
 /**

@@ -31,7 +31,9 @@ export const activityApi = notebookApi.injectEndpoints({
     getActivityEntries: build.query(defineQuery(selectActivityEntries, ACTIVITY_ENTRY_TOPICS)),
     getTargetActivities: build.query(defineQuery(selectTargetActivities, ACTIVITY_ENTRY_TOPICS)),
     getLastClass: build.query(defineQuery(selectLastClass, ["activity"])),
-    getPlanningContext: build.query(defineQuery(selectPlanningContext, ["student", "group"])),
+    getPlanningContext: build.query(
+      defineQuery(selectPlanningContext, ["student", "group", "activity"]),
+    ),
     saveActivity: build.mutation(defineMutation(saveActivity)),
     updateActivity: build.mutation(defineMutation(updateActivity)),
     completeActivity: build.mutation(defineMutation(completeActivity)),

@@ -69,3 +69,23 @@ test("an invalid duration and link each say what to enter", async () => {
   expect(await screen.findByText("Enter a duration from 5 to 600 minutes.")).toBeOnTheScreen();
   expect(screen.getByText(/starts with http/)).toBeOnTheScreen();
 });
+
+test("a make-up starts with the duration and the plan of the cancelled class", async () => {
+  const cancelledClass = buildTestActivity({
+    studentId: lucia.id,
+    start: "2027-01-11T12:00",
+    durationMin: 90,
+    content: "Mock audition",
+    status: "cancelled",
+    isMakeUpOwed: true,
+  });
+  const app = await renderApp({ records: { student: [lucia], activity: [cancelledClass] } });
+  await app.openTab("Students");
+  await app.press(/Lucía Ferrer/);
+  await app.press("Activities", "tab");
+
+  await app.press("Plan make-up");
+
+  expect(await screen.findByLabelText("Duration")).toHaveDisplayValue("90");
+  expect(screen.getByLabelText("Content")).toHaveDisplayValue("Mock audition");
+});

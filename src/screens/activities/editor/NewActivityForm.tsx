@@ -5,6 +5,7 @@ import { ACTIVITY_TYPES, type ActivityType, buildActivity } from "../../../model
 import { findNextSlotTime, getDefaultTiming } from "../../../models/activityPlanning";
 import { toDateTimeString } from "../../../models/dates";
 import { dateTimeSchema } from "../../../models/fields";
+import { getMakeUpFields } from "../../../models/makeUp";
 import { getTargetReference, type Target } from "../../../models/target";
 import { useGetPlanningContextQuery } from "../../../store/activityApi";
 import { ActivityForm } from "./ActivityForm";
@@ -25,7 +26,11 @@ export function NewActivityForm({
   makeUpForId,
 }: NewActivityFormProps) {
   const course = useCourse();
-  const query = useGetPlanningContextQuery({ courseId: course.id, targetId: studentId ?? groupId });
+  const query = useGetPlanningContextQuery({
+    courseId: course.id,
+    targetId: studentId ?? groupId,
+    makeUpForId,
+  });
   const context = query.data;
   if (!context) {
     return (
@@ -53,6 +58,7 @@ export function NewActivityForm({
         type: type && ACTIVITY_TYPES.includes(type) ? type : "class",
         ...(context.target && getTargetReference(context.target)),
         ...getTiming(context.target),
+        ...(context.cancelledActivity && getMakeUpFields(context.cancelledActivity)),
       })}
       initialTarget={context.target}
       makeUpForId={makeUpForId}
