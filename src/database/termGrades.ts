@@ -5,7 +5,7 @@ import type { Period } from "../models/course";
 import { joinDateTime } from "../models/dates";
 import { createRecord, updateRecord } from "../models/recordChange";
 import type { ResultSummary } from "../models/results";
-import { isEnrolledOn, type Student } from "../models/student";
+import { isEnrolledOn, isTaughtIndividually, type Student } from "../models/student";
 import { buildTermGrade, type TermGrade } from "../models/termGrade";
 import { isTermGradeBlank, type TermGradeEntry } from "../models/termGradeList";
 import type { Transaction } from "./Notebook";
@@ -46,8 +46,8 @@ export async function selectTermGradeEntries(
 
   const relevantGroups = groups.filter(({ id }) => groupId === null || id === groupId);
   const memberIds = new Set(relevantGroups.flatMap((group) => group.studentIds));
-  const isTaught = ({ id, classSlots }: Student) =>
-    groupId === null ? classSlots.length > 0 || !memberIds.has(id) : memberIds.has(id);
+  const isTaught = (student: Student) =>
+    groupId === null ? isTaughtIndividually(student, memberIds) : memberIds.has(student.id);
 
   return students.flatMap((student) => {
     const summary = summaries[student.id] ?? null;

@@ -58,3 +58,8 @@ export function buildStudent(fields: Pick<Student, "courseId"> & Partial<Student
 export function isEnrolledOn(student: Student, date: string): boolean {
   return student.withdrawnAt === null || date < student.withdrawnAt;
 }
+
+/** `memberIds` holds the members of all groups. A student in no group counts even without a slot. */
+export function isTaughtIndividually(student: Student, memberIds: Set<string>): boolean {
+  return student.classSlots.length > 0 || !memberIds.has(student.id);
+}

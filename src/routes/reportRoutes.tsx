@@ -5,7 +5,8 @@ import { TermGradesScreen } from "../screens/termGrades/TermGradesScreen";
 import type { FeatureRoutes } from "./featureRoutes";
 
 export type ReportParamList = {
-  Reports: { studentId?: string; groupId?: string } | undefined;
+  /** With `termId` it opens on every student of `groupId`, or of individual classes. */
+  Reports: { studentId?: string; groupId?: string; termId?: string } | undefined;
   /** `sections` is a comma-separated list of section names; omitted, all are included. */
   ReportPreview: ReportSelection & { sections?: string };
   TermGrades: { groupId?: string } | undefined;

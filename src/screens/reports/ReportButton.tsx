@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { IconButton } from "../../components/buttons/IconButton";
 
-/** A header button that opens Reports with the student or the group chosen. */
-export function ReportButton(params: { studentId: string } | { groupId: string }) {
+/** A header button that opens Reports with the student, the group or the term chosen. */
+export function ReportButton(params: NonNullable<ReactNavigation.RootParamList["Reports"]>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 

@@ -10,7 +10,7 @@ import { getFullName } from "../../models/studentName";
 import { joinDetails } from "../../translations/joinDetails";
 import { useGroupOptions } from "../statistics/useGroupOptions";
 import { useSortedStudents } from "../students/useSortedStudents";
-import type { ReportKind } from "./useReportTargetIds";
+import { INDIVIDUAL_TARGET_ID, type ReportKind } from "./useReportTargetIds";
 
 interface ReportTargetRowProps {
   kind: ReportKind;
@@ -28,7 +28,11 @@ export function ReportTargetRow({ kind, targetId, onChange }: ReportTargetRowPro
   function listOptions(): Option<string | undefined>[] {
     if (kind === "group") return groupOptions;
     if (kind === "everyStudent") {
-      return [{ value: undefined, label: t("statistics.allStudents") }, ...groupOptions];
+      return [
+        { value: undefined, label: t("statistics.allStudents") },
+        { value: INDIVIDUAL_TARGET_ID, label: t("reports.individual") },
+        ...groupOptions,
+      ];
     }
     return students.map((student) => ({
       value: student.id,

@@ -19,7 +19,7 @@ import { findCurrentTerm, sortTerms } from "../../models/termGradeList";
 import { useRoster } from "../students/useRoster";
 import { ReportSectionChoices } from "./ReportSectionChoices";
 import { ReportTargetRow } from "./ReportTargetRow";
-import { type ReportKind, useReportTargetIds } from "./useReportTargetIds";
+import { INDIVIDUAL_TARGET_ID, type ReportKind, useReportTargetIds } from "./useReportTargetIds";
 
 const REPORT_KINDS: ReportKind[] = ["student", "group", "everyStudent"];
 
@@ -34,14 +34,15 @@ export function ReportsScreen({ navigation, route }: ScreenProps<"Reports">) {
   const course = useCourse();
   const today = useToday();
   const rosterQuery = useRoster();
-  const { studentId, groupId } = route.params ?? {};
-  const [kind, setKind] = useState<ReportKind>(groupId ? "group" : "student");
+  const { studentId, groupId, termId: initialTermId } = route.params ?? {};
+  const targetKind = groupId ? "group" : "student";
+  const [kind, setKind] = useState<ReportKind>(initialTermId ? "everyStudent" : targetKind);
   const [targetIdByKind, setTargetIdByKind] = useState({
     student: studentId,
     group: groupId,
-    everyStudent: groupId,
+    everyStudent: groupId ?? (initialTermId ? INDIVIDUAL_TARGET_ID : undefined),
   });
-  const [termId, setTermId] = useState(findCurrentTerm(course.terms, today)?.id);
+  const [termId, setTermId] = useState(initialTermId ?? findCurrentTerm(course.terms, today)?.id);
   const [sectionsByKind, setSectionsByKind] = useState(DEFAULT_SECTIONS);
 
   const selection = { kind, targetId: targetIdByKind[kind], termId };

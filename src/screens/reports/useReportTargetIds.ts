@@ -1,11 +1,14 @@
 import { useMemo } from "react";
 
 import { useCourse } from "../../hooks/useCourse";
-import { isEnrolledOn } from "../../models/student";
+import { isEnrolledOn, isTaughtIndividually } from "../../models/student";
 import { useRoster } from "../students/useRoster";
 import { useSortedStudents } from "../students/useSortedStudents";
 
 export type ReportKind = "student" | "group" | "everyStudent";
+
+/** The `targetId` that limits "everyStudent" to those with individual classes. */
+export const INDIVIDUAL_TARGET_ID = "individual";
 
 export interface ReportSelection {
   kind: ReportKind;
@@ -24,6 +27,12 @@ export function useReportTargetIds({ kind, targetId, termId }: ReportSelection):
 
   return useMemo(() => {
     if (kind !== "everyStudent") return targetId ? [targetId] : [];
-    return students.filter((student) => isEnrolledOn(student, startDate)).map(({ id }) => id);
-  }, [kind, targetId, students, startDate]);
+    const memberIds = new Set(groups.flatMap((group) => group.studentIds));
+    return students
+      .filter((student) => isEnrolledOn(student, startDate))
+      .filter(
+        (student) => targetId !== INDIVIDUAL_TARGET_ID || isTaughtIndividually(student, memberIds),
+      )
+      .map(({ id }) => id);
+  }, [kind, targetId, students, groups, startDate]);
 }

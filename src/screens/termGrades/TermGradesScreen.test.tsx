@@ -1,5 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
+import {
+  buildTestGroup,
+  buildTestSlot,
+  buildTestStudent,
+} from "../../../test/support/recordBuilders";
 import { renderApp } from "../../../test/support/renderApp";
 import { WORKED_NOTEBOOK } from "../../../test/support/workedNotebook";
 
@@ -41,4 +46,31 @@ test("filling the blanks with averages keeps given grades and can be undone", as
   await app.press("Undo");
 
   expect(await screen.findByText("1 of 3 graded")).toBeOnTheScreen();
+});
+
+test("Create report keeps the term and offers a report for each member of the group", async () => {
+  const app = await openTrioGrades();
+
+  await app.press("Create report");
+
+  expect(await screen.findByRole("button", { name: "Period" })).toHaveTextContent(/Autumn/);
+  expect(screen.getByRole("button", { name: "Preview 2 reports" })).toBeEnabled();
+});
+
+test("Create report for individual classes leaves out students who are only in a group", async () => {
+  const soloist = buildTestStudent({ classSlots: [buildTestSlot()] });
+  const player = buildTestStudent({ firstName: "Noah" });
+  const app = await renderApp({
+    records: {
+      course: WORKED_NOTEBOOK.course,
+      student: [soloist, player],
+      group: [buildTestGroup({ studentIds: [soloist.id, player.id] })],
+    },
+  });
+  await app.openTab("More");
+  await app.press("Term grades");
+
+  await app.press("Create report");
+
+  expect(await screen.findByRole("button", { name: "Preview report" })).toBeEnabled();
 });

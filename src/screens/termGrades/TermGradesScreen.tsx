@@ -11,6 +11,7 @@ import { useToday } from "../../hooks/useNow";
 import type { ScreenProps } from "../../interfaces/ScreenProps";
 import { findCurrentTerm, sortTerms } from "../../models/termGradeList";
 import { useGetTermGradeEntriesQuery } from "../../store/reportsApi";
+import { ReportButton } from "../reports/ReportButton";
 import { GroupChips } from "../statistics/GroupChips";
 import { TermGradeList } from "./TermGradeList";
 
@@ -40,6 +41,7 @@ export function TermGradesScreen({ navigation, route }: ScreenProps<"TermGrades"
   return (
     <DetailScreen
       title={title}
+      actions={!archived && <ReportButton termId={term.id} groupId={groupId ?? undefined} />}
       isScrollable={false}
       toolbar={
         <>
