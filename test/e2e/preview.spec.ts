@@ -26,3 +26,12 @@ test("a second profile has its own notebook and reaches the real server", async 
   await secondApp.waitForText("Welcome to Ledgerline");
   expect((await healthResponse).ok()).toBe(true);
 });
+
+test("the page itself cannot scroll", async ({ app }) => {
+  await app.open({ records: {} });
+  await app.waitForText("No classes today");
+
+  await app.page.evaluate(() => window.scrollTo(0, 100));
+
+  expect(await app.page.evaluate(() => window.scrollY)).toBe(0);
+});

@@ -1,3 +1,4 @@
+import "./clipOverflow.css";
 import "./focusRing.css";
 
 import { App } from "../../App";

@@ -1,0 +1,4 @@
+/* A hidden toast lies below the window. Without this, scrolling into view can shift the whole page. */
+#root {
+  overflow: clip;
+}
