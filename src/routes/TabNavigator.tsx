@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
+import { useLanguage } from "../hooks/useLanguage";
 import { useServices } from "../hooks/useServices";
 import { useWindowLayout } from "../hooks/useWindowLayout";
 import { CalendarScreen } from "../screens/calendar/CalendarScreen";
@@ -22,6 +23,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator() {
   const { isWide } = useWindowLayout();
   const isDesktop = useServices().appInfo.formFactor === "desktop";
+  const language = useLanguage();
   useReminderTaps();
   useRevokedCalendarToast();
 
@@ -33,7 +35,10 @@ export function TabNavigator() {
       screenOptions={{ headerShown: false }}
       screenLayout={({ route, children }) => (
         <ScreenVisibility routeKey={route.key}>
-          <RouteContent name={route.name}>{children}</RouteContent>
+          {/* A new language remounts the tabs, whose memoized texts would otherwise stay. */}
+          <RouteContent key={language} name={route.name}>
+            {children}
+          </RouteContent>
         </ScreenVisibility>
       )}
     >
