@@ -85,6 +85,14 @@ describe("the list", () => {
     expect(screen.getByText("Cello · Grade 5")).toBeOnTheScreen();
   });
 
+  test("a student stays selected when the long press is released", async () => {
+    const app = await openStudents();
+
+    await app.user.longPress(screen.getByText("Noah Weber"), { duration: 1500 });
+
+    expect(await screen.findByRole("checkbox", { name: /Noah Weber/ })).toBeChecked();
+  });
+
   test("withdrawing instead of deleting moves the student under the Withdrawn filter", async () => {
     const app = await openStudents();
     await app.user.longPress(screen.getByText("Noah Weber"));

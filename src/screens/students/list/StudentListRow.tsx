@@ -46,6 +46,8 @@ export const StudentListRow = memo(function StudentListRow({
         />
       }
       onPress={toggleStudent}
+      // Without a handler, releasing the long press that began the selection counts as a tap.
+      onLongPress={toggleStudent}
     />
   );
 });
