@@ -80,6 +80,6 @@ module.exports = {
     createDeviceProject("ios", iosPreset),
     createDeviceProject("android", androidPreset),
   ],
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   workerIdleMemoryLimit: "1GB",
 };

@@ -30,7 +30,8 @@ jest.mock("../../src/components/charts/loadPlots", () => ({
 }));
 
 setUpTests();
-configure({ asyncUtilTimeout: 15_000 });
+// With an empty cache, Jest compiles React Native modules while a query waits.
+configure({ asyncUtilTimeout: 60_000 });
 
 // Only Date is replaced, and it keeps running. Timers stay real, so that I/O is not outrun.
 beforeEach(() => {
