@@ -28,7 +28,9 @@ export function HeaderBar({ title, leading, trailing }: HeaderBarProps) {
       <View className="min-h-[52px] flex-row items-center gap-2">
         <View className="min-w-[22%] flex-row items-center">{leading}</View>
         <View className="flex-1">{!isTextLarge && heading}</View>
-        <View className="min-w-[22%] shrink flex-row items-center justify-end gap-2">{trailing}</View>
+        <View className="min-w-[22%] shrink flex-row items-center justify-end gap-2">
+          {trailing}
+        </View>
       </View>
       {isTextLarge && heading && <View className="-mt-1 pb-2">{heading}</View>}
     </View>

@@ -39,13 +39,11 @@ export function CalendarFilterChips({ filter, onChange }: CalendarFilterChipsPro
 
   const studentOptions = useMemo(
     () =>
-      [...(students ?? [])]
-        .sort(createNameComparator(language, nameOrder))
-        .map((student) => ({
-          value: student.id,
-          label: getFullName(student),
-          description: student.instrument,
-        })),
+      [...(students ?? [])].sort(createNameComparator(language, nameOrder)).map((student) => ({
+        value: student.id,
+        label: getFullName(student),
+        description: student.instrument,
+      })),
     [students, language, nameOrder],
   );
   const groupOptions = groups
