@@ -26,7 +26,7 @@ test("without an account", async ({ app, capture }) => {
   await app.press(t("inbox.reply.send"));
   await app.waitForText(t("inbox.reply.signedOut"));
   await capture("reply pending");
-  await app.press(t("common.back"));
+  await app.goTo("inbox");
   await app.press(/First movement with piano/);
   await app.waitForText(t("inbox.markUnread"));
   await capture("rehearsal");
