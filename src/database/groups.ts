@@ -5,6 +5,7 @@ import type { ResultSummary } from "../models/results";
 import { applySlotValidity, listSlotMoves } from "../models/slotChanges";
 import { countRecordsByType, type RecordCounts, selectDependentRecords } from "./dependentRecords";
 import type { Transaction } from "./Notebook";
+import { RESULT_SUMMARY_COLUMNS } from "./results";
 import { selectActivityMoves } from "./slotMoves";
 import { writeChanges } from "./writeChanges";
 
@@ -32,11 +33,9 @@ export async function selectGroupSummary(
   groupId: string,
 ): Promise<ResultSummary | undefined> {
   const [summary] = await reader.query<ResultSummary>(
-    `SELECT
-       count(*) AS participationCount,
-       total(attendance <> 'absent') AS attendedCount,
-       avg(grade) AS averageGrade
-     FROM results WHERE group_id = ?`,
+    `SELECT ${RESULT_SUMMARY_COLUMNS}
+     FROM (SELECT id FROM live_records WHERE type = 'activity' AND group_id = ?) AS held
+     CROSS JOIN results ON activity_id = held.id`,
     [groupId],
   );
   return summary;

@@ -7,7 +7,7 @@ export const RESULT_TOPICS = ["activity", "participation"] as const;
 /** The aggregates over the `results` view that form a `ResultSummary`. */
 export const RESULT_SUMMARY_COLUMNS = `
   count(*) AS participationCount,
-  sum(attendance <> 'absent') AS attendedCount,
+  total(attendance <> 'absent') AS attendedCount,
   avg(grade) AS averageGrade`;
 
 export interface ResultQuery {
