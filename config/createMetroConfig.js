@@ -16,12 +16,6 @@ module.exports = function createMetroConfig(projectRoot) {
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });
-  // NativeWind puts this path into Metro's cache key.
-  // As a package path instead of an absolute one, it lets several checkouts share the cache.
-  config.transformerPath = path.relative(
-    path.join(REPOSITORY_ROOT, "node_modules"),
-    config.transformerPath,
-  );
 
   return withNativeWind(config, {
     input: path.join(REPOSITORY_ROOT, "global.css"),
