@@ -1,7 +1,7 @@
 import { Mutex } from "async-mutex";
 
-const FIRST_RETRY_DELAY_MILLISECONDS = 15_000;
-const MAX_RETRY_DELAY_MILLISECONDS = 15 * 60_000;
+const FIRST_RETRY_DELAY_MS = 15_000;
+const MAX_RETRY_DELAY_MS = 15 * 60_000;
 
 /**
  * Runs an idempotent `operation`, one run at a time. A new request aborts the run in progress,
@@ -15,9 +15,9 @@ export class BackgroundTask {
 
   constructor(private readonly operation: (signal: AbortSignal) => Promise<void>) {}
 
-  schedule(delayMilliseconds: number): void {
+  schedule(delayMs: number): void {
     this.cancel();
-    this.timer = setTimeout(() => void this.run(), delayMilliseconds);
+    this.timer = setTimeout(() => void this.run(), delayMs);
   }
 
   /** Resolves when the run has finished, failed or been aborted. */
@@ -30,8 +30,8 @@ export class BackgroundTask {
       if (!signal.aborted) this.failureCount = 0;
     } catch {
       if (signal.aborted) return;
-      const backoff = FIRST_RETRY_DELAY_MILLISECONDS * 2 ** this.failureCount++;
-      this.schedule(Math.min(backoff, MAX_RETRY_DELAY_MILLISECONDS));
+      const backoff = FIRST_RETRY_DELAY_MS * 2 ** this.failureCount++;
+      this.schedule(Math.min(backoff, MAX_RETRY_DELAY_MS));
     }
   }
 

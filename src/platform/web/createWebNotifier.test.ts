@@ -1,6 +1,6 @@
 import { createWebNotifier } from "./createWebNotifier";
 
-const MINUTE_MILLISECONDS = 60_000;
+const MINUTE_MS = 60_000;
 
 class FakeNotification {
   static shown: FakeNotification[] = [];
@@ -14,7 +14,7 @@ class FakeNotification {
 
 async function scheduleInTenMinutes() {
   const notifier = createWebNotifier()!;
-  await notifier.schedule("first", new Date(Date.now() + 10 * MINUTE_MILLISECONDS), "Class", "");
+  await notifier.schedule("first", new Date(Date.now() + 10 * MINUTE_MS), "Class", "");
   return notifier;
 }
 
@@ -28,23 +28,23 @@ afterEach(() => jest.useRealTimers());
 
 test("a notification is shown once, at its time", async () => {
   await scheduleInTenMinutes();
-  jest.advanceTimersByTime(9 * MINUTE_MILLISECONDS);
+  jest.advanceTimersByTime(9 * MINUTE_MS);
   expect(FakeNotification.shown).toEqual([]);
-  jest.advanceTimersByTime(5 * MINUTE_MILLISECONDS);
+  jest.advanceTimersByTime(5 * MINUTE_MS);
   expect(FakeNotification.shown).toMatchObject([{ title: "Class" }]);
 });
 
 test("a notification that was missed during an hour of sleep is dropped", async () => {
   await scheduleInTenMinutes();
-  jest.setSystemTime(Date.now() + 60 * MINUTE_MILLISECONDS);
-  jest.advanceTimersByTime(MINUTE_MILLISECONDS);
+  jest.setSystemTime(Date.now() + 60 * MINUTE_MS);
+  jest.advanceTimersByTime(MINUTE_MS);
   expect(FakeNotification.shown).toEqual([]);
 });
 
 test("a click reports the notification's id", async () => {
   const listener = jest.fn();
   (await scheduleInTenMinutes()).subscribeToTaps(listener);
-  jest.advanceTimersByTime(10 * MINUTE_MILLISECONDS);
+  jest.advanceTimersByTime(10 * MINUTE_MS);
   FakeNotification.shown[0]?.onclick?.();
   expect(listener).toHaveBeenCalledWith("first");
 });

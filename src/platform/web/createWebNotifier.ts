@@ -2,8 +2,8 @@ import type { Notifier } from "../../interfaces/Notifier";
 import type { PermissionState } from "../../interfaces/Permission";
 
 // Polling reads the wall clock. One timeout per notification would pause while the computer sleeps.
-const POLL_INTERVAL_MILLISECONDS = 10_000;
-const MAX_DELAY_MILLISECONDS = 10 * 60_000;
+const POLL_INTERVAL_MS = 10_000;
+const MAX_DELAY_MS = 10 * 60_000;
 
 const PERMISSION_STATES: Record<NotificationPermission, PermissionState> = {
   granted: "granted",
@@ -37,9 +37,9 @@ export function createWebNotifier(): Notifier | null {
       const delay = Date.now() - notification.fireAt.getTime();
       if (delay < 0) continue;
       pendingNotifications.delete(id);
-      if (delay <= MAX_DELAY_MILLISECONDS) showNotification(id, notification);
+      if (delay <= MAX_DELAY_MS) showNotification(id, notification);
     }
-  }, POLL_INTERVAL_MILLISECONDS);
+  }, POLL_INTERVAL_MS);
 
   return {
     permission: async () => PERMISSION_STATES[Notification.permission],

@@ -22,9 +22,9 @@ import { listChangedActivities } from "./listChangedActivities";
 import { reconcileAllEvents, reconcileChangedEvents, removeAllEvents } from "./reconcileCalendar";
 
 const OWN_CALENDAR_TITLE = "Ledgerline";
-const CHANGE_DELAY_MILLISECONDS = 1000;
+const CHANGE_DELAY_MS = 1000;
 // Leaves the first seconds to the first screen and to the pull of other devices' edits.
-const FOREGROUND_DELAY_MILLISECONDS = 2000;
+const FOREGROUND_DELAY_MS = 2000;
 
 export type SystemCalendarStatus =
   | { phase: "off" | "checking" | "failed" }
@@ -54,7 +54,7 @@ export class SystemCalendarService {
   start(): () => void {
     const unsubscribe = this.notebook.subscribe((topics) => {
       const isAffected = CALENDAR_TOPICS.some((topic) => topics.has(topic));
-      if (isAffected) this.task.schedule(CHANGE_DELAY_MILLISECONDS);
+      if (isAffected) this.task.schedule(CHANGE_DELAY_MS);
     });
     const scheduleFullPass = () => this.handleForeground();
     i18n.on("languageChanged", scheduleFullPass);
@@ -69,7 +69,7 @@ export class SystemCalendarService {
   /** The user may have changed the calendar or the permission while the app was away. */
   handleForeground(): void {
     this.syncedVersions = null;
-    this.task.schedule(FOREGROUND_DELAY_MILLISECONDS);
+    this.task.schedule(FOREGROUND_DELAY_MS);
   }
 
   handleBackground(): void {

@@ -12,9 +12,9 @@ import { BackgroundTask } from "../BackgroundTask";
 import { Observable } from "../Observable";
 import { readUpcomingReminders, type Reminder, type UpcomingReminders } from "./upcomingReminders";
 
-const CHANGE_DELAY_MILLISECONDS = 500;
+const CHANGE_DELAY_MS = 500;
 // A desktop window can stay in the foreground until every scheduled reminder has fired.
-const REFILL_INTERVAL_MILLISECONDS = 60 * 60_000;
+const REFILL_INTERVAL_MS = 60 * 60_000;
 const NO_REMINDERS: UpcomingReminders = { reminders: [], dueIds: [] };
 
 export interface ReminderStatus {
@@ -46,7 +46,7 @@ export class ReminderService {
     const unsubscribe = this.notebook.subscribe((topics) => {
       const isAffected =
         topics.has("deviceSettings") || CALENDAR_TOPICS.some((topic) => topics.has(topic));
-      if (isAffected) this.task.schedule(CHANGE_DELAY_MILLISECONDS);
+      if (isAffected) this.task.schedule(CHANGE_DELAY_MS);
     });
     this.handleForeground();
     return () => {
@@ -56,7 +56,7 @@ export class ReminderService {
   }
 
   handleForeground(): void {
-    this.task.schedule(CHANGE_DELAY_MILLISECONDS);
+    this.task.schedule(CHANGE_DELAY_MS);
   }
 
   handleBackground(): void {
@@ -101,7 +101,7 @@ export class ReminderService {
     await this.replaceScheduledReminders({ ...upcoming, dueIds });
     const nextFireAt = upcoming.reminders[0]?.fireAt ?? null;
     this.status.setValue({ isBlocked: isEnabled && !isActive, hasFailed: false, nextFireAt });
-    if (isActive && !signal.aborted) this.task.schedule(REFILL_INTERVAL_MILLISECONDS);
+    if (isActive && !signal.aborted) this.task.schedule(REFILL_INTERVAL_MS);
   }
 
   private async replaceScheduledReminders({ reminders, dueIds }: UpcomingReminders): Promise<void> {
