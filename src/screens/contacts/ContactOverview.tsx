@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import { DetailHeading } from "../../components/layout/DetailHeading";
 import { CardList } from "../../components/lists/CardList";
+import { DeleteAction } from "../../components/lists/DeleteAction";
 import { Section } from "../../components/lists/Section";
+import { HintCard } from "../../components/states/HintCard";
 import type { Contact } from "../../models/contact";
 import { useDeleteContactMutation } from "../../store/contactsApi";
-import { DeleteAction } from "../students/detail/DeleteAction";
-import { HintCard } from "../students/detail/HintCard";
 import { StudentRow } from "../students/StudentRow";
 import { useSortedStudents } from "../students/useSortedStudents";
 import { ContactAddressRow } from "./ContactAddressRow";

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import { DeleteAction } from "../../components/lists/DeleteAction";
 import { useCourse } from "../../hooks/useCourse";
 import { useCourseDate } from "../../hooks/useCourseDate";
 import type { Group } from "../../models/group";
@@ -8,7 +9,6 @@ import { buildTimetable } from "../../models/timetable";
 import { useDeleteGroupMutation, useLazyGetGroupDependentCountsQuery } from "../../store/groupsApi";
 import { CurrentRepertoireSection } from "../repertoire/assignments/CurrentRepertoireSection";
 import { describeDependents } from "../students/describeDependents";
-import { DeleteAction } from "../students/detail/DeleteAction";
 import { NextClassSection } from "../students/detail/NextClassSection";
 import { ScheduleSection } from "../students/slots/ScheduleSection";
 import { MembersSection } from "./MembersSection";

@@ -4,6 +4,7 @@ import { Pressable, View } from "react-native";
 
 import { Badge } from "../../components/chips/Badge";
 import { Icon } from "../../components/icons/Icon";
+import { TargetAvatar } from "../../components/icons/TargetAvatar";
 import { Card } from "../../components/lists/Card";
 import { AppText } from "../../components/text/AppText";
 import { useFormatter } from "../../hooks/useFormatter";
@@ -15,7 +16,6 @@ import { joinDetails } from "../../translations/joinDetails";
 import { CompleteButton } from "../activities/CompleteButton";
 import { describeResult, describeTarget } from "../activities/describeActivity";
 import { LastTasks } from "../activities/LastTasks";
-import { TargetAvatar } from "../activities/TargetAvatar";
 import { useCompletion } from "../activities/useCompletion";
 import { useLastClass } from "../activities/useLastClass";
 import { useOpenActivity } from "../activities/useOpenActivity";

@@ -8,12 +8,12 @@ import { NumberField } from "../../components/fields/NumberField";
 import { TextField } from "../../components/fields/TextField";
 import { FormScreen } from "../../components/layout/FormScreen";
 import { CardList } from "../../components/lists/CardList";
+import { DeleteAction } from "../../components/lists/DeleteAction";
 import { useCourse } from "../../hooks/useCourse";
 import { getToday } from "../../models/dates";
 import { buildAssessment, createAssessmentFormSchema } from "../../models/subjectForm";
 import type { Assessment } from "../../models/subjectRecord";
 import { useDeleteAssessmentMutation, useSaveAssessmentMutation } from "../../store/subjectsApi";
-import { DeleteAction } from "../students/detail/DeleteAction";
 
 interface AssessmentFormProps {
   subjectRecordId: string;

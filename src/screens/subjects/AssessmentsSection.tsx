@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 
 import { CardList } from "../../components/lists/CardList";
 import { Section } from "../../components/lists/Section";
+import { HintCard } from "../../components/states/HintCard";
 import { useCourse } from "../../hooks/useCourse";
 import type { SubjectRecord } from "../../models/subjectRecord";
 import { sortAssessments } from "../../models/subjectSummary";
-import { HintCard } from "../students/detail/HintCard";
 import { AssessmentRow } from "./AssessmentRow";
 
 export function AssessmentsSection({ record }: { record: SubjectRecord }) {

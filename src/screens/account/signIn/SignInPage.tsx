@@ -1,14 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { TextButton } from "../../../components/buttons/TextButton";
 import type { IconName } from "../../../components/icons/Icon";
 import { IconTile } from "../../../components/icons/IconTile";
-import { HeaderBar } from "../../../components/layout/HeaderBar";
-import { Screen } from "../../../components/layout/Screen";
-import { ScrollContent } from "../../../components/layout/ScrollContent";
-import { AppText } from "../../../components/text/AppText";
+import { IntroPage } from "../../../components/layout/IntroPage";
 
 interface SignInPageProps {
   icon: IconName;
@@ -21,24 +17,14 @@ interface SignInPageProps {
 export function SignInPage({ icon, title, message, onCancel, children }: SignInPageProps) {
   const { t } = useTranslation();
   return (
-    <Screen>
-      <View className="w-full max-w-form self-center">
-        <HeaderBar
-          leading={onCancel && <TextButton label={t("common.cancel")} onPress={onCancel} />}
-        />
-      </View>
-      <ScrollContent isNarrow>
-        <View className="items-center gap-2 px-2 pb-2">
-          <IconTile icon={icon} tone="action" size="large" />
-          <AppText role="heading" variant="figure" className="mt-2 text-center">
-            {title}
-          </AppText>
-          <AppText color="textMuted" className="text-center">
-            {message}
-          </AppText>
-        </View>
-        {children}
-      </ScrollContent>
-    </Screen>
+    <IntroPage
+      leading={onCancel && <TextButton label={t("common.cancel")} onPress={onCancel} />}
+      illustration={<IconTile icon={icon} tone="action" size="large" />}
+      title={title}
+      titleVariant="figure"
+      message={message}
+    >
+      {children}
+    </IntroPage>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { TargetAvatar } from "../../../components/icons/TargetAvatar";
 import { ActionRow } from "../../../components/lists/ActionRow";
 import { CardList } from "../../../components/lists/CardList";
 import { ListRow } from "../../../components/lists/ListRow";
@@ -11,7 +12,6 @@ import { useOpenUrl } from "../../../hooks/useOpenUrl";
 import type { AgendaItem } from "../../../models/occurrences";
 import { isPerformance } from "../../../models/repertoire";
 import { describeTarget } from "../describeActivity";
-import { TargetAvatar } from "../TargetAvatar";
 import { RecordingSheet } from "./RecordingSheet";
 
 /** Leads to the recording and to the page of the student or group. */

@@ -5,6 +5,7 @@ import { Keyboard, View } from "react-native";
 
 import { FieldError } from "../../../components/fields/FieldError";
 import { IconTile } from "../../../components/icons/IconTile";
+import { TargetAvatar } from "../../../components/icons/TargetAvatar";
 import { ListRow } from "../../../components/lists/ListRow";
 import { useFormatter } from "../../../hooks/useFormatter";
 import { useToday } from "../../../hooks/useNow";
@@ -14,7 +15,6 @@ import { getTargetName, getTargetSlots, type Target } from "../../../models/targ
 import { describeFieldError } from "../../../translations/describeError";
 import { joinDetails } from "../../../translations/joinDetails";
 import { describeTarget } from "../describeActivity";
-import { TargetAvatar } from "../TargetAvatar";
 import { TargetPickerSheet } from "./TargetPickerSheet";
 
 interface TargetFieldProps {

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
+import { TargetAvatar } from "../../../components/icons/TargetAvatar";
 import { SelectSheet } from "../../../components/sheets/SelectSheet";
 import { Sheet } from "../../../components/sheets/Sheet";
 import { EmptyState } from "../../../components/states/EmptyState";
@@ -16,7 +17,6 @@ import { getTargetId, getTargetName, type Target } from "../../../models/target"
 import { useGetGroupsQuery, useGetStudentsQuery } from "../../../store/rosterApi";
 import { useTeacherSettings } from "../../../store/settingsApi";
 import { describeTarget } from "../describeActivity";
-import { TargetAvatar } from "../TargetAvatar";
 
 interface TargetPickerSheetProps {
   target: Target | null;

@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 
 import { showSaveError } from "../../../components/feedback/showSaveError";
 import { Section } from "../../../components/lists/Section";
+import { HintCard } from "../../../components/states/HintCard";
 import { QueryContent } from "../../../components/states/QueryContent";
 import { useCourse } from "../../../hooks/useCourse";
 import { listCurrentEntries, listOwnCurrentEntries } from "../../../models/repertoire";
 import { getTargetReference, type Target } from "../../../models/target";
 import { useAssignPiecesMutation } from "../../../store/repertoireApi";
-import { HintCard } from "../../students/detail/HintCard";
 import { PiecePickerSheet } from "../picker/PiecePickerSheet";
 import { RepertoireRows } from "./RepertoireRows";
 import { useRepertoire } from "./useRepertoire";

@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 
+import { DeleteAction } from "../../../components/lists/DeleteAction";
 import { useCourse } from "../../../hooks/useCourse";
 import type { Piece } from "../../../models/piece";
 import {
   useDeletePieceMutation,
   useLazyGetPieceDependentCountsQuery,
 } from "../../../store/repertoireApi";
-import { DeleteAction } from "../../students/detail/DeleteAction";
 
 export function DeletePieceAction({ piece }: { piece: Piece }) {
   const { t } = useTranslation();

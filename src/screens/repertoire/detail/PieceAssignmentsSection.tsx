@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { showSaveError } from "../../../components/feedback/showSaveError";
+import { TargetAvatar } from "../../../components/icons/TargetAvatar";
 import { ListRow } from "../../../components/lists/ListRow";
 import { PagedCardList } from "../../../components/lists/PagedCardList";
 import { Section } from "../../../components/lists/Section";
@@ -17,7 +18,6 @@ import { getTargetName, getTargetReference, type Target } from "../../../models/
 import { useAssignPiecesMutation, useGetPieceAssignmentsQuery } from "../../../store/repertoireApi";
 import { joinDetails } from "../../../translations/joinDetails";
 import { TargetPickerSheet } from "../../activities/editor/TargetPickerSheet";
-import { TargetAvatar } from "../../activities/TargetAvatar";
 import { describeStart } from "../assignments/describeAssignment";
 import { StatusButton } from "../assignments/StatusButton";
 

@@ -5,13 +5,13 @@ import { useTranslation } from "react-i18next";
 import { ActionRow } from "../../../components/lists/ActionRow";
 import { CardList } from "../../../components/lists/CardList";
 import { Section } from "../../../components/lists/Section";
+import { HintCard } from "../../../components/states/HintCard";
 import { QueryContent } from "../../../components/states/QueryContent";
 import { useCourse } from "../../../hooks/useCourse";
 import type { Student } from "../../../models/student";
 import { ContactRow } from "../../contacts/ContactRow";
 import { LinkContactsSheet } from "../../contacts/LinkContactsSheet";
 import { useSortedContacts } from "../../contacts/useSortedContacts";
-import { HintCard } from "./HintCard";
 
 export function ContactsTab({ student }: { student: Student }) {
   const { t } = useTranslation();

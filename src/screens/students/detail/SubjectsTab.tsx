@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { CardList } from "../../../components/lists/CardList";
 import { Section } from "../../../components/lists/Section";
+import { HintCard } from "../../../components/states/HintCard";
 import { QueryContent } from "../../../components/states/QueryContent";
 import { useCourse } from "../../../hooks/useCourse";
 import { useLanguage } from "../../../hooks/useLanguage";
@@ -10,7 +11,6 @@ import { getTextComparator } from "../../../models/collation";
 import type { Student } from "../../../models/student";
 import { useGetSubjectRecordsQuery } from "../../../store/subjectsApi";
 import { SubjectRow } from "../../subjects/SubjectRow";
-import { HintCard } from "./HintCard";
 
 export function SubjectsTab({ student }: { student: Student }) {
   const { t } = useTranslation();

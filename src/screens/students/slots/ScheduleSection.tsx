@@ -5,9 +5,9 @@ import { useTranslation } from "react-i18next";
 import { ActionRow } from "../../../components/lists/ActionRow";
 import { CardList } from "../../../components/lists/CardList";
 import { Section } from "../../../components/lists/Section";
+import { HintCard } from "../../../components/states/HintCard";
 import { useCourse } from "../../../hooks/useCourse";
 import { useFormatter } from "../../../hooks/useFormatter";
-import { HintCard } from "../detail/HintCard";
 import { WeekTimetable } from "./WeekTimetable";
 
 interface ScheduleSectionProps extends ComponentProps<typeof WeekTimetable> {

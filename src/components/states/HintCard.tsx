@@ -1,5 +1,5 @@
-import { Card } from "../../../components/lists/Card";
-import { AppText } from "../../../components/text/AppText";
+import { Card } from "../lists/Card";
+import { AppText } from "../text/AppText";
 
 /** Stands in for a section's empty list. */
 export function HintCard({ message }: { message: string }) {

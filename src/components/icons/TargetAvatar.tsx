@@ -1,6 +1,6 @@
-import { Avatar } from "../../components/icons/Avatar";
-import { StudentAvatar } from "../../components/icons/StudentAvatar";
 import type { Target } from "../../models/target";
+import { Avatar } from "./Avatar";
+import { StudentAvatar } from "./StudentAvatar";
 
 export function TargetAvatar({ target, size }: { target: Target; size?: "medium" | "large" }) {
   return target.kind === "student" ? (

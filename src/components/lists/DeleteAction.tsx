@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { showSaveError } from "../../../components/feedback/showSaveError";
-import { ActionRow } from "../../../components/lists/ActionRow";
-import { CardList } from "../../../components/lists/CardList";
-import { useConfirm } from "../../../hooks/useConfirm";
-import { useCourse } from "../../../hooks/useCourse";
+import { useConfirm } from "../../hooks/useConfirm";
+import { useCourse } from "../../hooks/useCourse";
+import { showSaveError } from "../feedback/showSaveError";
+import { ActionRow } from "./ActionRow";
+import { CardList } from "./CardList";
 
 interface DeleteActionProps {
   label: string;
