@@ -39,6 +39,8 @@ function createMemoryModels(state: State): Models {
   return {
     checkConnection: async () => {},
     signInCodes: createSignInCodeModel(),
+    // Without rate limits no long code is issued.
+    longSignInCodes: { addCode: async () => false, deleteCode: async () => false },
     accounts: createAccountModel(state),
     sessions: createSessionModel(state),
     records: createRecordModel(state),
@@ -69,7 +71,12 @@ export async function startStandInApi(): Promise<StandInApi> {
   const services: Services = {
     models: createMemoryModels(state),
     mailer: { sendSignInCode: async (message) => void sentMessages.push(message) },
-    rateLimiter: { consume: async () => {}, reset: async () => {} },
+    rateLimiter: {
+      consume: async () => {},
+      tryConsume: async () => true,
+      hasCapacity: async () => true,
+      reset: async () => {},
+    },
     authSecret: randomUUID(),
   };
   let interceptor: RequestHandler | null = null;

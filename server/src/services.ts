@@ -15,6 +15,10 @@ export interface Mailer {
 export interface RateLimiter {
   /** Counts one request. Rejects with a `rate_limited` ApiError past the limit. */
   consume(name: RateLimitName, key: string): Promise<void>;
+  /** Counts one request, and returns whether it is within the limit. */
+  tryConsume(name: RateLimitName, key: string): Promise<boolean>;
+  /** Returns whether another request would be within the limit, without counting one. */
+  hasCapacity(name: RateLimitName, key: string): Promise<boolean>;
   reset(name: RateLimitName, key: string): Promise<void>;
 }
 

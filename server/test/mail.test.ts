@@ -18,6 +18,12 @@ test.each([
   expect(smtp.messages[0]?.text).toContain(MESSAGE.code);
 });
 
+test("a long code is emailed in groups of six digits", async () => {
+  const smtp = await startSmtpServer();
+  await createSmtpMailer(smtp.url, FROM).sendSignInCode({ ...MESSAGE, code: "012345678901234567" });
+  expect(smtp.messages[0]?.text).toContain("\n012345 678901 234567\n");
+});
+
 test("a refused email is reported without its recipient", async () => {
   const smtp = await startSmtpServer({
     onRcptTo: ({ address }, _session, callback) => callback(new Error(`No mailbox ${address}`)),

@@ -20,6 +20,23 @@ import { test as screenshotTest } from "./support/fixtures";
 
 const test = mergeTests(screenshotTest, serverTest);
 
+test("long code", async ({ app, capture, server }) => {
+  const { t } = app;
+  for (let attempt = 0; attempt < 20; attempt++) {
+    const data = { email: TEST_EMAIL, code: "000000" };
+    await app.page.request.post(`${server.url}/auth/verify`, { data });
+  }
+  await app.open({ apiUrl: server.url });
+  await app.press(t("account.haveNotebook"));
+  await app.fill(t("common.email"), TEST_EMAIL);
+  await app.press(t("account.sendCode"));
+  const code = await server.readSignInCode(TEST_EMAIL);
+  await app.fill(t("account.codeLabel"), code.slice(0, 8));
+  await capture("long code");
+  await app.fill(t("account.codeLabel"), code);
+  await app.waitForText(t("account.noNotebook.title"));
+});
+
 test("first sign-in", async ({ app, capture, server }) => {
   const { t } = app;
   await app.open({ notebook: "demo", apiUrl: server.url });

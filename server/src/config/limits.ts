@@ -18,6 +18,9 @@ export const MEDIA_CHUNK_BYTES = MIB;
 /** A 50 MiB file plus the version bytes, nonces and tags of its encrypted chunks. */
 export const MAX_MEDIA_BYTES = 50 * MIB + 64 * KIB;
 
+export const SIGN_IN_CODE_DIGITS = 6;
+/** About 60 bits, which need no limit on attempts per email. */
+export const LONG_SIGN_IN_CODE_DIGITS = 18;
 export const SIGN_IN_CODE_TTL_SECONDS = 10 * MINUTE_SECONDS;
 export const MAX_SIGN_IN_ATTEMPTS = 5;
 export const ACCOUNT_DELETION_DELAY_SECONDS = 7 * DAY_SECONDS;
@@ -35,6 +38,7 @@ export interface RateLimit {
 }
 
 export const DEFAULT_RATE_LIMITS = {
+  /** Past this limit or `guessesPerEmail`, an email signs in with a long code. */
   codeRequestsPerEmail: { maxRequests: 5, windowSeconds: HOUR_SECONDS },
   /** Spans all codes of an email, so requesting a new code does not reset it. */
   guessesPerEmail: { maxRequests: 20, windowSeconds: DAY_SECONDS },

@@ -1,6 +1,11 @@
 import type { RequestHandler } from "express";
 import { ApiError } from "../ApiError";
 import {
+  LONG_SIGN_IN_CODE_DIGITS,
+  SIGN_IN_CODE_DIGITS,
+  SIGN_IN_CODE_TTL_SECONDS,
+} from "../config/limits";
+import {
   computeHmac,
   generateSessionToken,
   generateSignInCode,
@@ -8,7 +13,13 @@ import {
 } from "../crypto/secrets";
 import { getClientAddress } from "../middleware/authentication";
 import { validateInput } from "../middleware/validation";
-import { codeRequestSchema, verifyRequestSchema, type VerifyResponse } from "../schemas/auth";
+import type { SignInAttemptResult } from "../models/types";
+import {
+  codeRequestSchema,
+  verifyRequestSchema,
+  type CodeRequest,
+  type VerifyResponse,
+} from "../schemas/auth";
 import type { Services } from "../services";
 
 const ATTEMPT_ERRORS = {
@@ -21,33 +32,67 @@ function hashCredentials(authSecret: string, email: string, code: string) {
   return [computeHmac(authSecret, email), computeHmac(authSecret, `${email}:${code}`)] as const;
 }
 
-export function requestSignInCode({
-  models,
-  mailer,
-  rateLimiter,
-  authSecret,
-}: Services): RequestHandler {
+/** Sends nothing if the mailbox already holds a long code with its full TTL left. */
+async function sendLongCode({ models, mailer, authSecret }: Services, recipient: CodeRequest) {
+  const code = generateSignInCode(LONG_SIGN_IN_CODE_DIGITS);
+  const hashes = hashCredentials(authSecret, recipient.email, code);
+  if (!(await models.longSignInCodes.addCode(...hashes))) return;
+  try {
+    await mailer.sendSignInCode({ ...recipient, code });
+  } catch (error) {
+    await models.longSignInCodes.deleteCode(...hashes);
+    throw error;
+  }
+}
+
+/**
+ * Anyone can exhaust the limits of an email. They therefore apply only to 6-digit codes, and past
+ * them the email signs in with a long code, which no request can replace or invalidate.
+ */
+export function requestSignInCode(services: Services): RequestHandler {
+  const { models, mailer, rateLimiter, authSecret } = services;
   return async (request, response) => {
     const { email, language } = validateInput(codeRequestSchema, request.body);
     await rateLimiter.consume("signInRequestsPerAddress", getClientAddress(request));
-    await rateLimiter.consume("codeRequestsPerEmail", email);
+    const isWithinLimits =
+      (await rateLimiter.hasCapacity("guessesPerEmail", email)) &&
+      (await rateLimiter.tryConsume("codeRequestsPerEmail", email));
+    if (!isWithinLimits) {
+      await sendLongCode(services, { email, language });
+      throw new ApiError(
+        "long_code_required",
+        `The email is past its limits; verify the ${LONG_SIGN_IN_CODE_DIGITS}-digit code sent to it`,
+        { retryAfterSeconds: SIGN_IN_CODE_TTL_SECONDS },
+      );
+    }
 
-    const code = generateSignInCode();
+    const code = generateSignInCode(SIGN_IN_CODE_DIGITS);
     await models.signInCodes.replaceCode(...hashCredentials(authSecret, email, code));
     await mailer.sendSignInCode({ email, language, code });
     response.status(204).end();
   };
 }
 
-export function verifySignInCode({ models, rateLimiter, authSecret }: Services): RequestHandler {
+async function attemptCode(
+  { models, rateLimiter, authSecret }: Services,
+  email: string,
+  code: string,
+): Promise<SignInAttemptResult> {
+  const hashes = hashCredentials(authSecret, email, code);
+  if (code.length === LONG_SIGN_IN_CODE_DIGITS) {
+    return (await models.longSignInCodes.deleteCode(...hashes)) ? "accepted" : "mismatch";
+  }
+  if (!(await rateLimiter.tryConsume("guessesPerEmail", email))) return "exhausted";
+  return models.signInCodes.attemptCode(...hashes);
+}
+
+export function verifySignInCode(services: Services): RequestHandler {
+  const { models, rateLimiter } = services;
   return async (request, response) => {
     const { email, code, deviceName = null } = validateInput(verifyRequestSchema, request.body);
     await rateLimiter.consume("signInRequestsPerAddress", getClientAddress(request));
-    await rateLimiter.consume("guessesPerEmail", email);
 
-    const result = await models.signInCodes.attemptCode(
-      ...hashCredentials(authSecret, email, code),
-    );
+    const result = await attemptCode(services, email, code);
     if (result !== "accepted") {
       const [errorCode, message] = ATTEMPT_ERRORS[result];
       throw new ApiError(errorCode, message);

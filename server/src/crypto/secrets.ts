@@ -1,7 +1,7 @@
 import { createHash, createHmac, randomBytes, randomInt } from "node:crypto";
 
-export function generateSignInCode(): string {
-  return String(randomInt(1_000_000)).padStart(6, "0");
+export function generateSignInCode(digitCount: number): string {
+  return Array.from({ length: digitCount }, () => randomInt(10)).join("");
 }
 
 export function generateSessionToken(): string {

@@ -34,5 +34,6 @@ const TEXTS: Record<Language, { subject: string; instruction: string; note: stri
 /** The code stays out of the subject, which mail servers log. */
 export function composeSignInEmail(language: Language, code: string) {
   const { subject, instruction, note } = TEXTS[language];
-  return { subject, text: `${instruction}\n\n${code}\n\n${note}\n` };
+  const groupedCode = code.replace(/\d{6}(?=\d)/g, "$& ");
+  return { subject, text: `${instruction}\n\n${groupedCode}\n\n${note}\n` };
 }

@@ -1,6 +1,7 @@
 import type { Database } from "./accountLock";
 import { createAccountModel } from "./accounts";
 import { createInboxModel } from "./inbox";
+import { createLongSignInCodeModel } from "./longSignInCodes";
 import { createMediaModel } from "./media";
 import { createRecordModel } from "./records";
 import { createSessionModel } from "./sessions";
@@ -14,6 +15,7 @@ export function createPostgresModels(database: Database): Models {
       await database.pool.query("SELECT 1");
     },
     signInCodes: createSignInCodeModel(database.pool),
+    longSignInCodes: createLongSignInCodeModel(database.pool),
     accounts: createAccountModel(database.pool),
     sessions: createSessionModel(database.pool),
     records: createRecordModel(database),

@@ -12,6 +12,7 @@ export async function deleteExpiredRows(database: Database): Promise<void> {
   const { pool } = database;
   await pool.query("DELETE FROM accounts WHERE deletion_scheduled_at <= now()");
   await pool.query("DELETE FROM sign_in_codes WHERE expires_at <= now()");
+  await pool.query("DELETE FROM long_sign_in_codes WHERE expires_at <= now()");
   await pool.query("DELETE FROM rate_limits WHERE expire <= $1", [Date.now()]);
   await pool.query("DELETE FROM sessions WHERE last_seen_at <= now() - make_interval(secs => $1)", [
     SESSION_IDLE_TTL_SECONDS,
@@ -36,7 +37,8 @@ export async function deleteExpiredRows(database: Database): Promise<void> {
  */
 export async function rotateEpochs(pool: Pool): Promise<number> {
   const { rowCount } = await pool.query(
-    `WITH receipts AS (DELETE FROM push_receipts), codes AS (DELETE FROM sign_in_codes)
+    `WITH receipts AS (DELETE FROM push_receipts), codes AS (DELETE FROM sign_in_codes),
+          long_codes AS (DELETE FROM long_sign_in_codes)
      UPDATE accounts SET sync_epoch = gen_random_uuid(), deletion_scheduled_at = NULL`,
   );
   return rowCount ?? 0;

@@ -60,6 +60,13 @@ export interface SignInCodeModel {
   attemptCode(emailHash: Buffer, codeHash: Buffer): Promise<SignInAttemptResult>;
 }
 
+export interface LongSignInCodeModel {
+  /** Returns false, and stores nothing, if the email has an unused code of the current period. */
+  addCode(emailHash: Buffer, codeHash: Buffer): Promise<boolean>;
+  /** Returns whether the code existed and had not expired. */
+  deleteCode(emailHash: Buffer, codeHash: Buffer): Promise<boolean>;
+}
+
 export interface AccountModel {
   findOrCreateAccount(email: string): Promise<Account>;
   /** Registers the hash if the account has none. Returns whether it is the account's. */
@@ -115,6 +122,7 @@ export interface InboxModel {
 export interface Models {
   checkConnection(): Promise<void>;
   signInCodes: SignInCodeModel;
+  longSignInCodes: LongSignInCodeModel;
   accounts: AccountModel;
   sessions: SessionModel;
   records: RecordModel;

@@ -11,10 +11,12 @@ export const codeRequestSchema = z
   .object({ email: emailSchema, language: languageSchema })
   .meta({ id: "CodeRequest" });
 
+export type CodeRequest = z.infer<typeof codeRequestSchema>;
+
 export const verifyRequestSchema = z
   .object({
     email: emailSchema,
-    code: z.string().regex(/^\d{6}$/, "Expected 6 digits"),
+    code: z.string().regex(/^(\d{6}|\d{18})$/, "Expected 6 or 18 digits"),
     deviceName: z
       .string()
       .max(100)

@@ -20,6 +20,7 @@ export const ERROR_STATUSES = {
   media_too_large: 413,
   quota_exceeded: 413,
   rate_limited: 429,
+  long_code_required: 429,
   internal_error: 500,
   database_unavailable: 503,
   mail_unavailable: 503,

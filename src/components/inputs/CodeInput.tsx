@@ -1,10 +1,12 @@
 import { clsx } from "clsx";
-import { range } from "es-toolkit";
+import { chunk, range } from "es-toolkit";
 import { useState } from "react";
 import { TextInput, View } from "react-native";
 
 import { FieldError } from "../fields/FieldError";
 import { AppText } from "../text/AppText";
+
+const DIGITS_PER_ROW = 6;
 
 interface CodeInputProps {
   label: string;
@@ -42,16 +44,20 @@ export function CodeInput({
   return (
     <View className="w-full max-w-sm gap-2 self-center">
       <View>
-        <View aria-hidden className="flex-row gap-2">
-          {range(digitCount).map((index) => (
-            <View
-              key={index}
-              className={clsx(
-                "min-h-14 flex-1 items-center justify-center rounded-control border-2 bg-surface",
-                getBorderClassName(index),
-              )}
-            >
-              <AppText variant="figure">{value[index]}</AppText>
+        <View aria-hidden className="gap-2">
+          {chunk(range(digitCount), DIGITS_PER_ROW).map((indexes, rowIndex) => (
+            <View key={rowIndex} className="flex-row gap-2">
+              {indexes.map((index) => (
+                <View
+                  key={index}
+                  className={clsx(
+                    "min-h-14 flex-1 items-center justify-center rounded-control border-2 bg-surface",
+                    getBorderClassName(index),
+                  )}
+                >
+                  <AppText variant="figure">{value[index]}</AppText>
+                </View>
+              ))}
             </View>
           ))}
         </View>

@@ -13,6 +13,10 @@ import { type Account, SESSION_TOKEN_NAME } from "./Account";
 
 const MAX_DEVICE_NAME_LENGTH = 100;
 
+/** The server emails a long code once an email is past its limit on codes or on wrong attempts. */
+export const CODE_DIGIT_COUNTS = { short: 6, long: 18 };
+export type CodeKind = keyof typeof CODE_DIGIT_COUNTS;
+
 /** A session that has passed the emailed code and has not presented the recovery key yet. */
 export type PendingSession = ApiSchemas["VerifyResponse"] & { email: string };
 
@@ -29,8 +33,15 @@ interface SignInDependencies {
 export class SignIn {
   constructor(private readonly dependencies: SignInDependencies) {}
 
-  requestCode(email: string, language: Language): Promise<void> {
-    return this.createClient().requestSignInCode({ email, language });
+  /** Resolves to the kind of code that is in the mailbox. */
+  async requestCode(email: string, language: Language): Promise<CodeKind> {
+    try {
+      await this.createClient().requestSignInCode({ email, language });
+      return "short";
+    } catch (error) {
+      if (hasErrorCode(error, "long_code_required")) return "long";
+      throw error;
+    }
   }
 
   async verifyCode(email: string, code: string): Promise<PendingSession> {

@@ -6,22 +6,34 @@ import { showToast } from "../../../components/feedback/showToast";
 import { CodeInput } from "../../../components/inputs/CodeInput";
 import { useLanguage } from "../../../hooks/useLanguage";
 import { useSyncServices } from "../../../hooks/useSync";
-import type { PendingSession } from "../../../services/account/SignIn";
+import {
+  CODE_DIGIT_COUNTS,
+  type CodeKind,
+  type PendingSession,
+} from "../../../services/account/SignIn";
 import { hasErrorStatus } from "../../../services/api/ApiError";
 import { useRequest } from "../useRequest";
 import { SignInPage } from "./SignInPage";
 
-const CODE_LENGTH = 6;
 const RESEND_DELAY_SECONDS = 30;
 
 interface CodeStepProps {
   email: string;
+  codeKind: CodeKind;
+  onCodeSent: (email: string, codeKind: CodeKind) => void;
   onVerified: (session: PendingSession) => Promise<void>;
   onChangeEmail: () => void;
   onCancel: () => void;
 }
 
-export function CodeStep({ email, onVerified, onChangeEmail, onCancel }: CodeStepProps) {
+export function CodeStep({
+  email,
+  codeKind,
+  onCodeSent,
+  onVerified,
+  onChangeEmail,
+  onCancel,
+}: CodeStepProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { signIn } = useSyncServices();
@@ -30,6 +42,7 @@ export function CodeStep({ email, onVerified, onChangeEmail, onCancel }: CodeSte
   const [session, setSession] = useState<PendingSession | null>(null);
   const [secondsUntilResend, setSecondsUntilResend] = useState(RESEND_DELAY_SECONDS);
   const { runRequest, isRunning, error } = useRequest();
+  const digitCount = CODE_DIGIT_COUNTS[codeKind];
 
   useEffect(() => {
     if (secondsUntilResend === 0) return;
@@ -49,23 +62,27 @@ export function CodeStep({ email, onVerified, onChangeEmail, onCancel }: CodeSte
   }
 
   async function resendCode() {
-    await signIn.requestCode(email, language);
+    const sentKind = await signIn.requestCode(email, language);
+    onCodeSent(email, sentKind);
     setCode("");
     setSession(null);
     setSecondsUntilResend(RESEND_DELAY_SECONDS);
-    showToast(t("account.codeResent"));
+    // The server may have sent the long code earlier.
+    if (sentKind === "short") showToast(t("account.codeResent"));
   }
 
   return (
     <SignInPage
       icon="mark-email-unread"
       title={t("account.codeTitle")}
-      message={t("account.codeMessage", { email })}
+      message={t(codeKind === "long" ? "account.longCodeMessage" : "account.codeMessage", {
+        email,
+      })}
       onCancel={onCancel}
     >
       <CodeInput
         label={t("account.codeLabel")}
-        digitCount={CODE_LENGTH}
+        digitCount={digitCount}
         value={code}
         onChangeText={setCode}
         onComplete={(enteredCode) => runRequest(() => verifyCode(enteredCode))}
@@ -73,7 +90,7 @@ export function CodeStep({ email, onVerified, onChangeEmail, onCancel }: CodeSte
       />
       <Button
         label={t("common.continue")}
-        isDisabled={code.length < CODE_LENGTH}
+        isDisabled={code.length < digitCount}
         isLoading={isRunning}
         onPress={() => runRequest(() => verifyCode(code))}
       />

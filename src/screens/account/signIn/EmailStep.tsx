@@ -7,12 +7,13 @@ import { CardList } from "../../../components/lists/CardList";
 import { useLanguage } from "../../../hooks/useLanguage";
 import { useLinkedAccount, useSyncServices } from "../../../hooks/useSync";
 import { emailSchema } from "../../../models/fields";
+import type { CodeKind } from "../../../services/account/SignIn";
 import { useRequest } from "../useRequest";
 import { SignInPage } from "./SignInPage";
 
 interface EmailStepProps {
   initialEmail: string;
-  onCodeSent: (email: string) => void;
+  onCodeSent: (email: string, codeKind: CodeKind) => void;
   onCancel: () => void;
 }
 
@@ -27,8 +28,7 @@ export function EmailStep({ initialEmail, onCodeSent, onCancel }: EmailStepProps
   async function sendCode() {
     const email = emailSchema.safeParse(text).data?.toLowerCase();
     if (!email) return setError(t("account.errors.invalidEmail"));
-    await signIn.requestCode(email, language);
-    onCodeSent(email);
+    onCodeSent(email, await signIn.requestCode(email, language));
   }
 
   return (

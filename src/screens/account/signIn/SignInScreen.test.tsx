@@ -61,6 +61,22 @@ test("a wrong code is explained under the boxes", async () => {
   expect(await screen.findByText(/That code is not right/)).toBeOnTheScreen();
 });
 
+test("an email that is past its limits is asked for the long code, which can be pasted", async () => {
+  const app = await renderSignedOutApp({});
+  await app.press(/^Sign in to sync/);
+  fireEvent.changeText(await screen.findByLabelText("Email"), TEST_EMAIL);
+  getApi().setInterceptor((request, response, next) => {
+    if (request.path !== "/auth/code") return next();
+    response.status(429).json({ code: "long_code_required", message: "" });
+  });
+  await app.press("Send code");
+  await screen.findByText(/Enter the latest 18-digit code/);
+
+  fireEvent.changeText(screen.getByLabelText("Sign-in code"), "012345 678901 234567");
+
+  expect(await screen.findByText(/That code is not right/)).toBeOnTheScreen();
+});
+
 test("a new device refuses a wrong key and opens the notebook with the right one", async () => {
   const app = await openKeyEntryOnNewDevice();
   await enterKey(app, "0".repeat(32));

@@ -26,6 +26,8 @@ export function SignInScreen({ navigation, route }: ScreenProps<"SignIn">) {
       return (
         <CodeStep
           email={step.email}
+          codeKind={step.codeKind}
+          onCodeSent={steps.showCodeStep}
           onVerified={steps.continueAfterCode}
           onChangeEmail={() => steps.showEmailStep(step.email)}
           onCancel={close}

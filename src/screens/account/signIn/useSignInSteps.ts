@@ -1,11 +1,12 @@
 import { useEffect, useRef, useState } from "react";
 
 import { useLinkedAccount, useSyncServices } from "../../../hooks/useSync";
-import type { PendingSession } from "../../../services/account/SignIn";
+import type { CodeKind, PendingSession } from "../../../services/account/SignIn";
 import type { RecoveryKey } from "../../../services/crypto/recoveryKey";
 
 type SignInStep =
-  | { name: "email" | "code"; email: string }
+  | { name: "email"; email: string }
+  | { name: "code"; email: string; codeKind: CodeKind }
   | { name: "noNotebook"; session: PendingSession }
   | { name: "otherAccount"; session: PendingSession; otherEmail: string }
   | { name: "saveKey"; session: PendingSession; key: RecoveryKey }
@@ -74,7 +75,7 @@ export function useSignInSteps(expectsNotebook: boolean, onSignedIn: () => void)
   return {
     step,
     showEmailStep,
-    showCodeStep: (email: string) => setStep({ name: "code", email }),
+    showCodeStep: (email: string, codeKind: CodeKind) => setStep({ name: "code", email, codeKind }),
     continueAfterCode,
     continueWithKey,
     submitKey,
