@@ -1,4 +1,4 @@
-import { act, render, screen, within } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, waitFor, within } from "@testing-library/react-native";
 import { Modal, RefreshControl } from "react-native";
 
 import "../../translations/i18n";
@@ -24,6 +24,20 @@ function SheetHost({ isOpen }: { isOpen: boolean }) {
 test("a sheet's Modal does not animate, so iOS can present the next one at once", () => {
   render(<SheetHost isOpen />);
   expect(screen.UNSAFE_getByType(Modal).props).toMatchObject({ animationType: "none" });
+});
+
+test("a dismissed sheet closes after its exit animation", async () => {
+  const onClose = jest.fn();
+  render(
+    <Sheet title="Grades" onClose={onClose}>
+      {null}
+    </Sheet>,
+  );
+
+  fireEvent.press(screen.getByRole("button", { name: "Close" }));
+
+  expect(onClose).not.toHaveBeenCalled();
+  await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
 });
 
 test("a toast shows above an open sheet", () => {

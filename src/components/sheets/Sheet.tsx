@@ -11,9 +11,10 @@ import { ThemeScope } from "../../provider/ThemeScope";
 import { IconButton } from "../buttons/IconButton";
 import { ToastHost } from "../feedback/ToastHost";
 import { RefreshControlContext } from "../layout/refreshControlContext";
-import { EnteringView } from "../motion/EnteringView";
+import { TransitionView } from "../motion/TransitionView";
 import { AppText } from "../text/AppText";
 import { SheetScrollView } from "./SheetScrollView";
+import { useDismissal } from "./useDismissal";
 
 interface SheetProps {
   title: string;
@@ -31,7 +32,10 @@ const styles = StyleSheet.create({
   dialog: { width: "100%", maxWidth: 512, flexShrink: 1 },
 });
 
-/** A bottom sheet, or a centred dialog on a wide window. It is open while it is mounted. */
+/**
+ * A bottom sheet, or a centred dialog on a wide window. It is open while it is mounted, so it
+ * animates out when dismissed, but not when a choice unmounts it and may present something else.
+ */
 export function Sheet({ title, onClose, children, footer, hasList = false }: SheetProps) {
   const { t } = useTranslation();
   const { isWide } = useWindowLayout();
@@ -39,6 +43,7 @@ export function Sheet({ title, onClose, children, footer, hasList = false }: She
   const bottomInset = isWide ? 0 : insets.bottom;
   // A Modal would show above the lock screen.
   const isLocked = use(IsLockedContext);
+  const { isExiting, dismiss } = useDismissal(onClose);
 
   return (
     <Modal
@@ -50,7 +55,7 @@ export function Sheet({ title, onClose, children, footer, hasList = false }: She
       // While a Modal animates out, iOS refuses to present another one, a picker or a share sheet.
       animationType="none"
       supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
-      onRequestClose={onClose}
+      onRequestClose={dismiss}
     >
       <ThemeScope>
         <KeyboardAvoidingView
@@ -62,15 +67,16 @@ export function Sheet({ title, onClose, children, footer, hasList = false }: She
             className={clsx("flex-1 items-center", isWide ? "justify-center pb-6" : "justify-end")}
             style={{ paddingTop: insets.top + 24 }}
           >
-            <EnteringView effect="fade" style={StyleSheet.absoluteFill}>
-              <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="flex-1 bg-scrim" />
-            </EnteringView>
-            <EnteringView
+            <TransitionView effect="fade" isExiting={isExiting} style={StyleSheet.absoluteFill}>
+              <Pressable aria-hidden tabIndex={-1} onPress={dismiss} className="flex-1 bg-scrim" />
+            </TransitionView>
+            <TransitionView
               effect={isWide ? "fade" : "slide"}
+              isExiting={isExiting}
               style={isWide ? styles.dialog : styles.bottomSheet}
             >
               <View
-                onAccessibilityEscape={onClose}
+                onAccessibilityEscape={dismiss}
                 className={clsx(
                   "shrink border-border bg-background",
                   isWide ? "rounded-3xl border" : "rounded-t-3xl border-t",
@@ -86,7 +92,7 @@ export function Sheet({ title, onClose, children, footer, hasList = false }: She
                     icon="close"
                     color="textMuted"
                     label={t("common.close")}
-                    onPress={onClose}
+                    onPress={dismiss}
                   />
                 </View>
                 {hasList ? (
@@ -99,7 +105,7 @@ export function Sheet({ title, onClose, children, footer, hasList = false }: She
                 )}
                 {footer && <View className="gap-2 px-4 pb-4 pt-2">{footer}</View>}
               </View>
-            </EnteringView>
+            </TransitionView>
           </View>
         </KeyboardAvoidingView>
         <ToastHost position="top" />

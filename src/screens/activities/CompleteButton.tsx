@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { Button } from "../../components/buttons/Button";
 import { Icon } from "../../components/icons/Icon";
-import { EnteringView } from "../../components/motion/EnteringView";
+import { TransitionView } from "../../components/motion/TransitionView";
 import { AppText } from "../../components/text/AppText";
 import { joinDetails } from "../../translations/joinDetails";
 
@@ -24,9 +24,9 @@ export function CompleteButton({ isCompleted, result, onComplete }: CompleteButt
   }
   return (
     <View className="min-h-12 flex-row items-center justify-center gap-1.5 rounded-button bg-success-muted px-3 py-2">
-      <EnteringView effect={wasInitiallyCompleted ? null : "grow"}>
+      <TransitionView effect={wasInitiallyCompleted ? null : "grow"}>
         <Icon name="check-circle" color="success" />
-      </EnteringView>
+      </TransitionView>
       <AppText variant="rowTitle" color="success" className="shrink text-center">
         {joinDetails(t("common.activityStatus.completed"), result)}
       </AppText>

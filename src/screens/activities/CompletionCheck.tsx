@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { Icon } from "../../components/icons/Icon";
-import { EnteringView } from "../../components/motion/EnteringView";
+import { TransitionView } from "../../components/motion/TransitionView";
 
 interface CompletionCheckProps {
   isCompleted: boolean;
@@ -21,7 +21,7 @@ export function CompletionCheck({ isCompleted, activityName, onComplete }: Compl
 
   if (isCompleted) {
     return (
-      <EnteringView effect={pressedName === null ? null : "grow"}>
+      <TransitionView effect={pressedName === null ? null : "grow"}>
         <View
           accessible
           role="img"
@@ -30,7 +30,7 @@ export function CompletionCheck({ isCompleted, activityName, onComplete }: Compl
         >
           <Icon name="check" color="surface" />
         </View>
-      </EnteringView>
+      </TransitionView>
     );
   }
   return (
