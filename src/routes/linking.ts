@@ -8,22 +8,34 @@ import {
 import { ARCHIVE_STACK_ROUTES } from "./archiveStackRoutes";
 import { LIST_PANES } from "./listPanes";
 import { FEATURE_ROUTES, type RootStackParamList } from "./rootRoutes";
+import type { TabName } from "./tabs";
+
+/** The tab that a screen belongs to, by the first segment of its path. All others belong to More. */
+const TAB_NAMES_BY_PATH_SEGMENT: Record<string, TabName> = {
+  activities: "Home",
+  students: "Students",
+  subjects: "Students",
+  schedule: "Students",
+  groups: "Groups",
+  repertoire: "Repertoire",
+};
+
+const FEATURE_PATHS = mapToPaths(FEATURE_ROUTES);
 
 function mapToPaths(routes: Record<string, { path: string }>): Record<string, string> {
   return Object.fromEntries(Object.entries(routes).map(([name, route]) => [name, route.path]));
 }
 
-/** Puts a list's tab under the list, and both under its detail, as if they had been opened in turn. */
-function insertListRoutes(state: PartialState<NavigationState>): PartialState<NavigationState> {
+/** Puts a screen's tab under it, and a detail's list between them, as if opened in turn. */
+function insertParentRoutes(state: PartialState<NavigationState>): PartialState<NavigationState> {
   const route = state.routes.at(-1);
-  const pane = LIST_PANES.find(
-    ({ listName, detailName }) => route?.name === listName || route?.name === detailName,
-  );
-  if (!route || !pane) return state;
+  const pathSegment = route && FEATURE_PATHS[route.name]?.split("/")[0];
+  if (!pathSegment) return state;
 
-  const { tabName, listName } = pane;
+  const tabName = TAB_NAMES_BY_PATH_SEGMENT[pathSegment] ?? "More";
   const tabsRoute = { name: "Tabs", state: { routes: [{ name: tabName }] } };
-  const needsListRoute = listName !== tabName && listName !== route.name;
+  const listName = LIST_PANES.find(({ detailName }) => detailName === route.name)?.listName;
+  const needsListRoute = listName !== undefined && listName !== tabName;
   const routes = needsListRoute ? [tabsRoute, { name: listName }, route] : [tabsRoute, route];
   return { index: routes.length - 1, routes };
 }
@@ -32,7 +44,7 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
   prefixes: ["ledgerline://"],
   getStateFromPath: (path, options) => {
     const state = getStateFromPath(path, options);
-    return state && insertListRoutes(state);
+    return state && insertParentRoutes(state);
   },
   config: {
     // A link opens on top of the tabs, so Back always leads somewhere.
@@ -49,7 +61,7 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
           More: "more",
         },
       },
-      ...mapToPaths(FEATURE_ROUTES),
+      ...FEATURE_PATHS,
       ArchivedCourse: {
         path: FEATURE_ROUTES.ArchivedCourse?.path,
         screens: { CourseOverview: "", ...mapToPaths(ARCHIVE_STACK_ROUTES) },

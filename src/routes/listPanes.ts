@@ -12,9 +12,8 @@ import type { RootStackParamList } from "./rootRoutes";
 import { getSelectedTab, type TabName } from "./tabs";
 
 export interface ListPane {
-  /** The list's route: `tabName` itself, or a screen that opens from that tab. */
+  /** The route of the list: a tab, or a screen that opens from one. */
   listName: TabName | keyof RootStackParamList;
-  tabName: TabName;
   /** Rendered outside its route, so it has no `route` or `navigation` props. */
   component: ComponentType;
   detailName: keyof RootStackParamList;
@@ -28,7 +27,6 @@ export interface ListPane {
 export const LIST_PANES: ListPane[] = [
   {
     listName: "Students",
-    tabName: "Students",
     component: StudentsScreen,
     detailName: "StudentDetail",
     idParam: "studentId",
@@ -37,7 +35,6 @@ export const LIST_PANES: ListPane[] = [
   },
   {
     listName: "Groups",
-    tabName: "Groups",
     component: GroupsScreen,
     detailName: "GroupDetail",
     idParam: "groupId",
@@ -46,7 +43,6 @@ export const LIST_PANES: ListPane[] = [
   },
   {
     listName: "Repertoire",
-    tabName: "Repertoire",
     component: RepertoireScreen,
     detailName: "PieceDetail",
     idParam: "pieceId",
@@ -55,7 +51,6 @@ export const LIST_PANES: ListPane[] = [
   },
   {
     listName: "Contacts",
-    tabName: "More",
     component: ContactsScreen,
     detailName: "ContactDetail",
     idParam: "contactId",
@@ -64,7 +59,6 @@ export const LIST_PANES: ListPane[] = [
   },
   {
     listName: "Inbox",
-    tabName: "More",
     component: InboxScreen,
     detailName: "InboxItem",
     idParam: "itemId",

@@ -43,6 +43,25 @@ test("resizing keeps the chosen student and the search text", async ({ app }) =>
   await expect(getHeading(app, "Marco Conti")).toBeVisible();
 });
 
+test("the search text survives another tab and a phone-sized window", async ({ app }) => {
+  await app.open({ records, path: "students" });
+  await getSearchBox(app).fill("Mar");
+
+  await app.openTab("groups");
+  await expect(getHeading(app, "Groups")).toBeVisible();
+  await app.openTab("students");
+  await app.page.setViewportSize(PHONE);
+  await expect(app.page.getByRole("navigation")).toBeHidden();
+
+  await expect(getSearchBox(app)).toHaveValue("Mar");
+});
+
+test("a link to Settings highlights More in the sidebar", async ({ app }) => {
+  await app.open({ records, path: "settings" });
+
+  await expect(app.page.getByRole("tab", { selected: true })).toHaveAccessibleName("More");
+});
+
 test("resizing keeps a half-filled form", async ({ app }) => {
   await app.open({ records, path: "students" });
   await app.press("Add");

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AddButton } from "../../components/buttons/AddButton";
@@ -14,6 +14,7 @@ import { QueryContent } from "../../components/states/QueryContent";
 import { useCourse } from "../../hooks/useCourse";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useToday } from "../../hooks/useNow";
+import { useRetainedState } from "../../hooks/useRetainedState";
 import { buildGroupEntries, sortGroupEntries } from "../../models/groupList";
 import { filterSections } from "../../models/listSections";
 import { createSearchMatcher } from "../../models/search";
@@ -41,7 +42,7 @@ export function GroupsScreen() {
   const rosterQuery = useRoster();
   const { groupSort } = useDeviceSettings();
   const [updateDeviceSettings] = useUpdateDeviceSettingsMutation();
-  const [searchText, setSearchText] = useState("");
+  const [searchText, setSearchText] = useRetainedState("groupSearchText", "");
   const { students, groups } = rosterQuery.roster;
   const { language } = formatter;
 

@@ -6,6 +6,7 @@ import { TabScreen } from "../../../components/layout/TabScreen";
 import { SectionedCardList } from "../../../components/lists/SectionedCardList";
 import { NoResultsState } from "../../../components/states/NoResultsState";
 import { useCourse } from "../../../hooks/useCourse";
+import { useRetainedState } from "../../../hooks/useRetainedState";
 import type { PieceAttribute, PieceEntry, PieceFilters } from "../../../models/pieceList";
 import { useGetPieceStudentCountsQuery } from "../../../store/repertoireApi";
 import { useDeviceSettings } from "../../../store/settingsApi";
@@ -21,8 +22,8 @@ export function PieceList({ entries, addButton }: { entries: PieceEntry[]; addBu
   const { t } = useTranslation();
   const { pieceSort: sort } = useDeviceSettings();
   const { data: studentCounts } = useGetPieceStudentCountsQuery(useCourse().id);
-  const [searchText, setSearchText] = useState("");
-  const [filters, setFilters] = useState<PieceFilters>({});
+  const [searchText, setSearchText] = useRetainedState("pieceSearchText", "");
+  const [filters, setFilters] = useRetainedState<PieceFilters>("pieceFilters", {});
   const [openAttribute, setOpenAttribute] = useState<PieceAttribute | null>(null);
   const { sections, matchingEntries } = usePieceSections(entries, { sort, searchText, filters });
 

@@ -1,8 +1,9 @@
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormatter } from "../../../hooks/useFormatter";
 import { useToday } from "../../../hooks/useNow";
+import { useRetainedState } from "../../../hooks/useRetainedState";
 import { filterSections } from "../../../models/listSections";
 import {
   buildStudentEntries,
@@ -21,8 +22,8 @@ export function useStudentList({ students, groups }: Roster) {
   const today = useToday();
   const { nameOrder } = useTeacherSettings();
   const { studentSort: sort } = useDeviceSettings();
-  const [searchText, setSearchText] = useState("");
-  const [filter, setFilter] = useState(EMPTY_STUDENT_FILTER);
+  const [searchText, setSearchText] = useRetainedState("studentSearchText", "");
+  const [filter, setFilter] = useRetainedState("studentFilter", EMPTY_STUDENT_FILTER);
   const { language } = formatter;
 
   const entries = useMemo(
