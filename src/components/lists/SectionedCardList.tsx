@@ -6,6 +6,8 @@ import { Keyboard, View } from "react-native";
 import { ListPaneContext } from "../layout/paneContexts";
 import { RefreshControlContext } from "../layout/refreshControlContext";
 import { Divider } from "./Divider";
+import { ListCell } from "./ListCell";
+import { ListRefContext } from "./listRefContext";
 import { SectionHeader } from "./SectionHeader";
 
 export interface CardSection<Item> {
@@ -95,23 +97,26 @@ export function SectionedCardList<Item>({
   }
 
   return (
-    <FlashList
-      ref={listRef}
-      tabIndex={tabIndex}
-      data={entries}
-      drawDistance={DRAW_DISTANCE}
-      refreshControl={refreshControl}
-      renderItem={renderEntry}
-      keyExtractor={(entry) => entry.key}
-      getItemType={(entry) => entry.type}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      ListEmptyComponent={emptyState}
-      contentContainerStyle={CONTENT_STYLE}
-      maintainVisibleContentPosition={UNANCHORED_SCROLLING}
-      keyboardShouldPersistTaps="handled"
-      // In a browser `keyboardDismissMode` would also blur on the scroll reset after a keystroke.
-      onScrollBeginDrag={Keyboard.dismiss}
-    />
+    <ListRefContext value={listRef}>
+      <FlashList
+        ref={listRef}
+        tabIndex={tabIndex}
+        data={entries}
+        drawDistance={DRAW_DISTANCE}
+        refreshControl={refreshControl}
+        renderItem={renderEntry}
+        keyExtractor={(entry) => entry.key}
+        getItemType={(entry) => entry.type}
+        CellRendererComponent={ListCell}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        ListEmptyComponent={emptyState}
+        contentContainerStyle={CONTENT_STYLE}
+        maintainVisibleContentPosition={UNANCHORED_SCROLLING}
+        keyboardShouldPersistTaps="handled"
+        // In a browser `keyboardDismissMode` would also blur on the scroll reset after a keystroke.
+        onScrollBeginDrag={Keyboard.dismiss}
+      />
+    </ListRefContext>
   );
 }
