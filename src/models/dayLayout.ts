@@ -53,8 +53,12 @@ export function layOutDay<Item extends TimeSpan>(
   });
 }
 
-function mergeCluster<Item>({ startMinute, endMinute, lanes }: Cluster<Item>): DayBlock<Item> {
-  const items = lanes.flat();
+function mergeCluster<Item extends TimeSpan>({
+  startMinute,
+  endMinute,
+  lanes,
+}: Cluster<Item>): DayBlock<Item> {
+  const items = sortBy(lanes.flat(), ["startMinute"]);
   const isOverflow = items.length > 1;
   return { items, isOverflow, startMinute, endMinute, laneIndex: 0, laneCount: 1 };
 }

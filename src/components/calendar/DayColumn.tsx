@@ -51,6 +51,13 @@ function fitLabel(label: string, tileWidth: number, maxLineCount: number, fontSc
   return { text: label, lineCount: hasLongWord ? 1 : maxLineCount };
 }
 
+/** The names that fit in a tile of merged items, leaving a line to count the others. */
+function listMergedLabels(items: TimedItem[], tileHeight: number): string[] {
+  const lineCount = Math.max(1, Math.floor((tileHeight - TILE_PADDING) / LINE_HEIGHT));
+  const namedItems = items.length > lineCount ? items.slice(0, lineCount - 1) : items;
+  return namedItems.map(({ item }) => getTileLabel(item));
+}
+
 export function DayColumn({ day, width, isToday, onOpenItem, onOpenDay }: DayColumnProps) {
   const formatter = useFormatter();
   const fontScale = Math.min(useWindowDimensions().fontScale, GRID_FONT_SCALE_LIMIT);
@@ -70,6 +77,7 @@ export function DayColumn({ day, width, isToday, onOpenItem, onOpenDay }: DayCol
       return (
         <OverflowTile
           key={index}
+          labels={maxLaneCount === 1 ? listMergedLabels(block.items, style.height) : undefined}
           date={day.date}
           itemCount={block.items.length}
           style={style}
