@@ -6,6 +6,7 @@ import { WebApp } from "../src/platform/web/WebApp";
 import { navigationRef } from "../src/routes/navigationRef";
 import { createDeveloperMenu } from "./developerMenu/createDeveloperMenu";
 import { getDevApiUrl } from "./getDevApiUrl";
+import { reportFontScale } from "./reportFontScale";
 import { applyStandInState, createStandIns } from "./standIns/createStandIns";
 import { storeInitialData } from "./storeInitialData";
 
@@ -14,6 +15,7 @@ const MIN_TABLET_WIDTH = 768;
 const launchOptions = window.launchOptions ?? {};
 const webServices = createWebServices(launchOptions.apiUrl ?? getDevApiUrl());
 const isTablet = window.innerWidth >= MIN_TABLET_WIDTH;
+if (launchOptions.fontScale) reportFontScale(launchOptions.fontScale);
 
 const standIns = createStandIns();
 applyStandInState(standIns, launchOptions.standIns ?? {});

@@ -18,6 +18,8 @@ export interface InitialData {
 export interface LaunchOptions extends InitialData {
   apiUrl?: string;
   standIns?: StandInState;
+  /** Reported by `useWindowDimensions`, so that layouts adapt. It does not resize any text. */
+  fontScale?: number;
 }
 
 declare global {

@@ -98,7 +98,13 @@ test("A large group", async ({ app, capture }) => {
     .getByRole("radio", { name: app.t("common.attendance.absent") })
     .nth(1)
     .click();
+  await app.waitForText(app.t("activities.attendanceCount.absent", { count: 1 }));
   await capture("large-group");
+  await app.press(app.t("activities.addRecording"));
+  await app.fill(app.t("activities.recordingLink"), "example.org/concert");
+  await app.press(app.t("common.save"));
+  await app.waitForText(app.t("validation.link"));
+  await capture("add-recording");
 });
 
 test("Scoring a rubric", async ({ app, capture }) => {

@@ -1,3 +1,6 @@
+import { formatMinuteOfDay } from "../../src/models/dayLayout";
+import { DEMO } from "../e2e/support/demoNotebook";
+import { buildTestSlot, buildTestStudent } from "../support/recordBuilders";
 import { test } from "./support/fixtures";
 
 test("views", async ({ app, capture }) => {
@@ -27,6 +30,22 @@ test("holiday", async ({ app, capture }) => {
 test("overlapping classes", async ({ app, capture }) => {
   await app.open({ notebook: "usual", path: "calendar" });
   await capture("overlaps");
+});
+
+test("back-to-back half hours", async ({ app, capture }) => {
+  const students = DEMO.student.map(({ firstName, lastName }, index) => {
+    // The last class starts a quarter of an hour early and overlaps the one before it.
+    const startMinute = 15 * 60 + Math.floor(index / 6) * 30 - (index === 23 ? 15 : 0);
+    const slot = buildTestSlot({
+      weekday: (index % 6) + 1,
+      startTime: formatMinuteOfDay(startMinute),
+      durationMin: 30,
+    });
+    return buildTestStudent({ firstName, lastName, classSlots: [slot] });
+  });
+  await app.open({ records: { student: students }, path: "calendar" });
+  await app.findControl("Lucía Ferrer");
+  await capture("half hours");
 });
 
 test("empty and denied", async ({ app, capture }) => {

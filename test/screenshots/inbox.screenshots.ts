@@ -1,6 +1,7 @@
 import { mergeTests } from "@playwright/test";
 
 import { createCompanionClient } from "../../dev/createCompanionClient";
+import { createId } from "../../src/models/ids";
 import { buildShareCode } from "../../src/models/shareCode";
 import { DEMO } from "../e2e/support/demoNotebook";
 import { test as serverTest } from "../e2e/support/serverFixtures";
@@ -39,6 +40,20 @@ test("without an account", async ({ app, capture }) => {
   await app.goTo(`students/${DEMO.student[5]!.id}?tab=shared`);
   await app.waitForText(t("inbox.codes.needsAccount"));
   await capture("needs an account");
+});
+
+test("an item from outside the course", async ({ app, capture, server }) => {
+  const shareCode = buildShareCode(createId());
+  await createRemoteDevice(server, { student: [buildTestStudent()], shareCode: [shareCode] });
+  await signInFreshInstall(app, server);
+  await app.openTab("more");
+  await app.waitForText(app.t("sync.syncedJustNow"));
+  await createCompanionClient(server.url, shareCode.code).postItem("question", {
+    text: "Can I come back in spring?",
+  });
+  await app.goTo("inbox");
+  await app.waitForText(app.t("inbox.outsideCourse"));
+  await capture("waiting items");
 });
 
 test("signed in", async ({ app, capture, server }) => {

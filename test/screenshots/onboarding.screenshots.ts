@@ -15,5 +15,6 @@ test("onboarding", async ({ app, capture }) => {
   await capture("sign-in step");
   await app.press(app.t("onboarding.start"));
   await app.waitForText(app.t("common.tabs.students"));
+  await app.waitForText(app.t("home.emptyTimetable"));
   await capture("first home");
 });

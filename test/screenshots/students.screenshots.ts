@@ -40,6 +40,10 @@ test("detail", async ({ app, capture }) => {
   await capture("overview");
   await app.press(app.t("common.schedule"), "tab");
   await capture("schedule");
+  await app.press(app.t("students.individualClass"));
+  await app.waitForText(app.t("students.slot.remove"));
+  await capture("weekly class form");
+  await app.press(app.t("common.cancel"));
   for (const tabId of ["activities", "contacts", "tutoring"] as const) {
     await app.press(app.t(`students.tabs.${tabId}`), "tab");
     await capture(tabId);

@@ -27,6 +27,13 @@ export interface OpenOptions extends LaunchOptions {
   timeoutMs?: number;
 }
 
+/** Merges `options` into the launch options of every later load of `page`. */
+export async function addLaunchOptions(page: Page, options: LaunchOptions): Promise<void> {
+  await page.addInitScript(
+    `window.launchOptions = { ...window.launchOptions, ...${JSON.stringify(options)} };`,
+  );
+}
+
 /** Operates the browser preview as a teacher would. */
 export class AppDriver {
   /** Translates into the browser's language, so that the same steps run in every language. */
@@ -57,7 +64,7 @@ export class AppDriver {
       launchOptions.changes = [...creations, ...(options.changes ?? [])];
     }
     await shiftClock(this.page, now);
-    await this.page.addInitScript(`window.launchOptions = ${JSON.stringify(launchOptions)};`);
+    await addLaunchOptions(this.page, launchOptions);
     await this.goTo(path ?? "", timeoutMs);
   }
 

@@ -2,6 +2,7 @@ import path from "node:path";
 
 import { kebabCase } from "es-toolkit";
 
+import { addLaunchOptions } from "../../e2e/support/AppDriver";
 import { expect, test as baseTest } from "../../e2e/support/fixtures";
 import { OUTPUT_DIRECTORY } from "../../e2e/support/paths";
 import { findAccessibilityViolations, scaleText, waitUntilSettled } from "./pageEffects";
@@ -36,6 +37,7 @@ export const test = baseTest.extend<VariantOptions & ScreenshotFixtures>({
     await session.send("Emulation.setSafeAreaInsetsOverride", {
       insets: SAFE_AREA_INSETS[viewportWidth] ?? {},
     });
+    await addLaunchOptions(page, { fontScale });
 
     await provide(async (name) => {
       await page.mouse.move(0, 0);
@@ -49,7 +51,6 @@ export const test = baseTest.extend<VariantOptions & ScreenshotFixtures>({
         if (checksAccessibility) {
           const violations = await findAccessibilityViolations(page);
           expect.soft(violations, `${name}, ${colorScheme}`).toEqual([]);
-          continue;
         }
         const variant = colorSchemes.length > 1 ? colorScheme : testInfo.project.name;
         const directory = path.join(OUTPUT_DIRECTORY, "screenshots", feature, variant);

@@ -1,5 +1,6 @@
 import AxeBuilder from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
+import type { TextProps } from "react-native";
 
 const QUIET_PERIOD_MS = 250;
 const SETTLE_TIMEOUT_MS = 4000;
@@ -24,25 +25,35 @@ export async function waitUntilSettled(page: Page): Promise<void> {
   );
 }
 
-/**
- * Imitates the system font size, which react-native-web ignores. Icons keep their size;
- * `maxFontSizeMultiplier` does not reach the DOM, so capped text is shown larger than on a phone.
- */
-export async function scaleText(page: Page, fontScale: number): Promise<void> {
-  await page.evaluate((scale) => {
-    const selector = ":is([dir=auto], span, input, textarea):not([data-scaled], [data-scaled] *)";
-    const textStyles = [...document.querySelectorAll<HTMLElement>(selector)]
-      .map((element) => {
-        const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-        return { element, fontFamily, fontSize, lineHeight };
-      })
-      .filter(({ fontFamily }) => !fontFamily.includes("Material"))
-      // The small labels of the phone's tab bar do not scale on a device.
-      .filter(
-        ({ element, fontSize }) => !element.closest("[role=tab]") || parseFloat(fontSize) >= 12,
-      );
+/** The part of a React fiber that `scaleText` reads. */
+interface Fiber {
+  return: Fiber | null;
+  stateNode: unknown;
+  memoizedProps: Pick<TextProps, "allowFontScaling" | "maxFontSizeMultiplier"> | null;
+}
 
-    for (const { element, fontSize, lineHeight } of textStyles) {
+/** Imitates the system font size, which react-native-web ignores, with each text's own limit. */
+export async function scaleText(page: Page, fontScale: number): Promise<void> {
+  await page.evaluate((systemScale) => {
+    // The limits do not reach the DOM, so they are read from the components around the element.
+    function getScale(element: HTMLElement): number {
+      const fiberEntry = Object.entries(element).find(([key]) => key.startsWith("__reactFiber"));
+      let fiber = (fiberEntry?.[1] as Fiber | undefined)?.return;
+      for (; fiber && !(fiber.stateNode instanceof Element); fiber = fiber.return) {
+        const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+        if (allowFontScaling === false) return 1;
+        if (maxFontSizeMultiplier) return Math.min(systemScale, maxFontSizeMultiplier);
+      }
+      return systemScale;
+    }
+
+    const selector = ":is([dir=auto], [dir=auto] span, input, textarea):not([data-scaled])";
+    const textStyles = [...document.querySelectorAll<HTMLElement>(selector)].map((element) => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return { element, fontSize, lineHeight, scale: getScale(element) };
+    });
+
+    for (const { element, fontSize, lineHeight, scale } of textStyles) {
       element.dataset.scaled = "true";
       element.style.fontSize = `calc(${fontSize} * ${scale})`;
       if (lineHeight !== "normal") element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
