@@ -26,7 +26,7 @@ export function FieldFrame({
   children,
   footer,
 }: FieldFrameProps) {
-  const focusColor = isFocused ? "action" : undefined;
+  const focusColor = isFocused ? "text" : undefined;
   const labelColor = error ? "danger" : focusColor;
   return (
     <View className={clsx("px-3.5", error && "pb-2.5")}>

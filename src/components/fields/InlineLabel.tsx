@@ -4,7 +4,7 @@ import { AppText } from "../text/AppText";
 interface InlineLabelProps {
   icon: IconName;
   label: string;
-  color?: "action" | "danger";
+  color?: "text" | "danger";
 }
 
 export function InlineLabel({ icon, label, color }: InlineLabelProps) {

@@ -5,6 +5,6 @@ export const ACTIVITY_TYPE_ICONS = {
   class: "music-note",
   recital: "piano",
   exam: "school",
-  concert: "theater-comedy",
+  concert: "local-activity",
   tutoring: "forum",
 } as const satisfies Record<string, IconName>;

@@ -42,7 +42,7 @@ export function SegmentedControl<Value>({
             <View
               className={clsx(
                 "grow items-center justify-center rounded-[9px] px-1",
-                isSelected && "bg-surface",
+                isSelected && "bg-surface-raised",
               )}
               style={isSelected ? RAISED_SHADOW : undefined}
             >

@@ -22,6 +22,8 @@ export function ScrollContent({ children, isNarrow = false }: ScrollContentProps
   return (
     <KeyboardAwareScrollView
       refreshControl={refreshControl}
+      // A keyboard must be able to scroll a screen that has no control.
+      tabIndex={0}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

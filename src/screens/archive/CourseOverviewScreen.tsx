@@ -37,7 +37,7 @@ export function CourseOverviewScreen() {
       actions={
         course.terms.length > 0 && (
           <IconButton
-            icon="grading"
+            icon="workspace-premium"
             label={t("reports.termGrades.title")}
             onPress={() => navigation.navigate("TermGrades")}
           />

@@ -69,13 +69,14 @@ export function CalendarScreen() {
           {!isOnToday && (
             <IconButton
               icon="today"
+              variant="surface"
               label={t("common.today")}
               onPress={() => setSelectedDate(null)}
             />
           )}
           <IconButton
             icon={filter ? "filter-list-off" : "filter-list"}
-            color={filter ? "action" : "textMuted"}
+            variant={filter ? "tonal" : "surface"}
             label={filter ? t("calendar.clearFilter") : t("calendar.filter")}
             onPress={() => setFilter(filter ? null : NO_FILTER)}
           />

@@ -44,7 +44,7 @@ export function ContactsScreen() {
     <DetailScreen
       title={t("more.contacts")}
       isScrollable={!hasContacts}
-      actions={hasContacts && <AddButton onPress={addContact} />}
+      actions={hasContacts && <AddButton variant="plain" onPress={addContact} />}
       toolbar={
         hasContacts && (
           <SearchBox

@@ -22,7 +22,6 @@ export function MarkAllReadButton({ isDisabled }: { isDisabled: boolean }) {
   return (
     <IconButton
       icon="done-all"
-      variant="tonal"
       label={t("inbox.markAllRead")}
       isDisabled={isDisabled || isLoading}
       onPress={() => markAllItemsRead(course.id).unwrap().then(offerUndo, showSaveError)}

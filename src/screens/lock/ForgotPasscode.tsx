@@ -2,9 +2,9 @@ import { useTranslation } from "react-i18next";
 
 import { BackButton } from "../../components/buttons/BackButton";
 import { Button } from "../../components/buttons/Button";
-import { DetailHeading } from "../../components/layout/DetailHeading";
 import { HeaderBar } from "../../components/layout/HeaderBar";
 import { ScrollContent } from "../../components/layout/ScrollContent";
+import { StatusHeading } from "../../components/layout/StatusHeading";
 import { Section } from "../../components/lists/Section";
 import { useServices } from "../../hooks/useServices";
 import { useSyncServices } from "../../hooks/useSync";
@@ -39,9 +39,11 @@ export function ForgotPasscode({ onVerified, onBack }: ForgotPasscodeProps) {
     <>
       <HeaderBar leading={<BackButton onPress={onBack} />} />
       <ScrollContent isNarrow>
-        <DetailHeading
+        <StatusHeading
+          icon="lock-reset"
+          tone="class"
           title={t("lock.forgot")}
-          subtitle={t(hasNoMethod ? "lock.noResetMethod" : "lock.resetMessage")}
+          message={t(hasNoMethod ? "lock.noResetMethod" : "lock.resetMessage")}
         />
         {methods?.hasDeviceLock && (
           <Button

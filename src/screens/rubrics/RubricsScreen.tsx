@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { IconButton } from "../../components/buttons/IconButton";
+import { AddButton } from "../../components/buttons/AddButton";
 import { DetailScreen } from "../../components/layout/DetailScreen";
 import { CardList } from "../../components/lists/CardList";
 import { EmptyState } from "../../components/states/EmptyState";
@@ -19,9 +19,7 @@ export function RubricsScreen({ navigation }: ScreenProps<"Rubrics">) {
     <DetailScreen
       isNarrow
       title={t("more.rubrics")}
-      actions={
-        <IconButton icon="add" iconSize={26} label={t("common.add")} onPress={createRubric} />
-      }
+      actions={<AddButton variant="plain" onPress={createRubric} />}
     >
       <QueryContent query={query}>
         {({ rubrics, starters }) => (

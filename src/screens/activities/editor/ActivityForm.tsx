@@ -124,7 +124,13 @@ export function ActivityForm({
           label={t("common.duration")}
           unit={t("common.minuteUnit")}
         />
-        <TextField control={control} name="room" icon="meeting-room" label={t("common.room")} />
+        <TextField
+          control={control}
+          name="room"
+          icon="meeting-room"
+          label={t("common.room")}
+          placeholder={t("common.notSet")}
+        />
       </CardList>
       {target && <FormScheduleWarnings control={control} isNew={!original} />}
       <PlanFields />

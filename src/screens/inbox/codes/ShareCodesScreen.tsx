@@ -45,7 +45,7 @@ export function ShareCodesScreen({ navigation }: ScreenProps<"ShareCodes">) {
     <DetailScreen
       title={t("settings.shareCodes")}
       isScrollable={!hasCodes}
-      actions={hasCodes && <AddButton onPress={openSheet} />}
+      actions={hasCodes && <AddButton variant="plain" onPress={openSheet} />}
     >
       <QueryContent query={query}>
         {(holders) =>

@@ -49,12 +49,14 @@ export function TutoringSessionFormScreen({ route }: ScreenProps<"TutoringSessio
           control={control}
           name="start"
           mode="datetime"
+          icon="event"
           label={t("students.tutoring.start")}
         />
         <NumberField
           control={control}
           name="durationMin"
           isInteger
+          icon="timelapse"
           label={t("common.duration")}
           unit={t("common.minuteUnit")}
         />
