@@ -1,4 +1,4 @@
-import { Mutex } from "async-mutex";
+import { Semaphore } from "async-mutex";
 
 import type { SqlConnection, SqlReader } from "../interfaces/SqlConnection";
 import { ENTITY_TYPES } from "../models/entities";
@@ -12,6 +12,8 @@ export const CHANGE_TOPICS = [
 ] as const;
 export type ChangeTopic = (typeof CHANGE_TOPICS)[number];
 
+const MAX_CONCURRENT_READS = 8;
+
 export type ChangeListener = (topics: ReadonlySet<ChangeTopic>) => void;
 
 export interface Transaction extends SqlConnection {
@@ -20,18 +22,19 @@ export interface Transaction extends SqlConnection {
 }
 
 /**
- * Serializes access to the SQLite connection and reports committed changes. Calling `read` or
- * `write` from inside an operation deadlocks: pass the reader or transaction down instead.
+ * Gives the SQLite connection to several reads or to one write, in order of arrival, and reports
+ * committed changes. Calling `read` or `write` from inside an operation can deadlock: pass the
+ * reader or transaction down instead.
  */
 export class Notebook {
-  private readonly mutex = new Mutex();
+  private readonly semaphore = new Semaphore(MAX_CONCURRENT_READS);
   private readonly listeners = new Set<ChangeListener>();
 
   constructor(private readonly connection: SqlConnection) {}
 
   /** No write runs between the queries of one `operation`. */
   read<Result>(operation: (reader: SqlReader) => Promise<Result>): Promise<Result> {
-    return this.mutex.runExclusive(() => operation(this.connection));
+    return this.semaphore.runExclusive(() => operation(this.connection));
   }
 
   /** Runs `operation` in one transaction, which rolls back if it throws. */
@@ -45,7 +48,7 @@ export class Notebook {
       markChanged: (topic) => topics.add(topic),
     };
 
-    const result = await this.mutex.runExclusive(async () => {
+    const runTransaction = async () => {
       await connection.execute("BEGIN IMMEDIATE");
       try {
         const operationResult = await operation(transaction);
@@ -56,6 +59,9 @@ export class Notebook {
         await connection.execute("ROLLBACK").catch(() => undefined);
         throw error;
       }
+    };
+    const result = await this.semaphore.runExclusive(runTransaction, {
+      weight: MAX_CONCURRENT_READS,
     });
 
     if (topics.size > 0) this.listeners.forEach((listener) => listener(topics));

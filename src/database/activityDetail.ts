@@ -1,4 +1,4 @@
-import { union } from "es-toolkit";
+import { difference } from "es-toolkit";
 
 import type { SqlReader } from "../interfaces/SqlConnection";
 import type { Activity } from "../models/activity";
@@ -36,13 +36,18 @@ export async function selectActivityDetail(
   const item = await selectAgendaItem(reader, query);
   if (!item) return null;
   const { activity } = item;
-  const participations = await selectRecords(reader, "participation", { activityId: activity.id });
+  const [participations, members, rubric, lastClass] = await Promise.all([
+    selectRecords(reader, "participation", { activityId: activity.id }),
+    activity.status === "completed" ? [] : selectMembers(reader, activity),
+    selectActivityRubric(reader, activity),
+    selectLastClass(reader, { ...activity, before: activity.start }),
+  ]);
   return {
     item,
-    participants: await selectParticipants(reader, activity, participations),
-    rubric: await selectActivityRubric(reader, activity),
+    participants: await selectParticipants(reader, activity, members, participations),
+    rubric,
     isGraded: isActivityGraded(activity, participations),
-    lastClass: await selectLastClass(reader, { ...activity, before: activity.start }),
+    lastClass,
   };
 }
 
@@ -87,18 +92,19 @@ export async function selectLastClass(
 async function selectParticipants(
   reader: SqlReader,
   activity: Activity,
+  members: Student[],
   participations: Participation[],
 ): Promise<Participant[]> {
   const isCompleted = activity.status === "completed";
-  const memberIds = isCompleted ? [] : (await selectMembers(reader, activity)).map(({ id }) => id);
+  const memberIds = members.map(({ id }) => id);
   const enteredParticipations = new Map(
     participations
       .filter((participation) => isCompleted || !isParticipationUntouched(participation))
       .map((participation) => [participation.studentId, participation]),
   );
   // The cache compares by index: with a stable order a write leaves the other participants as they are.
-  const studentIds = union(memberIds, [...enteredParticipations.keys()].sort());
-  const students = await selectRecordsByIds(reader, "student", studentIds);
+  const otherIds = difference([...enteredParticipations.keys()].sort(), memberIds);
+  const students = [...members, ...(await selectRecordsByIds(reader, "student", otherIds))];
   return students.map((student) => ({
     student,
     participation: enteredParticipations.get(student.id) ?? null,

@@ -75,10 +75,11 @@ export async function completeActivity(
   if (activity.status === "completed") return;
   if (activity.status === "cancelled") throw new ActivityStatusError("complete", activity);
 
-  const memberIds = new Set((await selectMembers(transaction, activity)).map(({ id }) => id));
-  const participations = await selectRecords(transaction, "participation", {
-    activityId: activity.id,
-  });
+  const [members, participations] = await Promise.all([
+    selectMembers(transaction, activity),
+    selectRecords(transaction, "participation", { activityId: activity.id }),
+  ]);
+  const memberIds = new Set(members.map(({ id }) => id));
   const obsoleteParticipations = participations.filter(
     (participation) =>
       !memberIds.has(participation.studentId) && isParticipationUntouched(participation),

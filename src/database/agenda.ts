@@ -28,17 +28,19 @@ export interface AgendaItemQuery {
 
 /** Returns the stored activities, cancelled ones included, and the free occurrences, by start. */
 export async function selectAgenda(reader: SqlReader, query: AgendaQuery): Promise<AgendaItem[]> {
-  const course = await selectRecord(reader, "course", query.courseId);
+  const [course, targets, activities] = await Promise.all([
+    selectRecord(reader, "course", query.courseId),
+    query.targetIds
+      ? selectTargets(reader, query.targetIds)
+      : selectTimetableTargets(reader, query.courseId, listWeekdays(query)),
+    selectActivities(reader, query),
+  ]);
   if (!course) return [];
-  const targets = query.targetIds
-    ? await selectTargets(reader, query.targetIds)
-    : await selectTimetableTargets(reader, course.id, listWeekdays(query));
 
-  const occurrences = await omitReplacedOccurrences(
-    reader,
-    listOccurrences(course, targets, query),
-  );
-  const storedItems = await attachTargets(reader, await selectActivities(reader, query), targets);
+  const [occurrences, storedItems] = await Promise.all([
+    omitReplacedOccurrences(reader, listOccurrences(course, targets, query)),
+    attachTargets(reader, activities, targets),
+  ]);
   return sortBy(
     [...storedItems.filter((item) => !isClassAfterWithdrawal(item)), ...occurrences],
     [(item) => item.activity.start, (item) => item.activity.id],

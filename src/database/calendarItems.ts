@@ -26,8 +26,10 @@ export async function selectCalendarItems(
   reader: SqlReader,
   query: CalendarQuery,
 ): Promise<CalendarItem[]> {
-  const assessments = await selectAssessmentItems(reader, query);
-  const agendaItems = await selectAgenda(reader, query);
+  const [assessments, agendaItems] = await Promise.all([
+    selectAssessmentItems(reader, query),
+    selectAgenda(reader, query),
+  ]);
   const items = [...assessments, ...agendaItems.map(toActivityItem)];
   const matchingItems = items.filter((item) => !query.type || getItemType(item) === query.type);
   return sortBy(matchingItems, ["date"]);

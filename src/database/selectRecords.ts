@@ -49,6 +49,7 @@ export async function selectRecordsByIds<Type extends EntityType>(
   type: Type,
   ids: string[],
 ): Promise<Entity<Type>[]> {
+  if (ids.length === 0) return [];
   // CROSS JOIN fixes the join order, so each id is one primary key lookup.
   const rows = await reader.query<{ data: string }>(
     `SELECT record.data FROM json_each(?) AS requested

@@ -15,15 +15,9 @@ export async function selectTimetableTargets(
     WHERE slot.value ->> 'weekday' IN (SELECT value FROM json_each(?))
   )`;
   const weekdayList = JSON.stringify(weekdays);
-  const students = await selectRecordsWhere(reader, "student", clause, [
-    courseId,
-    "$.classSlots",
-    weekdayList,
-  ]);
-  const groups = await selectRecordsWhere(reader, "group", clause, [
-    courseId,
-    "$.slots",
-    weekdayList,
+  const [students, groups] = await Promise.all([
+    selectRecordsWhere(reader, "student", clause, [courseId, "$.classSlots", weekdayList]),
+    selectRecordsWhere(reader, "group", clause, [courseId, "$.slots", weekdayList]),
   ]);
   return buildTargets(reader, students, groups);
 }
@@ -43,12 +37,11 @@ export function selectStudentGroups(
 
 /** `ids` may mix student and group ids. Missing and deleted records are skipped. */
 export async function selectTargets(reader: SqlReader, ids: string[]): Promise<Target[]> {
-  if (ids.length === 0) return [];
-  return buildTargets(
-    reader,
-    await selectRecordsByIds(reader, "student", ids),
-    await selectRecordsByIds(reader, "group", ids),
-  );
+  const [students, groups] = await Promise.all([
+    selectRecordsByIds(reader, "student", ids),
+    selectRecordsByIds(reader, "group", ids),
+  ]);
+  return buildTargets(reader, students, groups);
 }
 
 async function buildTargets(

@@ -22,9 +22,11 @@ export async function writeChanges(
   changes: RecordChange[],
 ): Promise<void> {
   const ids = changes.map((change) => change.id);
-  const versions = await selectVersions(transaction, ids);
-  const queueEntries = await selectQueueEntries(transaction, ids);
-  const courses = await selectRecords(transaction, "course");
+  const [versions, queueEntries, courses] = await Promise.all([
+    selectVersions(transaction, ids),
+    selectQueueEntries(transaction, ids),
+    selectRecords(transaction, "course"),
+  ]);
   const changedVersions = new Map<string, RecordVersion>();
   const changedEntries = new Map<string, QueueEntry>();
   const conflicts: Conflict[] = [];

@@ -4,7 +4,7 @@ export interface SqlReader {
   query<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
 }
 
-/** One SQLite connection. Calls must not overlap; `Notebook` serializes them. */
+/** One SQLite connection. Queries may overlap; `Notebook` keeps them out of other transactions. */
 export interface SqlConnection extends SqlReader {
   /** Runs one statement that returns no rows. */
   run(sql: string, parameters?: SqlValue[]): Promise<void>;

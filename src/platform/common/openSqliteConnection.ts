@@ -1,4 +1,3 @@
-import { Mutex } from "async-mutex";
 import { openDatabaseAsync, type SQLiteStatement } from "expo-sqlite";
 
 import type { SqlConnection, SqlValue } from "../../interfaces/SqlConnection";
@@ -7,28 +6,27 @@ const DATABASE_NAME = "ledgerline.db";
 
 export async function openSqliteConnection(): Promise<SqlConnection> {
   const database = await openDatabaseAsync(DATABASE_NAME);
+  // A browser has no shared memory for the WAL index, so it gets WAL only under an exclusive lock.
+  await database.execAsync("PRAGMA locking_mode = EXCLUSIVE");
   // Preparing and finalizing are two round trips to SQLite's thread. Values are always parameters,
   // so the number of distinct statements is bounded.
-  const statementsBySql = new Map<string, SQLiteStatement>();
-  // A statement has one cursor, which concurrent queries would share.
-  const mutex = new Mutex();
+  const idleStatementsBySql = new Map<string, SQLiteStatement[]>();
 
-  async function executeStatement<Row>(sql: string, parameters: SqlValue[]) {
-    const statement = statementsBySql.get(sql) ?? (await database.prepareAsync(sql));
-    statementsBySql.set(sql, statement);
+  async function query<Row>(sql: string, parameters: SqlValue[] = []) {
+    const idleStatements = idleStatementsBySql.get(sql) ?? [];
+    idleStatementsBySql.set(sql, idleStatements);
+    // A statement has one cursor, so each concurrent query needs its own.
+    const statement = idleStatements.pop() ?? (await database.prepareAsync(sql));
     try {
       const result = await statement.executeAsync<Row>(parameters);
-      return await result.getAllAsync();
+      const rows = await result.getAllAsync();
+      idleStatements.push(statement);
+      return rows;
     } catch (error) {
-      statementsBySql.delete(sql);
       // Finalizing a failed statement rejects too, and in a browser without SQLite's message.
       await statement.finalizeAsync().catch(() => undefined);
       throw error;
     }
-  }
-
-  function query<Row>(sql: string, parameters: SqlValue[] = []) {
-    return mutex.runExclusive(() => executeStatement<Row>(sql, parameters));
   }
 
   return {
