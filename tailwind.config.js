@@ -14,6 +14,8 @@ module.exports = {
     files: ["./src/**/*.{ts,tsx}"],
   },
   presets: [require("nativewind/preset")],
+  // Otherwise a browser resolves about 50 custom properties for every element.
+  experimental: { optimizeUniversalDefaults: true },
   darkMode: "class",
   // Each weight is its own font file, so `font-semibold` selects a family.
   corePlugins: { fontWeight: false },

@@ -1,4 +1,9 @@
-import { createTestNotebook } from "../../test/support/createTestNotebook";
+import { applyTestChanges, createTestNotebook } from "../../test/support/createTestNotebook";
+import { buildTestStudent } from "../../test/support/recordBuilders";
+import type { SqlReader } from "../interfaces/SqlConnection";
+import { createRecord } from "../models/recordChange";
+import { selectRecords } from "./selectRecords";
+import { writeChanges } from "./writeChanges";
 
 function createDeferred() {
   let resolve!: () => void;
@@ -31,4 +36,51 @@ test("a write runs after the reads before it and before the reads after it", asy
   await Promise.all(operations);
 
   expect(events).toEqual(["first read", "write", "second read"]);
+});
+
+describe("a cached result", () => {
+  const countStudents = (reader: SqlReader) =>
+    reader.cacheResult("studentCount", ["student"], async () => ({
+      count: (await selectRecords(reader, "student")).length,
+    }));
+  const addStudent = () => createRecord("student", buildTestStudent());
+
+  test("outlasts a write to another topic", async () => {
+    const notebook = await createTestNotebook();
+    const firstResult = await notebook.read(countStudents);
+
+    await notebook.write(async (transaction) => transaction.markChanged("activity"));
+
+    expect(await notebook.read(countStudents)).toBe(firstResult);
+  });
+
+  test("is selected again after a write to its topic", async () => {
+    const notebook = await createTestNotebook();
+    await notebook.read(countStudents);
+
+    await applyTestChanges(notebook, addStudent());
+
+    expect(await notebook.read(countStudents)).toEqual({ count: 1 });
+  });
+
+  test("does not hide a transaction's own changes", async () => {
+    const notebook = await createTestNotebook();
+    await notebook.read(countStudents);
+
+    const result = await notebook.write(async (transaction) => {
+      await writeChanges(transaction, [addStudent()]);
+      return countStudents(transaction);
+    });
+
+    expect(result).toEqual({ count: 1 });
+  });
+
+  test("is not kept when its select fails", async () => {
+    const notebook = await createTestNotebook();
+    const selectWithError = (reader: SqlReader) =>
+      reader.cacheResult("studentCount", ["student"], () => reader.query("SELECT missing_column"));
+    await expect(notebook.read(selectWithError)).rejects.toThrow("missing_column");
+
+    expect(await notebook.read(countStudents)).toEqual({ count: 0 });
+  });
 });

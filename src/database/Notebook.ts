@@ -2,6 +2,7 @@ import { Semaphore } from "async-mutex";
 
 import type { SqlConnection, SqlReader } from "../interfaces/SqlConnection";
 import { ENTITY_TYPES } from "../models/entities";
+import { ResultCache } from "./ResultCache";
 
 /** What a query can depend on: an entity type, or data that stays on this device. */
 export const CHANGE_TOPICS = [
@@ -16,7 +17,7 @@ const MAX_CONCURRENT_READS = 8;
 
 export type ChangeListener = (topics: ReadonlySet<ChangeTopic>) => void;
 
-export interface Transaction extends SqlConnection {
+export interface Transaction extends SqlConnection, SqlReader {
   /** Listeners receive `topic` once the transaction has committed. */
   markChanged(topic: ChangeTopic): void;
 }
@@ -28,13 +29,18 @@ export interface Transaction extends SqlConnection {
  */
 export class Notebook {
   private readonly semaphore = new Semaphore(MAX_CONCURRENT_READS);
+  private readonly cache = new ResultCache();
   private readonly listeners = new Set<ChangeListener>();
 
   constructor(private readonly connection: SqlConnection) {}
 
   /** No write runs between the queries of one `operation`. */
   read<Result>(operation: (reader: SqlReader) => Promise<Result>): Promise<Result> {
-    return this.semaphore.runExclusive(() => operation(this.connection));
+    const reader: SqlReader = {
+      query: (sql, parameters) => this.connection.query(sql, parameters),
+      cacheResult: (key, topics, select) => this.cache.getResult(key, topics, select),
+    };
+    return this.semaphore.runExclusive(() => operation(reader));
   }
 
   /** Runs `operation` in one transaction, which rolls back if it throws. */
@@ -45,6 +51,8 @@ export class Notebook {
       query: (sql, parameters) => connection.query(sql, parameters),
       run: (sql, parameters) => connection.run(sql, parameters),
       execute: (sql) => connection.execute(sql),
+      // A transaction must see its own changes, and may yet roll them back.
+      cacheResult: (_key, _topics, select) => select(),
       markChanged: (topic) => topics.add(topic),
     };
 
@@ -53,6 +61,7 @@ export class Notebook {
       try {
         const operationResult = await operation(transaction);
         await connection.execute("COMMIT");
+        this.cache.invalidateTopics(topics);
         return operationResult;
       } catch (error) {
         // After a full disk SQLite has already rolled back, and ROLLBACK's error would hide the cause.

@@ -10,9 +10,19 @@ export type { SubjectAssessment };
 
 export const ASSESSMENT_TOPICS = ["subjectRecord", "student"] as const;
 
-export async function selectSubjectAssessments(
+type AssessmentQuery = DateRange & { courseId: string };
+
+export function selectSubjectAssessments(
   reader: SqlReader,
-  query: DateRange & { courseId: string },
+  query: AssessmentQuery,
+): Promise<SubjectAssessment[]> {
+  const key = `assessments/${query.courseId}/${query.startDate}/${query.endDate}`;
+  return reader.cacheResult(key, ASSESSMENT_TOPICS, () => scanAssessments(reader, query));
+}
+
+async function scanAssessments(
+  reader: SqlReader,
+  query: AssessmentQuery,
 ): Promise<SubjectAssessment[]> {
   const subjectRecords = await selectRecordsWhere(
     reader,

@@ -5,7 +5,7 @@ import type { Target } from "../models/target";
 import { selectRecordsByIds, selectRecordsWhere } from "./selectRecords";
 
 /** Returns the students and groups that have a slot on one of `weekdays`. */
-export async function selectTimetableTargets(
+export function selectTimetableTargets(
   reader: SqlReader,
   courseId: string,
   weekdays = [1, 2, 3, 4, 5, 6, 7],
@@ -14,12 +14,18 @@ export async function selectTimetableTargets(
     SELECT 1 FROM json_each(data, ?) AS slot
     WHERE slot.value ->> 'weekday' IN (SELECT value FROM json_each(?))
   )`;
-  const weekdayList = JSON.stringify(weekdays);
-  const [students, groups] = await Promise.all([
-    selectRecordsWhere(reader, "student", clause, [courseId, "$.classSlots", weekdayList]),
-    selectRecordsWhere(reader, "group", clause, [courseId, "$.slots", weekdayList]),
-  ]);
-  return buildTargets(reader, students, groups);
+  const weekdayList = JSON.stringify([...weekdays].sort());
+  return reader.cacheResult(
+    `timetable/${courseId}/${weekdayList}`,
+    ["student", "group"],
+    async () => {
+      const [students, groups] = await Promise.all([
+        selectRecordsWhere(reader, "student", clause, [courseId, "$.classSlots", weekdayList]),
+        selectRecordsWhere(reader, "group", clause, [courseId, "$.slots", weekdayList]),
+      ]);
+      return buildTargets(reader, students, groups);
+    },
+  );
 }
 
 export function selectStudentGroups(

@@ -5,6 +5,8 @@ export interface Device {
   copyText(text: string): Promise<void>;
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake(): () => void;
+  /** Resolves when work that nobody waits for can start. */
+  waitForIdle(): Promise<void>;
   /** Opens an http, https, mailto, tel or sms URL. Resolves to false when nothing can open it. */
   openUrl(url: string): Promise<boolean>;
   /** Opens the app's page in the system settings. Null in a browser. */

@@ -2,8 +2,7 @@ import { createStackNavigator } from "@react-navigation/stack";
 import type { ComponentType } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
-import { DetailScreen } from "../components/layout/DetailScreen";
-import { QueryContent } from "../components/states/QueryContent";
+import { PendingScreen } from "../components/layout/PendingScreen";
 import type { ScreenProps } from "../interfaces/ScreenProps";
 import { CourseProvider } from "../provider/CourseProvider";
 import { CourseOverviewScreen } from "../screens/archive/CourseOverviewScreen";
@@ -20,13 +19,7 @@ export function ArchivedCourseNavigator({ route }: ScreenProps<"ArchivedCourse">
   const query = useGetCourseByIdQuery(route.params.courseId);
   const course = query.currentData;
 
-  if (!course?.archived) {
-    return (
-      <DetailScreen>
-        <QueryContent query={{ ...query, data: course && null }}>{() => null}</QueryContent>
-      </DetailScreen>
-    );
-  }
+  if (!course?.archived) return <PendingScreen query={{ ...query, data: course && null }} />;
   return (
     <CourseProvider course={course}>
       <Stack.Navigator

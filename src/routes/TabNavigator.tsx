@@ -14,7 +14,8 @@ import { StudentsScreen } from "../screens/students/StudentsScreen";
 import { RouteContent } from "./RouteContent";
 import { ScreenVisibility } from "./ScreenVisibility";
 import { TabBar } from "./TabBar";
-import type { TabName } from "./tabs";
+import { type TabName, TABS } from "./tabs";
+import { usePreloadedTabCount } from "./usePreloadedTabCount";
 
 export type TabParamList = Record<TabName, undefined>;
 
@@ -24,6 +25,7 @@ export function TabNavigator() {
   const { isWide } = useWindowLayout();
   const isDesktop = useServices().appInfo.formFactor === "desktop";
   const language = useLanguage();
+  const preloadedTabs = TABS.slice(0, usePreloadedTabCount());
   useReminderTaps();
   useRevokedCalendarToast();
 
@@ -32,7 +34,10 @@ export function TabNavigator() {
       // A browser's Back button retraces every step; Android's returns to the first tab.
       backBehavior={isDesktop ? "fullHistory" : "firstRoute"}
       tabBar={(tabBarProps) => !isWide && <TabBar {...tabBarProps} />}
-      screenOptions={{ headerShown: false }}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        lazy: !preloadedTabs.some(({ name }) => name === route.name),
+      })}
       screenLayout={({ route, children }) => (
         <ScreenVisibility routeKey={route.key}>
           {/* A new language remounts the tabs, whose memoized texts would otherwise stay. */}

@@ -25,7 +25,7 @@ import {
 import { selectPlanningContext } from "../database/planningContext";
 import { defineMutation, defineQuery, notebookApi } from "./notebookApi";
 
-const activityApi = notebookApi.injectEndpoints({
+export const activityApi = notebookApi.injectEndpoints({
   endpoints: (build) => ({
     getActivityDetail: build.query(defineQuery(selectActivityDetail, ACTIVITY_DETAIL_TOPICS)),
     getActivityEntries: build.query(defineQuery(selectActivityEntries, ACTIVITY_ENTRY_TOPICS)),
@@ -49,7 +49,6 @@ const activityApi = notebookApi.injectEndpoints({
 
 export const {
   useGetActivityDetailQuery,
-  useGetActivityEntriesQuery,
   useGetTargetActivitiesQuery,
   useGetLastClassQuery,
   useGetPlanningContextQuery,

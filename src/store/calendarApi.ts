@@ -8,5 +8,3 @@ export const calendarApi = notebookApi.injectEndpoints({
     getTypesByDate: build.query(defineQuery(selectTypesByDate, CALENDAR_TOPICS)),
   }),
 });
-
-export const { useGetCalendarItemsQuery, useGetTypesByDateQuery } = calendarApi;

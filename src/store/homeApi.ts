@@ -7,7 +7,7 @@ import {
 } from "../database/homeAgenda";
 import { defineQuery, notebookApi } from "./notebookApi";
 
-const homeApi = notebookApi.injectEndpoints({
+export const homeApi = notebookApi.injectEndpoints({
   endpoints: (build) => ({
     getUncompletedItems: build.query(defineQuery(selectUncompletedItems, AGENDA_TOPICS)),
     getUpcomingAssessments: build.query(
@@ -16,6 +16,3 @@ const homeApi = notebookApi.injectEndpoints({
     getNextItem: build.query(defineQuery(selectNextItem, AGENDA_TOPICS)),
   }),
 });
-
-export const { useGetUncompletedItemsQuery, useGetUpcomingAssessmentsQuery, useGetNextItemQuery } =
-  homeApi;

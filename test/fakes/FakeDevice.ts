@@ -8,6 +8,7 @@ export class FakeDevice implements Device {
   wakeLockCount = 0;
   settingsOpenCount = 0;
   hasPrivacyCover = false;
+  private readonly idleListeners: (() => void)[] = [];
 
   playHaptic = (type: HapticType) => {
     this.haptics.push(type);
@@ -23,6 +24,13 @@ export class FakeDevice implements Device {
       this.wakeLockCount -= 1;
     };
   };
+
+  /** Resolves only at `becomeIdle`. */
+  waitForIdle = () => new Promise<void>((resolve) => this.idleListeners.push(resolve));
+
+  becomeIdle() {
+    this.idleListeners.splice(0).forEach((listener) => listener());
+  }
 
   openUrl = async (url: string) => {
     if (this.canOpenUrls) this.openedUrls.push(url);

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from "react";
 
-import { QueryContent } from "../states/QueryContent";
-import { DetailScreen } from "./DetailScreen";
+import { PendingScreen } from "./PendingScreen";
 
 interface FormLoaderProps<Data> {
   /** Skip the query for a new record. */
@@ -15,9 +14,5 @@ export function FormLoader<Data>({ query, children }: FormLoaderProps<Data>) {
   const [original, setOriginal] = useState(query.data ?? null);
   if (original === null && query.data) setOriginal(query.data);
   if (original !== null || query.isUninitialized) return children(original);
-  return (
-    <DetailScreen>
-      <QueryContent query={query}>{() => null}</QueryContent>
-    </DetailScreen>
-  );
+  return <PendingScreen query={query} />;
 }

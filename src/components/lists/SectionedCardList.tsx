@@ -39,6 +39,8 @@ interface SectionedCardListProps<Item> {
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 16 };
 // FlashList's default on phones. Its default in a browser doubles the rows outside the viewport.
 const DRAW_DISTANCE = 250;
+// Each batch costs a layout pass, and the default of 2 rows needs five to fill a phone.
+const FIRST_DRAW = { initialDrawBatchSize: 10 };
 // After a search or a sort the list must not follow the row that was on top.
 const UNANCHORED_SCROLLING = { disabled: true };
 
@@ -103,6 +105,7 @@ export function SectionedCardList<Item>({
         tabIndex={tabIndex}
         data={entries}
         drawDistance={DRAW_DISTANCE}
+        overrideProps={FIRST_DRAW}
         refreshControl={refreshControl}
         renderItem={renderEntry}
         keyExtractor={(entry) => entry.key}

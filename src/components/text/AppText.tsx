@@ -57,21 +57,25 @@ export interface AppTextProps extends TextProps {
 /** Use `className` for layout only; size, weight and colour have their own props. */
 export function AppText({
   variant = "body",
-  color = variant === "caption" || variant === "subtitle" ? "textMuted" : "text",
-  weight = VARIANTS[variant].weight,
+  color,
+  weight,
   isTabular = false,
   className,
   style,
   ...textProps
 }: AppTextProps) {
+  // React Compiler skips a component whose default parameters are computed.
+  const textColor =
+    color ?? (variant === "caption" || variant === "subtitle" ? "textMuted" : "text");
+  const textWeight = weight ?? VARIANTS[variant].weight;
   return (
     <Text
       // Display type is already large; at 200% one German word would exceed the screen width.
-      maxFontSizeMultiplier={weight === "display" ? 1.4 : 2}
+      maxFontSizeMultiplier={textWeight === "display" ? 1.4 : 2}
       className={clsx(
         VARIANTS[variant].size,
-        WEIGHT_CLASS_NAMES[weight],
-        COLOR_CLASS_NAMES[color],
+        WEIGHT_CLASS_NAMES[textWeight],
+        COLOR_CLASS_NAMES[textColor],
         className,
       )}
       style={isTabular ? [TABULAR_STYLE, style] : style}

@@ -2,6 +2,9 @@ import { setStringAsync } from "expo-clipboard";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { v4 as createUuid } from "uuid";
 
+/** Lets the queries of the previous task return and render. */
+export const IDLE_DELAY_MS = 400;
+
 const ALLOWED_URL_SCHEME = /^(https?|mailto|tel|sms):/i;
 
 export async function copyText(text: string): Promise<void> {

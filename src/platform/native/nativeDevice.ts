@@ -1,10 +1,11 @@
+import { delay } from "es-toolkit";
 import * as Haptics from "expo-haptics";
 import { openSettings, openURL } from "expo-linking";
 import * as ScreenCapture from "expo-screen-capture";
 import { Platform } from "react-native";
 
 import type { Device, HapticType } from "../../interfaces/Device";
-import { copyText, keepScreenAwake, openAllowedUrl } from "../common/deviceActions";
+import { copyText, IDLE_DELAY_MS, keepScreenAwake, openAllowedUrl } from "../common/deviceActions";
 
 const MAX_BLUR_INTENSITY = 1;
 
@@ -27,11 +28,17 @@ function setPrivacyCover(isEnabled: boolean): Promise<void> {
     : ScreenCapture.allowScreenCaptureAsync();
 }
 
+async function waitForIdle(): Promise<void> {
+  await delay(IDLE_DELAY_MS);
+  await new Promise((resolve) => requestIdleCallback(resolve));
+}
+
 export const nativeDevice: Device = {
   // A device without a vibration motor may reject.
   playHaptic: (type) => void PLAY_BY_HAPTIC_TYPE[type]().catch(() => undefined),
   copyText,
   keepScreenAwake,
+  waitForIdle,
   openUrl: (url) => openAllowedUrl(url, openURL),
   openSystemSettings: openSettings,
   setPrivacyCover,

@@ -5,9 +5,10 @@ import { SectionedCardList } from "../../components/lists/SectionedCardList";
 import { EmptyState } from "../../components/states/EmptyState";
 import { QueryContent } from "../../components/states/QueryContent";
 import { useCourse } from "../../hooks/useCourse";
+import { useFocusedQuery } from "../../hooks/useFocusedQuery";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useToday } from "../../hooks/useNow";
-import { useGetCalendarItemsQuery } from "../../store/calendarApi";
+import { calendarApi } from "../../store/calendarApi";
 import { DayEntryRow } from "./DayEntryRow";
 import { buildDaySections, getDayEntryKey } from "./daySections";
 import { useCalendarNavigation } from "./useCalendarNavigation";
@@ -27,7 +28,10 @@ export function AgendaView({ scope, date, onShowNext }: AgendaViewProps) {
   const today = useToday();
   const { planActivityOn } = useCalendarNavigation();
   const periodQuery = usePeriodQuery("agenda", date, scope);
-  const { currentData, isError, refetch } = useGetCalendarItemsQuery(periodQuery);
+  const { currentData, isError, refetch } = useFocusedQuery(
+    calendarApi.endpoints.getCalendarItems,
+    periodQuery,
+  );
   const isFiltered = scope.type !== undefined || scope.targetIds !== undefined;
 
   return (

@@ -8,9 +8,10 @@ import { SectionedCardList } from "../../components/lists/SectionedCardList";
 import { SectionHeader } from "../../components/lists/SectionHeader";
 import { ErrorState } from "../../components/states/ErrorState";
 import { useCourse } from "../../hooks/useCourse";
+import { useFocusedQuery } from "../../hooks/useFocusedQuery";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useToday } from "../../hooks/useNow";
-import { useGetCalendarItemsQuery, useGetTypesByDateQuery } from "../../store/calendarApi";
+import { calendarApi } from "../../store/calendarApi";
 import { DayEntryRow } from "./DayEntryRow";
 import { buildDaySections, getDayEntryKey } from "./daySections";
 import { useCalendarNavigation } from "./useCalendarNavigation";
@@ -30,9 +31,12 @@ export function MonthView({ scope, date, onSelectDate }: MonthViewProps) {
   const today = useToday();
   const { planActivityOn } = useCalendarNavigation();
   const periodQuery = usePeriodQuery("month", date, scope);
-  const monthResult = useGetTypesByDateQuery(periodQuery);
+  const monthResult = useFocusedQuery(calendarApi.endpoints.getTypesByDate, periodQuery);
   const dayRange = { startDate: date, endDate: date };
-  const dayResult = useGetCalendarItemsQuery({ ...scope, ...dayRange });
+  const dayResult = useFocusedQuery(calendarApi.endpoints.getCalendarItems, {
+    ...scope,
+    ...dayRange,
+  });
 
   const failedResult = [monthResult, dayResult].find((result) => result.isError);
   if (failedResult) return <ErrorState onRetry={failedResult.refetch} />;

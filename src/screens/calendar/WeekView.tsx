@@ -1,13 +1,11 @@
-import { useIsFocused } from "@react-navigation/native";
-
 import { buildWeekDays, isEmptyWeekendDay } from "../../components/calendar/weekDays";
 import { WeekGrid } from "../../components/calendar/WeekGrid";
 import { QueryContent } from "../../components/states/QueryContent";
 import { useCourse } from "../../hooks/useCourse";
+import { useFocusedQuery } from "../../hooks/useFocusedQuery";
 import { useToday } from "../../hooks/useNow";
 import { useWindowLayout } from "../../hooks/useWindowLayout";
-import { useGetCalendarItemsQuery } from "../../store/calendarApi";
-import { useLatestData } from "../home/useLatestData";
+import { calendarApi } from "../../store/calendarApi";
 import { useCalendarNavigation } from "./useCalendarNavigation";
 import { type CalendarScope, usePeriodQuery } from "./usePeriodQuery";
 
@@ -23,12 +21,10 @@ export function WeekView({ scope, date, onOpenDay }: WeekViewProps) {
   const { isWide } = useWindowLayout();
   const { openItem, planActivity } = useCalendarNavigation();
   const periodQuery = usePeriodQuery("week", date, scope);
-  // Otherwise every Complete on Home would also load and render the covered week.
-  const query = useGetCalendarItemsQuery(periodQuery, { skip: !useIsFocused() });
-  const data = useLatestData(query);
+  const query = useFocusedQuery(calendarApi.endpoints.getCalendarItems, periodQuery);
 
   return (
-    <QueryContent query={{ ...query, data }}>
+    <QueryContent query={query}>
       {(items) => (
         <WeekGrid
           days={buildWeekDays(course, periodQuery, items).filter(

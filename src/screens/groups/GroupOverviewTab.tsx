@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import { DeferredContent } from "../../components/layout/DeferredContent";
 import { DeleteAction } from "../../components/lists/DeleteAction";
 import { useCourse } from "../../hooks/useCourse";
 import { useCourseDate } from "../../hooks/useCourseDate";
@@ -37,13 +38,15 @@ export function GroupOverviewTab({ group }: { group: Group }) {
         getEntryAction={() => (course.archived ? undefined : editSchedule)}
         onAddSlot={editSchedule}
       />
-      <MembersSection group={group} />
-      <DeleteAction
-        label={t("groups.delete")}
-        confirmationTitle={t("students.deleteTitle", { count: 1, name: group.name })}
-        describeConsequences={describeConsequences}
-        onDelete={() => deleteGroup(group.id).unwrap()}
-      />
+      <DeferredContent>
+        <MembersSection group={group} />
+        <DeleteAction
+          label={t("groups.delete")}
+          confirmationTitle={t("students.deleteTitle", { count: 1, name: group.name })}
+          describeConsequences={describeConsequences}
+          onDelete={() => deleteGroup(group.id).unwrap()}
+        />
+      </DeferredContent>
     </>
   );
 }

@@ -1,14 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-
 import { CardList } from "../../components/lists/CardList";
 import { AppText } from "../../components/text/AppText";
 import { useFormatter } from "../../hooks/useFormatter";
-import { calculateAttendanceRate, type ResultSummary } from "../../models/results";
+import type { ResultSummary } from "../../models/results";
 import type { Student } from "../../models/student";
 import { joinDetails } from "../../translations/joinDetails";
-import { StudentRow } from "../students/StudentRow";
+import { MemberRow } from "./MemberRow";
 
 interface MemberListProps {
   title?: string;
@@ -18,24 +14,7 @@ interface MemberListProps {
 }
 
 export function MemberList({ title, students, summaries }: MemberListProps) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { formatPercent, formatNumber } = useFormatter();
-
-  function renderAttendance(summary: ResultSummary | undefined) {
-    if (!summary) return null;
-    const { attendedCount, participationCount } = summary;
-    return (
-      <View className="items-end gap-px">
-        <AppText weight="semibold" isTabular>
-          {formatPercent(calculateAttendanceRate(summary))}
-        </AppText>
-        <AppText variant="caption" isTabular>
-          {t("groups.attended", { attendedCount, participationCount })}
-        </AppText>
-      </View>
-    );
-  }
+  const { formatNumber } = useFormatter();
 
   return (
     <>
@@ -46,12 +25,7 @@ export function MemberList({ title, students, summaries }: MemberListProps) {
       )}
       <CardList>
         {students.map((student) => (
-          <StudentRow
-            key={student.id}
-            student={student}
-            trailing={renderAttendance(summaries[student.id])}
-            onPress={() => navigation.navigate("StudentDetail", { studentId: student.id })}
-          />
+          <MemberRow key={student.id} student={student} summary={summaries[student.id]} />
         ))}
       </CardList>
     </>

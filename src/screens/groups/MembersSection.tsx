@@ -9,6 +9,7 @@ import { Section } from "../../components/lists/Section";
 import { HintCard } from "../../components/states/HintCard";
 import { useCourse } from "../../hooks/useCourse";
 import { useFormatter } from "../../hooks/useFormatter";
+import { useRowLimit } from "../../hooks/useRowLimit";
 import type { Group } from "../../models/group";
 import { sectionByText } from "../../models/listSections";
 import { useGetResultSummariesQuery } from "../../store/rosterApi";
@@ -27,12 +28,16 @@ export function MembersSection({ group }: { group: Group }) {
   const [sort, setSort] = useState<(typeof MEMBER_SORTS)[number]>("name");
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const students = useSortedStudents(group.studentIds);
+  const rowLimit = useRowLimit(students.length);
   const { data: summaries = {} } = useGetResultSummariesQuery({
     studentIds: group.studentIds,
     groupId: group.id,
   });
 
-  const [members, withdrawnMembers] = partition(students, ({ withdrawnAt }) => !withdrawnAt);
+  const [members, withdrawnMembers] = partition(
+    students.slice(0, rowLimit),
+    ({ withdrawnAt }) => !withdrawnAt,
+  );
   const memberSections =
     sort === "name"
       ? [{ key: "members", title: undefined, items: members }]

@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -8,13 +7,13 @@ import { CardList } from "../../components/lists/CardList";
 import { Section } from "../../components/lists/Section";
 import { AppText } from "../../components/text/AppText";
 import { useCourse } from "../../hooks/useCourse";
+import { useFocusedQuery } from "../../hooks/useFocusedQuery";
 import { useFormatter } from "../../hooks/useFormatter";
 import { findHoliday } from "../../models/course";
 import { getTargetName } from "../../models/target";
-import { useGetNextItemQuery } from "../../store/homeApi";
+import { homeApi } from "../../store/homeApi";
 import { ActivityRow } from "../activities/ActivityRow";
 import { NextStep } from "./NextStep";
-import { useLatestData } from "./useLatestData";
 
 interface FreeTimeCardProps {
   today: string;
@@ -27,9 +26,10 @@ export function FreeTimeCard({ today, hadActivities }: FreeTimeCardProps) {
   const { t } = useTranslation();
   const { formatDate, formatRelativeDateTime } = useFormatter();
   const course = useCourse();
-  const nextItem = useLatestData(
-    useGetNextItemQuery({ courseId: course.id, today }, { skip: !useIsFocused() }),
-  );
+  const nextItem = useFocusedQuery(homeApi.endpoints.getNextItem, {
+    courseId: course.id,
+    today,
+  }).data;
 
   if (hadActivities) {
     return (

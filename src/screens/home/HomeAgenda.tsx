@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -9,11 +8,12 @@ import { Section } from "../../components/lists/Section";
 import { SectionedCardList } from "../../components/lists/SectionedCardList";
 import { AppText } from "../../components/text/AppText";
 import { useCourse } from "../../hooks/useCourse";
+import { useFocusedQuery } from "../../hooks/useFocusedQuery";
 import { useNow } from "../../hooks/useNow";
 import { useWindowLayout } from "../../hooks/useWindowLayout";
 import type { ActivityEntry } from "../../models/activityEntry";
 import { countCompletedItems, findCurrentItem, listOpenItems } from "../../models/homeAgenda";
-import { useGetUncompletedItemsQuery, useGetUpcomingAssessmentsQuery } from "../../store/homeApi";
+import { homeApi } from "../../store/homeApi";
 import { SignInOffer } from "../account/SignInOffer";
 import { SyncNotices } from "../account/SyncNotices";
 import { useUnreadSection } from "../inbox/useUnreadSection";
@@ -26,7 +26,6 @@ import {
   listAssessmentRows,
   listUncompletedRows,
 } from "./homeRows";
-import { useLatestData } from "./useLatestData";
 import { useRetainedItems } from "./useRetainedItems";
 
 const COLLAPSED_ROW_COUNT = 4;
@@ -43,21 +42,22 @@ export function HomeAgenda({ today, todayEntries }: HomeAgendaProps) {
   const courseId = useCourse().id;
   const now = useNow();
   const { isSplit } = useWindowLayout();
-  const queryOptions = { skip: !useIsFocused() };
-  const uncompletedQuery = useGetUncompletedItemsQuery({ courseId, today }, queryOptions);
-  const assessmentsQuery = useGetUpcomingAssessmentsQuery({ courseId, today }, queryOptions);
-  const uncompletedItems = useLatestData(uncompletedQuery) ?? [];
-  const assessments = useLatestData(assessmentsQuery);
+  const homeQuery = { courseId, today };
+  const uncompletedQuery = useFocusedQuery(homeApi.endpoints.getUncompletedItems, homeQuery);
+  const assessmentsQuery = useFocusedQuery(homeApi.endpoints.getUpcomingAssessments, homeQuery);
+  const uncompletedItems = uncompletedQuery.data ?? [];
+  const assessments = assessmentsQuery.data;
   const unreadSection = useUnreadSection();
   const { retainedItems, retainItem } = useRetainedItems();
   const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
 
-  /** Shows `visibleRows` and a row that reveals the others, unless that would hide only one. */
+  /** Shows a few rows and one that reveals the others, unless that would hide only one. */
   function collapseRows(
     key: string,
     rows: HomeRowData[],
-    visibleRows = rows.slice(0, COLLAPSED_ROW_COUNT),
+    preferredRows?: HomeRowData[],
   ): HomeRowData[] {
+    const visibleRows = preferredRows ?? rows.slice(0, COLLAPSED_ROW_COUNT);
     if (expandedKeys.includes(key) || rows.length <= visibleRows.length + 1) return rows;
     const onPress = () => setExpandedKeys([...expandedKeys, key]);
     return [...visibleRows, { kind: "showAll", key: "showAll", totalCount: rows.length, onPress }];

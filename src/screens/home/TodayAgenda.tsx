@@ -1,20 +1,18 @@
-import { useIsFocused } from "@react-navigation/native";
-
 import { QueryContent } from "../../components/states/QueryContent";
-import { useGetActivityEntriesQuery } from "../../store/activityApi";
+import { useFocusedQuery } from "../../hooks/useFocusedQuery";
+import { activityApi } from "../../store/activityApi";
 import { HomeAgenda } from "./HomeAgenda";
-import { useLatestData } from "./useLatestData";
 
 /** Keeps its last data while it reloads, so mount it again for another `courseId` or `today`. */
 export function TodayAgenda({ courseId, today }: { courseId: string; today: string }) {
-  const query = useGetActivityEntriesQuery(
-    { courseId, startDate: today, endDate: today },
-    { skip: !useIsFocused() },
-  );
-  const data = useLatestData(query);
+  const query = useFocusedQuery(activityApi.endpoints.getActivityEntries, {
+    courseId,
+    startDate: today,
+    endDate: today,
+  });
 
   return (
-    <QueryContent query={{ ...query, data }}>
+    <QueryContent query={query}>
       {(todayEntries) => <HomeAgenda today={today} todayEntries={todayEntries} />}
     </QueryContent>
   );

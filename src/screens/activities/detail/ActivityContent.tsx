@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 
+import { DeferredContent } from "../../../components/layout/DeferredContent";
 import { DetailScreen } from "../../../components/layout/DetailScreen";
 import { Card } from "../../../components/lists/Card";
 import type { ActivityDetail } from "../../../database/activityDetail";
@@ -69,9 +70,11 @@ export function ActivityContent({ detail, onDeleted }: ActivityContentProps) {
       {isCancelled && isEditable && <CancellationCard item={item} />}
       {!isCancelled && target.kind === "group" && <GroupResults detail={detail} />}
       {!isCancelled && target.kind === "student" && <StudentResults detail={detail} />}
-      <ActivityPiecesSection item={item} />
-      <NotesSection item={item} />
-      <ActivityLinks item={item} />
+      <DeferredContent>
+        <ActivityPiecesSection item={item} />
+        <NotesSection item={item} />
+        <ActivityLinks item={item} />
+      </DeferredContent>
     </DetailScreen>
   );
 }

@@ -1,5 +1,4 @@
-import { DetailScreen } from "../../../components/layout/DetailScreen";
-import { QueryContent } from "../../../components/states/QueryContent";
+import { PendingScreen } from "../../../components/layout/PendingScreen";
 import { useCourse } from "../../../hooks/useCourse";
 import { useGetActivityDetailQuery } from "../../../store/activityApi";
 import { ActivityContent } from "./ActivityContent";
@@ -15,9 +14,5 @@ export function ActivityDetailView({ activityId, date, onDeleted }: ActivityDeta
   const query = useGetActivityDetailQuery({ courseId: useCourse().id, activityId, date });
   const detail = query.currentData;
   if (detail) return <ActivityContent key={activityId} detail={detail} onDeleted={onDeleted} />;
-  return (
-    <DetailScreen>
-      <QueryContent query={{ ...query, data: detail }}>{() => null}</QueryContent>
-    </DetailScreen>
-  );
+  return <PendingScreen query={{ ...query, data: detail }} />;
 }

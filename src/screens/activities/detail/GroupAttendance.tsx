@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -9,14 +9,13 @@ import { Section } from "../../../components/lists/Section";
 import { NoResultsState } from "../../../components/states/NoResultsState";
 import { AppText } from "../../../components/text/AppText";
 import type { ActivityDetail } from "../../../database/activityDetail";
+import { useRowLimit } from "../../../hooks/useRowLimit";
 import { countAttendance, type Participant } from "../../../models/attendance";
 import { isLargeGroup, type ParticipantSection } from "../../../models/participantSections";
 import { createSearchMatcher, normalizeSearchText } from "../../../models/search";
 import { getFullName } from "../../../models/studentName";
 import { describeAttendanceCounts } from "../describeActivity";
 import { ParticipantRow } from "./ParticipantRow";
-
-const FIRST_RENDER_ROW_COUNT = 9;
 
 interface GroupAttendanceProps {
   detail: ActivityDetail;
@@ -32,8 +31,7 @@ export function GroupAttendance({ detail, sections, onOpenParticipant }: GroupAt
   const matchesSearch = createSearchMatcher(searchText);
   const isMatch = ({ student }: Participant) =>
     matchesSearch(normalizeSearchText(`${getFullName(student)} ${student.instrument}`));
-  // The screen opens with the rows that fit on it; an orchestra's others follow in the background.
-  const rowLimit = useDeferredValue(Infinity, FIRST_RENDER_ROW_COUNT);
+  const rowLimit = useRowLimit(participants.length);
   const visibleParticipants = new Set(
     sections
       .flatMap((section) => section.participants)

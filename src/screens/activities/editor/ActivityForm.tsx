@@ -8,6 +8,7 @@ import { showToast } from "../../../components/feedback/showToast";
 import { DateTimeField } from "../../../components/fields/DateTimeField";
 import { NumberField } from "../../../components/fields/NumberField";
 import { TextField } from "../../../components/fields/TextField";
+import { DeferredContent } from "../../../components/layout/DeferredContent";
 import { FormScreen } from "../../../components/layout/FormScreen";
 import { CardList } from "../../../components/lists/CardList";
 import { Section } from "../../../components/lists/Section";
@@ -134,25 +135,27 @@ export function ActivityForm({
       </CardList>
       {target && <FormScheduleWarnings control={control} isNew={!original} />}
       <PlanFields />
-      <EvaluationFields control={control} lockedDetail={original?.isGraded ? original : null} />
-      <Section title={t("activities.details")}>
-        <CardList>
-          <TextField
-            control={control}
-            name="title"
-            label={t("activities.title")}
-            placeholder={t("activities.titlePlaceholder")}
-          />
-          <TextField
-            control={control}
-            name="recordingUrl"
-            kind="url"
-            enterKeyHint="done"
-            label={t("activities.recordingLink")}
-            placeholder="https://"
-          />
-        </CardList>
-      </Section>
+      <DeferredContent>
+        <EvaluationFields control={control} lockedDetail={original?.isGraded ? original : null} />
+        <Section title={t("activities.details")}>
+          <CardList>
+            <TextField
+              control={control}
+              name="title"
+              label={t("activities.title")}
+              placeholder={t("activities.titlePlaceholder")}
+            />
+            <TextField
+              control={control}
+              name="recordingUrl"
+              kind="url"
+              enterKeyHint="done"
+              label={t("activities.recordingLink")}
+              placeholder="https://"
+            />
+          </CardList>
+        </Section>
+      </DeferredContent>
     </FormScreen>
   );
 }

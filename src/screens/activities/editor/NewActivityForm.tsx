@@ -1,5 +1,4 @@
-import { DetailScreen } from "../../../components/layout/DetailScreen";
-import { QueryContent } from "../../../components/states/QueryContent";
+import { PendingScreen } from "../../../components/layout/PendingScreen";
 import { useCourse } from "../../../hooks/useCourse";
 import { ACTIVITY_TYPES, type ActivityType, buildActivity } from "../../../models/activity";
 import { findNextSlotTime, getDefaultTiming } from "../../../models/activityPlanning";
@@ -32,13 +31,7 @@ export function NewActivityForm({
     makeUpForId,
   });
   const context = query.data;
-  if (!context) {
-    return (
-      <DetailScreen>
-        <QueryContent query={query}>{() => null}</QueryContent>
-      </DetailScreen>
-    );
-  }
+  if (!context) return <PendingScreen query={query} />;
 
   function getTiming(target: Target | null) {
     const now = toDateTimeString(new Date());

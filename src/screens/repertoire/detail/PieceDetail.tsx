@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { DeferredContent } from "../../../components/layout/DeferredContent";
 import { DetailScreen } from "../../../components/layout/DetailScreen";
 import { QueryContent } from "../../../components/states/QueryContent";
 import { useCourse } from "../../../hooks/useCourse";
-import { useGetPieceQuery } from "../../../store/repertoireApi";
+import { useGetPiecesQuery } from "../../../store/repertoireApi";
 import { DeletePieceAction } from "./DeletePieceAction";
 import { PieceActivitiesSection } from "./PieceActivitiesSection";
 import { PieceAssignmentsSection } from "./PieceAssignmentsSection";
@@ -14,20 +15,24 @@ import { PieceScoreSection } from "./PieceScoreSection";
 export function PieceDetail({ pieceId }: { pieceId: string }) {
   const navigation = useNavigation();
   const isEditable = !useCourse().archived;
-  const query = useGetPieceQuery(pieceId);
+  const piecesQuery = useGetPiecesQuery();
+  // The list has already loaded the pieces, so the first render needs no query.
+  const data = piecesQuery.data && (piecesQuery.data.find(({ id }) => id === pieceId) ?? null);
   const editPiece = () => navigation.navigate("PieceForm", { pieceId });
 
   return (
-    <DetailScreen isNarrow onEdit={query.data && isEditable ? editPiece : undefined}>
-      <QueryContent query={query}>
+    <DetailScreen isNarrow onEdit={data && isEditable ? editPiece : undefined}>
+      <QueryContent query={{ ...piecesQuery, data }}>
         {(piece) => (
           <>
             <PieceHeader piece={piece} />
             <PieceScoreSection piece={piece} />
             <PieceAssignmentsSection piece={piece} />
             <PieceLinksSection piece={piece} />
-            <PieceActivitiesSection pieceId={pieceId} />
-            <DeletePieceAction piece={piece} />
+            <DeferredContent>
+              <PieceActivitiesSection pieceId={pieceId} />
+              <DeletePieceAction piece={piece} />
+            </DeferredContent>
           </>
         )}
       </QueryContent>

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { DeferredContent } from "../../../components/layout/DeferredContent";
 import { Card } from "../../../components/lists/Card";
 import { Section } from "../../../components/lists/Section";
 import { AppText } from "../../../components/text/AppText";
@@ -30,18 +31,20 @@ export function OverviewTab({ student }: { student: Student }) {
         />
       )}
       <CurrentRepertoireSection target={{ kind: "student", student }} />
-      <FamilySection student={student} />
-      <PersonalSection student={student} />
-      <StudentGroupsSection student={student} groups={groups} />
-      <EarlierYearsSection student={student} />
-      {student.notes !== "" && (
-        <Section title={t("students.privateNotes")}>
-          <Card>
-            <AppText selectable>{student.notes}</AppText>
-          </Card>
-        </Section>
-      )}
-      {!course.archived && <EnrolmentActions student={student} />}
+      <DeferredContent>
+        <FamilySection student={student} />
+        <PersonalSection student={student} />
+        <StudentGroupsSection student={student} groups={groups} />
+        <EarlierYearsSection student={student} />
+        {student.notes !== "" && (
+          <Section title={t("students.privateNotes")}>
+            <Card>
+              <AppText selectable>{student.notes}</AppText>
+            </Card>
+          </Section>
+        )}
+        {!course.archived && <EnrolmentActions student={student} />}
+      </DeferredContent>
     </>
   );
 }

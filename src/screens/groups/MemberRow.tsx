@@ -1,0 +1,44 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { AppText } from "../../components/text/AppText";
+import { useFormatter } from "../../hooks/useFormatter";
+import { calculateAttendanceRate, type ResultSummary } from "../../models/results";
+import type { Student } from "../../models/student";
+import { StudentRow } from "../students/StudentRow";
+
+interface MemberRowProps {
+  student: Student;
+  /** The student's totals in this group. */
+  summary: ResultSummary | undefined;
+}
+
+export const MemberRow = memo(function MemberRow({ student, summary }: MemberRowProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatPercent } = useFormatter();
+
+  const attendance = summary && (
+    <View className="items-end gap-px">
+      <AppText weight="semibold" isTabular>
+        {formatPercent(calculateAttendanceRate(summary))}
+      </AppText>
+      <AppText variant="caption" isTabular>
+        {t("groups.attended", {
+          attendedCount: summary.attendedCount,
+          participationCount: summary.participationCount,
+        })}
+      </AppText>
+    </View>
+  );
+
+  return (
+    <StudentRow
+      student={student}
+      trailing={attendance}
+      onPress={() => navigation.navigate("StudentDetail", { studentId: student.id })}
+    />
+  );
+});
