@@ -2,6 +2,8 @@ import type { SqlConnection } from "../interfaces/SqlConnection";
 import { MIGRATIONS } from "./migrations";
 import { Notebook } from "./Notebook";
 
+// A browser pays for each write call, and larger pages need fewer. Only a new database takes it.
+const PAGE_SIZE_BYTES = 16_384;
 const PAGE_CACHE_KIBIBYTES = 32_768;
 
 export class NewerDatabaseError extends Error {
@@ -14,6 +16,7 @@ export class NewerDatabaseError extends Error {
 
 export async function openNotebook(connection: SqlConnection): Promise<Notebook> {
   await connection.execute(`
+    PRAGMA page_size = ${PAGE_SIZE_BYTES};
     PRAGMA journal_mode = WAL;
     PRAGMA synchronous = FULL;
     PRAGMA cache_size = -${PAGE_CACHE_KIBIBYTES};

@@ -72,7 +72,7 @@ export async function renderApp({
     restart: async () => {
       screen.unmount();
       // Queues behind the operations that the closed app had started.
-      await notebook?.read(async () => undefined);
+      await notebook?.write(async () => undefined);
       notebook = await launchApp(services);
     },
   };

@@ -1,8 +1,9 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { createFakeServices } from "../../../test/fakes/createFakeServices";
 import { buildHarmonyRecord, SHORT_COURSE } from "../../../test/support/calendarRecords";
+import { applyTestChanges } from "../../../test/support/createTestNotebook";
 import {
   buildTestActivity,
   buildTestGroup,
@@ -12,7 +13,9 @@ import {
 import { renderApp } from "../../../test/support/renderApp";
 import { HOUR_HEIGHT } from "../../components/calendar/calendarStyles";
 import { createId } from "../../models/ids";
+import { updateRecord } from "../../models/recordChange";
 import { navigationRef } from "../../routes/navigationRef";
+import { TABS } from "../../routes/tabs";
 
 const lucia = buildTestStudent({ classSlots: [buildTestSlot()] });
 const noah = buildTestStudent({
@@ -131,4 +134,31 @@ test("without a system calendar the tab exports a file", async () => {
 
   expect(await screen.findByText("9 events exported")).toBeOnTheScreen();
   expect(app.services.sharing.sharedFiles).toMatchObject([{ fileName: "Ledgerline 2026–27.ics" }]);
+});
+
+describe("a Calendar that was mounted while the app was idle", () => {
+  const gala = buildTestActivity({ groupId: trio.id, title: "Gala", start: "2027-01-15T19:00" });
+
+  async function preloadCalendar() {
+    const app = await renderApp({ records: { ...RECORDS, activity: [gala] } });
+    for (let index = 0; index < TABS.length; index++) {
+      await act(async () => app.services.device.becomeIdle());
+    }
+    await screen.findByText("Gala", { includeHiddenElements: true });
+    return app;
+  }
+
+  test("stays hidden behind Home", async () => {
+    await preloadCalendar();
+    expect(screen.queryByText("Gala")).toBeNull();
+  });
+
+  test("shows what changed while it was hidden", async () => {
+    const { getNotebook, openTab } = await preloadCalendar();
+    await act(() =>
+      applyTestChanges(getNotebook(), updateRecord("activity", gala.id, { title: "Winter gala" })),
+    );
+    await openTab("Calendar");
+    expect(await screen.findByText("Winter gala")).toBeOnTheScreen();
+  });
 });
