@@ -41,7 +41,8 @@ afterEach(() => jest.restoreAllMocks());
 
 test("a form's save names the full disk, changes nothing and works once space is free", async () => {
   const store = await createStore(phone.notebook);
-  const edited = { ...LUCIA, notes: "x".repeat(MAX_TEXT_LENGTH) };
+  // At three bytes a character, the record exceeds the free space of any one page.
+  const edited = { ...LUCIA, notes: "♪".repeat(MAX_TEXT_LENGTH) };
   const edit = { original: LUCIA, edited, shouldMoveActivities: false };
   const submitForm = () => store.dispatch(studentsApi.endpoints.saveStudent.initiate(edit));
   await fillDisk(phone);
