@@ -3,11 +3,11 @@ import { chunk, union } from "es-toolkit";
 import type { SqlReader } from "../interfaces/SqlConnection";
 import {
   buildAssignmentCopy,
+  buildCopyOptions,
   buildGroupCopy,
   buildStudentCopy,
   type CopyOptions,
   type CourseChangePlan,
-  deriveCopyId,
   deriveNextCourseId,
   getLastTaughtDate,
   getNewLevel,
@@ -51,7 +51,7 @@ export async function changeCourse(
     sourceDate: getLastTaughtDate(source, getToday()),
     validFrom: plan.details.startDate,
   };
-  const options = { courseId, slotDates: plan.keepsSlots ? slotDates : null };
+  const options = buildCopyOptions(courseId, plan.keepsSlots ? slotDates : null);
   const batches = chunk(
     await selectCopies(transaction, plan, options),
     CHANGES_PER_PROGRESS_REPORT,
@@ -60,7 +60,7 @@ export async function changeCourse(
     await writeChanges(transaction, batch);
     onProgress?.((COPYING_FRACTION * (index + 1)) / batches.length);
   }
-  await linkCopies(transaction, plan, courseId);
+  await linkCopies(transaction, plan, options);
   await revokeFormerStudentCodes(transaction, source.id);
   await archiveOtherCourses(transaction, courseId);
   onProgress?.(1);
@@ -82,11 +82,9 @@ export async function copyArchivedStudent(
     keepsRepertoire: true,
   };
   const slotDates = { sourceDate: getLastTaughtDate(source, getToday()), validFrom: getToday() };
-  await writeChanges(
-    transaction,
-    await selectCopies(transaction, selection, { courseId, slotDates }),
-  );
-  await linkCopies(transaction, selection, courseId);
+  const options = buildCopyOptions(courseId, slotDates);
+  await writeChanges(transaction, await selectCopies(transaction, selection, options));
+  await linkCopies(transaction, selection, options);
 }
 
 type CopySelection = Omit<CourseChangePlan, "details" | "keepsSlots">;
@@ -113,7 +111,7 @@ async function selectCopies(
       buildStudentCopy(student, getNewLevel(student, selection), options),
     ),
     ...groups.flatMap((group) => buildGroupCopy(group, options)),
-    ...assignments.map((assignment) => buildAssignmentCopy(assignment, options.courseId)),
+    ...assignments.map((assignment) => buildAssignmentCopy(assignment, options)),
   ];
 }
 
@@ -121,15 +119,15 @@ async function selectCopies(
 async function linkCopies(
   transaction: Transaction,
   { sourceCourseId, studentIds }: CopySelection,
-  courseId: string,
+  { courseId, getCopyId }: CopyOptions,
 ): Promise<void> {
-  const copyIds = new Map(studentIds.map((id) => [id, deriveCopyId(courseId, id)]));
+  const copyIds = new Map(studentIds.map((id) => [id, getCopyId(id)]));
   const groupCopies = await selectRecords(transaction, "group", { courseId });
   const groupCopiesById = new Map(groupCopies.map((group) => [group.id, group]));
   const changes: RecordChange[] = [];
 
   for (const group of await selectRecords(transaction, "group", { courseId: sourceCourseId })) {
-    const copy = groupCopiesById.get(deriveCopyId(courseId, group.id));
+    const copy = groupCopiesById.get(getCopyId(group.id));
     if (!copy) continue;
     const memberIds = union(copy.studentIds, listLinkedCopyIds(group, copyIds));
     changes.push(updateRecord("group", copy.id, { studentIds: memberIds }));

@@ -1,4 +1,5 @@
 import { addYears } from "date-fns";
+import { memoize } from "es-toolkit";
 
 import { type Assignment, buildAssignment } from "./assignment";
 import type { Contact } from "./contact";
@@ -29,6 +30,8 @@ export interface CourseChangePlan {
 
 export interface CopyOptions {
   courseId: string;
+  /** `deriveCopyId` for `courseId`. */
+  getCopyId: (sourceId: string) => string;
   /** Slots that had ended by `sourceDate` are dropped, the others start on `validFrom`. */
   slotDates: { sourceDate: string; validFrom: string } | null;
 }
@@ -39,6 +42,15 @@ export function deriveNextCourseId(courseId: string): string {
 
 export function deriveCopyId(courseId: string, sourceId: string): string {
   return deriveId("copy", courseId, sourceId);
+}
+
+/** Memoizes the ids, because hashing them is most of the work of building the copies. */
+export function buildCopyOptions(
+  courseId: string,
+  slotDates: CopyOptions["slotDates"],
+): CopyOptions {
+  const getCopyId = memoize((sourceId: string) => deriveCopyId(courseId, sourceId));
+  return { courseId, getCopyId, slotDates };
 }
 
 export function getLastTaughtDate({ endDate }: Course, today: string): string {
@@ -84,8 +96,8 @@ export function buildStudentCopy(
   level: string,
   options: CopyOptions,
 ): RecordChange[] {
-  const { courseId } = options;
-  const id = deriveCopyId(courseId, student.id);
+  const { courseId, getCopyId } = options;
+  const id = getCopyId(student.id);
   const defaults = { id, courseId, classSlots: [], withdrawnAt: null, archived: false };
   return [
     createRecord("student", { ...student, ...defaults }),
@@ -94,17 +106,20 @@ export function buildStudentCopy(
 }
 
 export function buildGroupCopy(group: Group, options: CopyOptions): RecordChange[] {
-  const { courseId } = options;
-  const id = deriveCopyId(courseId, group.id);
+  const { courseId, getCopyId } = options;
+  const id = getCopyId(group.id);
   return [
     createRecord("group", { ...group, id, courseId, slots: [], studentIds: [], archived: false }),
     updateRecord("group", id, { slots: copySlots(group.slots, options) }),
   ];
 }
 
-export function buildAssignmentCopy(assignment: Assignment, courseId: string): RecordChange {
-  const studentId = assignment.studentId && deriveCopyId(courseId, assignment.studentId);
-  const groupId = assignment.groupId && deriveCopyId(courseId, assignment.groupId);
+export function buildAssignmentCopy(
+  assignment: Assignment,
+  { courseId, getCopyId }: CopyOptions,
+): RecordChange {
+  const studentId = assignment.studentId && getCopyId(assignment.studentId);
+  const groupId = assignment.groupId && getCopyId(assignment.groupId);
   return createRecord(
     "assignment",
     buildAssignment({ ...assignment, courseId, studentId, groupId }),
@@ -116,13 +131,13 @@ export function listLinkedCopyIds(record: Group | Contact, copyIds: Map<string, 
   return record.studentIds.flatMap((id) => copyIds.get(id) ?? []);
 }
 
-function copySlots(slots: Slot[], { courseId, slotDates }: CopyOptions): Slot[] {
+function copySlots(slots: Slot[], { getCopyId, slotDates }: CopyOptions): Slot[] {
   if (!slotDates) return [];
   return slots
     .filter((slot) => !hasSlotEnded(slot, slotDates.sourceDate))
     .map((slot) => ({
       ...slot,
-      id: deriveCopyId(courseId, slot.id),
+      id: getCopyId(slot.id),
       validFrom: slotDates.validFrom,
       validUntil: null,
     }));

@@ -67,6 +67,7 @@ const itemListSchema = z.array(z.looseObject({ id: z.string() }));
 
 /** Validation strips the fields that a newer app version added to slots, guardians and the like. */
 function keepUnknownItemFields(storedValue: unknown, editedValue: unknown): unknown {
+  if (!Array.isArray(editedValue)) return editedValue;
   const storedItems = itemListSchema.safeParse(storedValue).data;
   const editedItems = storedItems && itemListSchema.safeParse(editedValue).data;
   if (!storedItems || !editedItems) return editedValue;

@@ -25,7 +25,7 @@ export function ProgressScreen({ icon, tone, title, progress, caption }: Progres
         <AppText role="heading" variant="figure" className="text-center">
           {title}
         </AppText>
-        <ProgressBar label={title} progress={progress} />
+        <ProgressBar label={title} progress={progress} isAnimated={false} />
         <AppText isTabular color="textMuted" className="text-center">
           {caption}
         </AppText>
