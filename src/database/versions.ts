@@ -9,6 +9,12 @@ import type { Transaction } from "./Notebook";
 /** Rows travel as one JSON parameter a statement; this bounds that parameter's size. */
 export const ROWS_PER_STATEMENT = 2_000;
 
+/** The `RecordVersion` of a row of `records`, as an SQL expression. */
+export const VERSION_JSON_SQL = `json_object(
+  'id', id, 'type', type, 'data', json(data), 'updatedAt', updated_at,
+  'isDeleted', json(iif(is_deleted, 'true', 'false'))
+)`;
+
 interface VersionRow {
   id: string;
   type: string;

@@ -1,5 +1,6 @@
 import type { SqlReader } from "../../interfaces/SqlConnection";
 import type { Transaction } from "../Notebook";
+import { VERSION_JSON_SQL } from "../versions";
 
 export async function selectUnconfirmedIds(reader: SqlReader, ids: string[]): Promise<Set<string>> {
   if (ids.length === 0) return new Set();
@@ -25,10 +26,7 @@ export async function confirmRecords(transaction: Transaction, ids: string[]): P
 export async function queueUnconfirmedRecords(transaction: Transaction): Promise<void> {
   const rows = await transaction.query(
     `INSERT OR IGNORE INTO sync_queue (record_id, base_version, changed_fields)
-     SELECT id, json_object(
-       'id', id, 'type', type, 'data', json(data), 'updatedAt', updated_at,
-       'isDeleted', json(iif(is_deleted, 'true', 'false'))
-     ), '[]'
+     SELECT id, ${VERSION_JSON_SQL}, '[]'
      FROM unconfirmed_records CROSS JOIN records USING (id)
      WHERE id NOT IN (SELECT record_id FROM sync_queue)
      RETURNING 1`,

@@ -37,8 +37,8 @@ const versionsSchema = z.array(
     .refine(isValidVersion),
 );
 
-export function appendRecordsFrame(files: FileStore, path: FilePath, versions: RecordVersion[]) {
-  const payload = new TextEncoder().encode(JSON.stringify(versions));
+export function appendRecordsFrame(files: FileStore, path: FilePath, versionsJson: string) {
+  const payload = new TextEncoder().encode(versionsJson);
   return files.append(
     path,
     concatBytes(buildFrameHeader(FrameKind.records, payload.length), payload),

@@ -1,5 +1,6 @@
-import { countVersions, selectVersionsAfter } from "../../database/backupRecords";
+import { countRows } from "../../database/countRows";
 import { selectReferencedMediaIds } from "../../database/sync/media";
+import { selectVersionBatch } from "../../database/versionBatches";
 import type { FilePath, StoredFile } from "../../interfaces/FileStore";
 import type { SqlReader } from "../../interfaces/SqlConnection";
 import { createId } from "../../models/ids";
@@ -56,14 +57,16 @@ export async function createBackup(
 
 async function appendRecords(context: BackupContext, reader: SqlReader, path: FilePath) {
   const reportProgress = createPhaseReporter(context, 0, PHASE_COUNT);
-  const totalCount = await countVersions(reader);
+  const totalCount = await countRows(reader, "records");
   let writtenCount = 0;
-  let lastId: string | undefined = "";
-  while (lastId !== undefined && writtenCount < totalCount) {
-    const versions = await selectVersionsAfter(reader, lastId);
-    await appendRecordsFrame(context.files, path, versions);
-    lastId = versions.at(-1)?.id;
-    writtenCount += versions.length;
+  let batch = await selectVersionBatch(reader, 0);
+  while (batch) {
+    const { versionsJson, versionCount, lastRowId } = batch;
+    [batch] = await Promise.all([
+      selectVersionBatch(reader, lastRowId),
+      appendRecordsFrame(context.files, path, versionsJson),
+    ]);
+    writtenCount += versionCount;
     reportProgress(writtenCount / totalCount);
   }
 }

@@ -54,6 +54,9 @@ export async function selectActivityRows(context: ExportContext) {
   const studentsById = indexById(await selectRecords(reader, "student", { courseId }));
   const piecesById = indexById(await selectRecords(reader, "piece"));
   const activities = sortBy(await selectRecords(reader, "activity", { courseId }), ["start"]);
+  const getStatusLabel = memoize((status: Activity["status"]) =>
+    t(`common.activityStatus.${status}`),
+  );
   const formatPieces = (pieceIds: string[]) =>
     pieceIds.flatMap((id) => piecesById.get(id)?.title ?? []).join(LIST_SEPARATOR);
 
@@ -67,7 +70,7 @@ export async function selectActivityRows(context: ExportContext) {
       ],
       [t("csv.headers.minutes"), ({ activity }) => activity.durationMin],
       [t("common.room"), ({ activity }) => activity.room],
-      [t("csv.headers.status"), ({ activity }) => t(`common.activityStatus.${activity.status}`)],
+      [t("csv.headers.status"), ({ activity }) => getStatusLabel(activity.status)],
       [t("csv.headers.content"), ({ activity }) => activity.content],
       [t("common.tabs.repertoire"), ({ activity }) => formatPieces(activity.pieceIds)],
       [t("csv.headers.exercises"), ({ activity }) => activity.exercises],
