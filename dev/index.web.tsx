@@ -24,7 +24,7 @@ const developerMenu = createDeveloperMenu(standIns);
 
 const services: Services = {
   ...webServices,
-  ...standIns,
+  ...(launchOptions.hasStandIns !== false && standIns),
   appInfo: { ...webServices.appInfo, formFactor: isTablet ? "tablet" : "phone" },
   scoreReaders: isTablet ? standIns.scoreReaders : null,
   extraScreens: [developerMenu],

@@ -17,6 +17,8 @@ export interface InitialData {
 /** What browser automation can set before the preview starts. */
 export interface LaunchOptions extends InitialData {
   apiUrl?: string;
+  /** False leaves out what only a phone has, as the desktop app does. */
+  hasStandIns?: boolean;
   standIns?: StandInState;
   /** Reported by `useWindowDimensions`, so that layouts adapt. It does not resize any text. */
   fontScale?: number;
