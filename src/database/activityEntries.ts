@@ -109,8 +109,8 @@ async function attachResults(
        sum(attendance = 'present') AS present,
        sum(attendance = 'late') AS late,
        sum(attendance = 'absent') AS absent
-     FROM json_each(?) AS requested CROSS JOIN live_records ON activity_id = requested.value
-     WHERE live_records.type = 'participation' GROUP BY activity_id`,
+     FROM json_each(?) AS requested CROSS JOIN visible_records ON activity_id = requested.value
+     WHERE visible_records.type = 'participation' GROUP BY activity_id`,
     [listIds(groupActivities)],
   );
 

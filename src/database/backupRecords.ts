@@ -2,6 +2,7 @@ import { isSubset, union } from "es-toolkit";
 
 import type { SqlReader } from "../interfaces/SqlConnection";
 import type { RecordData } from "../models/recordChange";
+import { isLinkingType, LINK_FIELDS } from "../models/recordLinks";
 import type { RecordVersion } from "../models/recordVersion";
 import type { Transaction } from "./Notebook";
 import {
@@ -11,13 +12,6 @@ import {
   storeQueueEntries,
 } from "./syncQueue";
 import { ROWS_PER_STATEMENT, selectVersions, storeVersions } from "./versions";
-
-/** By record type, the list from which deleting a student or a piece removes its id. */
-const LINK_FIELDS: Record<string, string | undefined> = {
-  group: "studentIds",
-  contact: "studentIds",
-  activity: "pieceIds",
-};
 
 /** Tombstones included. */
 export async function countVersions(reader: SqlReader): Promise<number> {
@@ -80,8 +74,8 @@ export async function restoreLinks(
   undeletedIds: ReadonlySet<string>,
 ): Promise<void> {
   const links = versions.flatMap(({ id, type, data, isDeleted }) => {
+    if (!isLinkingType(type) || isDeleted) return [];
     const field = LINK_FIELDS[type];
-    if (!field || isDeleted) return [];
     const linkedIds = (data[field] as string[]).filter((linkedId) => undeletedIds.has(linkedId));
     return linkedIds.length > 0 ? { id, field, linkedIds } : [];
   });

@@ -12,7 +12,12 @@ export interface DependentRecord {
 
 export type RecordCounts = Partial<Record<EntityType, number>>;
 
-const OWNER_COLUMNS = { student: "student_id", group: "group_id", activity: "activity_id" };
+const OWNER_COLUMNS = {
+  student: "student_id",
+  group: "group_id",
+  activity: "activity_id",
+  piece: "piece_id",
+};
 
 export function isOwnerKind(type: string): type is OwnerKind {
   return Object.hasOwn(OWNER_COLUMNS, type);

@@ -37,7 +37,7 @@ export async function countExportRecords(
   reader: SqlReader,
   courseId: string,
 ): Promise<Record<ExportEntity, number> | null> {
-  const countInCourse = "SELECT count(*) FROM live_records WHERE course_id = ? AND type =";
+  const countInCourse = "SELECT count(*) FROM visible_records WHERE course_id = ? AND type =";
   const [counts] = await reader.query<Record<ExportEntity, number>>(
     `SELECT
        (${countInCourse} 'student') AS students,
@@ -62,8 +62,9 @@ export function selectResultRows(reader: SqlReader, courseId: string): Promise<R
        results.grade,
        records.data ->> 'isExcused' AS isExcused,
        records.data ->> 'comment' AS comment
-     FROM results CROSS JOIN records ON records.id = results.participation_id
-     WHERE results.course_id = ?
+     FROM (SELECT id FROM live_records WHERE type = 'activity' AND course_id = ?) AS held
+     CROSS JOIN results ON results.activity_id = held.id
+     CROSS JOIN records ON records.id = results.participation_id
      ORDER BY results.start, results.activity_id`,
     [courseId],
   );

@@ -5,7 +5,7 @@ import type { ResultSummary } from "../models/results";
 import { applySlotValidity, listSlotMoves } from "../models/slotChanges";
 import { countRecordsByType, type RecordCounts, selectDependentRecords } from "./dependentRecords";
 import type { Transaction } from "./Notebook";
-import { RESULT_SUMMARY_COLUMNS } from "./results";
+import { GROUP_RESULTS, RESULT_SUMMARY_COLUMNS } from "./results";
 import { selectActivityMoves } from "./slotMoves";
 import { writeChanges } from "./writeChanges";
 
@@ -33,9 +33,7 @@ export async function selectGroupSummary(
   groupId: string,
 ): Promise<ResultSummary | undefined> {
   const [summary] = await reader.query<ResultSummary>(
-    `SELECT ${RESULT_SUMMARY_COLUMNS}
-     FROM (SELECT id FROM live_records WHERE type = 'activity' AND group_id = ?) AS held
-     CROSS JOIN results ON activity_id = held.id`,
+    `SELECT ${RESULT_SUMMARY_COLUMNS} FROM ${GROUP_RESULTS}`,
     [groupId],
   );
   return summary;

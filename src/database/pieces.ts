@@ -7,7 +7,7 @@ import type { PieceSummary } from "../models/pieceSummary";
 import { deleteRecord, type RecordEdit, saveRecord, updateRecord } from "../models/recordChange";
 import { attachTargets } from "./agenda";
 import type { Transaction } from "./Notebook";
-import { selectRecords, selectRecordsWhere } from "./selectRecords";
+import { selectRecords, selectRecordsByIds } from "./selectRecords";
 import { writeChanges } from "./writeChanges";
 
 export interface CoursePiece {
@@ -52,8 +52,8 @@ export async function selectPieceStudentCounts(
        CROSS JOIN json_each(owner.data, '$.studentIds') AS member
      )
      SELECT players.piece_id AS pieceId, count(*) AS studentCount FROM players
-     CROSS JOIN live_records AS student ON student.id = players.student_id
-     WHERE student.data ->> 'withdrawnAt' IS NULL GROUP BY players.piece_id`,
+     CROSS JOIN enrolled_student_ids AS student ON student.id = players.student_id
+     GROUP BY players.piece_id`,
     [courseId],
   );
   return Object.fromEntries(rows.map(({ pieceId, studentCount }) => [pieceId, studentCount]));
@@ -69,7 +69,7 @@ export async function selectPieceActivities(
   );
   const missedRows = await reader.query<{ id: string }>(
     `SELECT activity_id AS id FROM json_each(?) AS requested
-     CROSS JOIN live_records AS record ON record.activity_id = requested.value
+     CROSS JOIN visible_records AS record ON record.activity_id = requested.value
      WHERE record.type = 'participation'
      GROUP BY activity_id HAVING sum(attendance <> 'absent') = 0`,
     [JSON.stringify(activities.map(({ id }) => id))],
@@ -99,11 +99,11 @@ export async function deletePiece(
   const { pieceId } = coursePiece;
   const { assignments, activities } = await selectPieceDependents(transaction, coursePiece);
   await writeChanges(transaction, [
+    deleteRecord("piece", pieceId),
     ...assignments.map(({ id }) => deleteRecord("assignment", id)),
     ...activities.map(({ id, pieceIds }) =>
       updateRecord("activity", id, { pieceIds: without(pieceIds, pieceId) }),
     ),
-    deleteRecord("piece", pieceId),
   ]);
 }
 
@@ -115,16 +115,17 @@ async function selectPieceDependents(reader: SqlReader, { courseId, pieceId }: C
   };
 }
 
-async function selectActivitiesWithPiece(
+export async function selectActivitiesWithPiece(
   reader: SqlReader,
   { courseId, pieceId }: CoursePiece,
 ): Promise<Activity[]> {
-  // A substring search is several times faster than parsing each activity's JSON.
-  const candidates = await selectRecordsWhere(
-    reader,
-    "activity",
-    "course_id = ? AND instr(data, ?) > 0",
+  // The conditions match the partial index literally.
+  const rows = await reader.query<{ id: string }>(
+    `SELECT id FROM records INDEXED BY activity_pieces
+     WHERE is_deleted = 0 AND type = 'activity' AND course_id = ?
+       AND instr(data ->> 'pieceIds', ?) > 0`,
     [courseId, pieceId],
   );
-  return candidates.filter(({ pieceIds }) => pieceIds.includes(pieceId));
+  const activityIds = rows.map(({ id }) => id);
+  return selectRecordsByIds(reader, "activity", activityIds);
 }

@@ -20,13 +20,11 @@ import {
   selectRecordsByIds,
   selectRecordsWhere,
 } from "./selectRecords";
-import { selectTargets } from "./targets";
+import { selectStudentGroups, selectTargets } from "./targets";
 
 export const REPORT_TOPICS = [
   ...RESULT_TOPICS,
   "course",
-  "student",
-  "group",
   "termGrade",
   "assignment",
   "piece",
@@ -172,12 +170,7 @@ async function selectStudents(
 /** The groups that a student is a member of; none for a group. */
 async function selectMemberGroupIds(reader: SqlReader, target: Target): Promise<string[]> {
   if (target.kind === "group") return [];
-  const groups = await selectRecordsWhere(
-    reader,
-    "group",
-    "course_id = ? AND ? IN (SELECT value FROM json_each(data, '$.studentIds'))",
-    [target.student.courseId, target.student.id],
-  );
+  const groups = await selectStudentGroups(reader, target.student.courseId, target.student.id);
   return groups.map(({ id }) => id);
 }
 

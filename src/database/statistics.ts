@@ -42,7 +42,7 @@ export async function selectResultStatistics(
   const [counts] = await reader.query<{ studentCount: number; activityCount: number }>(
     `SELECT
        (SELECT count(*) FROM live_records WHERE ${students}) AS studentCount,
-       (SELECT count(*) FROM live_records WHERE ${activities}) AS activityCount`,
+       (SELECT count(*) FROM visible_records WHERE ${activities}) AS activityCount`,
     [scopeId, scope.today, scopeId],
   );
   // Grouping by both dimensions reads the participations once. CROSS JOIN fixes the join order;
@@ -54,7 +54,7 @@ export async function selectResultStatistics(
        count(*) AS participationCount,
        sum(attendance <> 'absent') AS attendedCount,
        total(grade) AS gradeSum
-     FROM (SELECT id FROM live_records WHERE ${activities}) AS held
+     FROM (SELECT id FROM visible_records WHERE ${activities}) AS held
      CROSS JOIN results ON activity_id = held.id
      GROUP BY month, band ORDER BY month, band`,
     [GRADE_BANDS[0], scope.gradeScale, scopeId],
@@ -109,14 +109,14 @@ export async function selectCategoryStatistics(
       [scopeId, today],
     ),
     activityTypes: await selectTotals<ActivityType>(
-      `SELECT data ->> 'type' AS category, count(*) AS total FROM live_records WHERE ${activities}`,
+      `SELECT data ->> 'type' AS category, count(*) AS total FROM visible_records WHERE ${activities}`,
     ),
     roomMinutes: await selectTotals<string>(
       `SELECT data ->> 'room' AS category, sum(data ->> 'durationMin') AS total
-       FROM live_records WHERE ${activities}`,
+       FROM visible_records WHERE ${activities}`,
     ),
     assignmentStatuses: await selectTotals<AssignmentStatus>(
-      `SELECT status AS category, count(*) AS total FROM live_records WHERE ${assignments}`,
+      `SELECT status AS category, count(*) AS total FROM visible_records WHERE ${assignments}`,
     ),
     ...(await selectPieceTotals(reader, scope)),
   };
@@ -127,9 +127,9 @@ async function selectPieceTotals(reader: SqlReader, scope: StatisticsScope) {
   const { scopeId, activities, assignments } = buildScopeClauses(scope);
   const rows = await reader.query<CategoryTotal & { field: string }>(
     `WITH used (id) AS (
-       SELECT piece_id FROM live_records WHERE ${assignments} AND status <> 'dropped'
+       SELECT piece_id FROM visible_records WHERE ${assignments} AND status <> 'dropped'
        UNION
-       SELECT listed.value FROM (SELECT data FROM live_records WHERE ${activities}) AS activity,
+       SELECT listed.value FROM (SELECT data FROM visible_records WHERE ${activities}) AS activity,
          json_each(activity.data, '$.pieceIds') AS listed
      ), fields (field) AS (VALUES ('composer'), ('style'), ('genre'))
      SELECT field, piece.data ->> field AS category, count(*) AS total

@@ -69,9 +69,9 @@ export async function countSyncedRecords(reader: SqlReader): Promise<number> {
 
 /**
  * Courses come first, so that another device receives both courses of a course change together.
- * The rest follow in the order of writing: `attachDependents` relies on a deleted student, group
- * or activity arriving before what was deleted with it. A record whose server version only a newer
- * app can read waits for that app: pushing it would overwrite edits that were never merged.
+ * The rest follow in the order of writing: `attachDependents` relies on a deleted student, group,
+ * activity or piece arriving before what was deleted with it. A record whose server version only a
+ * newer app can read waits for that app: pushing it would overwrite edits that were never merged.
  */
 export async function selectPushableIds(
   reader: SqlReader,

@@ -72,8 +72,7 @@ async function countMembers(reader: SqlReader, groups: Group[]): Promise<Map<num
   const rows = await reader.query<{ groupIndex: number; memberCount: number }>(
     `SELECT members.key AS groupIndex, count(*) AS memberCount FROM json_each(?) AS members
      CROSS JOIN json_each(members.value) AS member
-     CROSS JOIN live_records AS student ON student.id = member.value
-     WHERE student.data ->> 'withdrawnAt' IS NULL
+     CROSS JOIN enrolled_student_ids AS student ON student.id = member.value
      GROUP BY members.key`,
     [JSON.stringify(groups.map((group) => group.studentIds))],
   );

@@ -6,7 +6,7 @@ import { defineMutation, defineQuery, notebookApi } from "./notebookApi";
 const reportsApi = notebookApi.injectEndpoints({
   endpoints: (build) => ({
     getTermGradeEntries: build.query(
-      defineQuery(selectTermGradeEntries, [...RESULT_TOPICS, "student", "group", "termGrade"]),
+      defineQuery(selectTermGradeEntries, [...RESULT_TOPICS, "termGrade"]),
     ),
     updateTermGrades: build.mutation(defineMutation(updateTermGrades)),
     getReportData: build.query(defineQuery(selectReportData, REPORT_TOPICS)),

@@ -4,9 +4,7 @@ import { defineQuery, notebookApi } from "./notebookApi";
 
 const statisticsApi = notebookApi.injectEndpoints({
   endpoints: (build) => ({
-    getResultStatistics: build.query(
-      defineQuery(selectResultStatistics, [...RESULT_TOPICS, "student", "group"]),
-    ),
+    getResultStatistics: build.query(defineQuery(selectResultStatistics, RESULT_TOPICS)),
     getCategoryStatistics: build.query(
       defineQuery(selectCategoryStatistics, [
         "student",

@@ -2,6 +2,7 @@ import { createRecordTables } from "./001-records";
 import { createCalendarEventTable } from "./002-calendar-events";
 import { createSyncTables } from "./003-sync";
 import { createInboxTables } from "./004-inbox";
+import { createVisibleRecordViews } from "./005-visible-records";
 
 /** Migration N moves a database to `user_version` N. A released migration never changes. */
 export const MIGRATIONS = [
@@ -9,4 +10,5 @@ export const MIGRATIONS = [
   createCalendarEventTable,
   createSyncTables,
   createInboxTables,
+  createVisibleRecordViews,
 ];

@@ -1,12 +1,12 @@
-import { pick } from "es-toolkit";
+import { pick, union } from "es-toolkit";
 
 import { isEntityType } from "../../models/entities";
 import type { RecordChange, RecordData } from "../../models/recordChange";
 import { RecordNotFoundError } from "../../models/recordErrors";
+import { LINK_FIELDS } from "../../models/recordLinks";
 import { isItemList, type LostValue, type ReplacedEdit } from "../../models/sync/replacedEdit";
 import type { Transaction } from "../Notebook";
-import { selectRecord } from "../selectRecords";
-import { updateStudentLinks } from "../studentLinks";
+import { selectRecords } from "../selectRecords";
 import { selectVersions } from "../versions";
 import { writeChanges } from "../writeChanges";
 import { listParentIds } from "./orphanedEdits";
@@ -46,20 +46,32 @@ async function restoreDeletedParents(transaction: Transaction, data: RecordData)
   }
 }
 
+/** Skips the records of an archived course: a piece can outlive the course that used it. */
 async function restoreDependents(
   transaction: Transaction,
   { recordId, dependents = [], links = [] }: ReplacedEdit,
 ): Promise<void> {
-  await writeChanges(
-    transaction,
-    dependents.flatMap(({ type, id, data }) =>
-      isEntityType(type) ? { operation: "create", type, id, data } : [],
-    ),
+  const courses = await selectRecords(transaction, "course");
+  const isWritable = (data: RecordData) =>
+    !courses.some(({ id, archived }) => archived && id === data.courseId);
+
+  const creations = dependents.flatMap(({ type, id, data }): RecordChange[] =>
+    isEntityType(type) && isWritable(data) ? [{ operation: "create", type, id, data }] : [],
   );
-  for (const link of links) {
-    if (!(await selectRecord(transaction, link.type, link.id))) continue;
-    await updateStudentLinks(transaction, [{ ...link, addedIds: [recordId] }]);
-  }
+  await writeChanges(transaction, creations);
+
+  const linkedVersions = await selectVersions(
+    transaction,
+    links.map(({ id }) => id),
+  );
+  const updates = links.flatMap(({ id, type }): RecordChange[] => {
+    const version = linkedVersions.get(id);
+    if (!version || version.isDeleted || !isWritable(version.data)) return [];
+    const field = LINK_FIELDS[type];
+    const data = { [field]: union(version.data[field] as string[], [recordId]) };
+    return [{ operation: "update", type, id, data }];
+  });
+  await writeChanges(transaction, updates);
 }
 
 function buildRestoredFields(

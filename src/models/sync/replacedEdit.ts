@@ -1,4 +1,5 @@
 import type { RecordData } from "../recordChange";
+import type { LinkingType } from "../recordLinks";
 
 /** An element of a list that merges by item: a slot, a guardian, an assessment. */
 export type ListItem = RecordData & { id: string };
@@ -17,10 +18,10 @@ export interface Conflict {
   /** The version of the record that held the discarded value. */
   data: RecordData;
   lostValue: LostValue;
-  /** For a deleted student, group or activity: the records that were deleted with it. */
+  /** For a deleted student, group, activity or piece: the records that were deleted with it. */
   dependents?: { id: string; type: string; data: RecordData }[];
-  /** For a deleted student: the groups and contacts that listed them. */
-  links?: { id: string; type: "group" | "contact" }[];
+  /** For a deleted student or piece: the records that listed it. */
+  links?: { id: string; type: LinkingType }[];
 }
 
 export interface ReplacedEdit extends Conflict {
