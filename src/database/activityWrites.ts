@@ -26,6 +26,8 @@ export type ActivitySource = Pick<AgendaItem, "activity" | "isStored">;
 export interface ActivityUpdate {
   item: ActivitySource;
   fields: Partial<Activity>;
+  /** The values of `fields` that the teacher typed over. */
+  original?: Partial<Activity>;
 }
 
 export interface ActivityEdit {
@@ -59,10 +61,10 @@ export function writeActivityChanges(
 /** Edits one activity; a new `start` moves it. */
 export function updateActivity(
   transaction: Transaction,
-  { item, fields }: ActivityUpdate,
+  { item, fields, original }: ActivityUpdate,
 ): Promise<void> {
   return writeActivityChanges(transaction, item, [
-    updateRecord("activity", item.activity.id, fields),
+    updateRecord("activity", item.activity.id, fields, original),
   ]);
 }
 
@@ -115,10 +117,9 @@ export async function deleteActivity(
 }
 
 /** Saves the editor's contents and returns the id under which they are stored. */
-export async function saveActivity(
-  transaction: Transaction,
-  { original, edited, makeUpForId }: ActivityEdit,
-): Promise<string> {
+export async function saveActivity(transaction: Transaction, edit: ActivityEdit): Promise<string> {
+  const { original, makeUpForId } = edit;
+  const edited = makeUpForId ? { ...edit.edited, isMakeUp: true } : edit.edited;
   // An activity whose target was deleted while the editor was open would be stored but never shown.
   await loadRecord(transaction, edited.studentId ? "student" : "group", getReferencedId(edited));
   if (makeUpForId) {

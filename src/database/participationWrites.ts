@@ -15,6 +15,8 @@ export interface ParticipationUpdate {
   item: ActivitySource;
   studentId: string;
   fields: Partial<Pick<Participation, "attendance" | "isExcused" | "comment">>;
+  /** The values of `fields` that the teacher typed over. */
+  original?: ParticipationUpdate["fields"];
 }
 
 /** Who receives a grade: one student, or the whole group if `studentId` is null. */
@@ -23,10 +25,17 @@ export interface GradeRecipient {
   studentId: string | null;
 }
 
+export interface GradeUpdate extends GradeRecipient {
+  /** Null is a blank. */
+  grade: number | null;
+  /** The grade that the teacher typed over. */
+  originalGrade?: number | null;
+}
+
 /** Also works before completion, for an absence that is known in advance. */
 export async function updateParticipation(
   transaction: Transaction,
-  { item, studentId, fields }: ParticipationUpdate,
+  { item, studentId, fields, original }: ParticipationUpdate,
 ): Promise<void> {
   const activity = await loadActivity(transaction, item);
   const isAttending = fields.attendance !== undefined && fields.attendance !== "absent";
@@ -34,19 +43,18 @@ export async function updateParticipation(
   await writeActivityChanges(
     transaction,
     item,
-    listParticipationChanges(activity, studentId, editedFields),
+    listParticipationChanges(activity, studentId, editedFields, original),
   );
 }
 
-/** A null `grade` is a blank. */
 export async function setGrade(
   transaction: Transaction,
-  { item, studentId, grade }: GradeRecipient & { grade: number | null },
+  { item, studentId, grade, originalGrade }: GradeUpdate,
 ): Promise<void> {
   const activity = await loadGradableActivity(transaction, item);
   await writeChanges(transaction, [
     updateRecord("activity", activity.id, { evalMethod: "grade" }),
-    ...listResultChanges(activity, studentId, grade, {}),
+    ...listResultChanges(activity, studentId, grade, {}, originalGrade),
   ]);
 }
 
@@ -110,25 +118,27 @@ function listResultChanges(
   studentId: string | null,
   grade: number | null,
   rubricScores: RubricScores,
+  originalGrade?: number | null,
 ): RecordChange[] {
-  return studentId === null
-    ? [
-        updateRecord("activity", activity.id, {
-          groupGrade: grade,
-          groupRubricScores: rubricScores,
-        }),
-      ]
-    : listParticipationChanges(activity, studentId, { grade, rubricScores });
+  const hasOriginal = originalGrade !== undefined;
+  if (studentId === null) {
+    const fields = { groupGrade: grade, groupRubricScores: rubricScores };
+    const original = hasOriginal ? { groupGrade: originalGrade } : undefined;
+    return [updateRecord("activity", activity.id, fields, original)];
+  }
+  const original = hasOriginal ? { grade: originalGrade } : undefined;
+  return listParticipationChanges(activity, studentId, { grade, rubricScores }, original);
 }
 
 function listParticipationChanges(
   activity: Activity,
   studentId: string,
   fields: Partial<Participation>,
+  original?: Partial<Participation>,
 ): RecordChange[] {
   const participation = buildParticipation(activity, studentId);
   return [
     createRecord("participation", participation),
-    updateRecord("participation", participation.id, fields),
+    updateRecord("participation", participation.id, fields, original),
   ];
 }

@@ -13,6 +13,7 @@ import { RecordNotFoundError } from "../models/recordErrors";
 import { buildAssessment, buildSubjectRecord } from "../models/subjectForm";
 import { saveActivity } from "./activityWrites";
 import { saveGroup } from "./groups";
+import { setGrade } from "./participationWrites";
 import { loadRecord } from "./selectRecords";
 import { saveStudent } from "./students";
 import { saveAssessment } from "./subjectRecords";
@@ -93,4 +94,17 @@ test("a new activity for a student who was deleted meanwhile is refused", async 
   await expect(trio.write(saveActivity, { original: null, edited })).rejects.toThrow(
     RecordNotFoundError,
   );
+});
+
+test.each([
+  ["is listed in Replaced edits if it arrived unseen", null, 1],
+  ["is not listed if the field showed it", 6, 0],
+])("a grade that is typed over %s", async (_name, originalGrade, editCount) => {
+  await receiveEdit("activity", activity.id, { status: "completed", groupGrade: 6 });
+
+  const item = { activity, isStored: true };
+  await trio.write(setGrade, { item, studentId: null, grade: 8, originalGrade });
+
+  expect((await readRecord("activity", activity.id)).groupGrade).toBe(8);
+  expect(await trio.notebook.read(selectReplacedEdits)).toHaveLength(editCount);
 });

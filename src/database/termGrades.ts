@@ -1,8 +1,9 @@
-import { keyBy } from "es-toolkit";
+import { compact, keyBy, sortBy } from "es-toolkit";
 
 import type { SqlReader } from "../interfaces/SqlConnection";
 import type { Period } from "../models/course";
 import { joinDateTime } from "../models/dates";
+import type { Group } from "../models/group";
 import { createRecord, updateRecord } from "../models/recordChange";
 import type { ResultSummary } from "../models/results";
 import { isEnrolledOn, isTaughtIndividually, type Student } from "../models/student";
@@ -10,7 +11,12 @@ import { buildTermGrade, type TermGrade } from "../models/termGrade";
 import { isTermGradeBlank, type TermGradeEntry } from "../models/termGradeList";
 import type { Transaction } from "./Notebook";
 import { RESULT_SUMMARY_COLUMNS } from "./results";
-import { selectRecords, selectRecordsWhere } from "./selectRecords";
+import {
+  selectRecord,
+  selectRecords,
+  selectRecordsByIds,
+  selectRecordsWhere,
+} from "./selectRecords";
 import { writeChanges } from "./writeChanges";
 
 export interface TermGradeQuery {
@@ -20,9 +26,18 @@ export interface TermGradeQuery {
   groupId: string | null;
 }
 
+export interface StudentTermGrade {
+  termGrade: TermGrade;
+  term: Period;
+  /** Null for individual classes. */
+  group: Group | null;
+}
+
 export interface TermGradeUpdate {
   termGrade: TermGrade;
   fields: Partial<Pick<TermGrade, "grade" | "comment">>;
+  /** The values of `fields` that the teacher typed over. */
+  original?: TermGradeUpdate["fields"];
 }
 
 /**
@@ -77,15 +92,36 @@ async function selectTermSummaries(
   return Object.fromEntries(rows.map(({ studentId, ...summary }) => [studentId, summary]));
 }
 
+/** Returns the student's term grades that are not blank, by term, with individual classes first. */
+export async function selectStudentTermGrades(
+  reader: SqlReader,
+  studentId: string,
+): Promise<StudentTermGrade[]> {
+  const termGrades = await selectRecords(reader, "termGrade", { studentId });
+  const course = termGrades[0] && (await selectRecord(reader, "course", termGrades[0].courseId));
+  const groupIds = compact(termGrades.map(({ groupId }) => groupId));
+  const groups = await selectRecordsByIds(reader, "group", groupIds);
+
+  const entries = termGrades.flatMap((termGrade) => {
+    const term = course?.terms.find(({ id }) => id === termGrade.termId);
+    const group =
+      termGrade.groupId === null ? null : groups.find(({ id }) => id === termGrade.groupId);
+    return term && group !== undefined && !isTermGradeBlank(termGrade)
+      ? [{ termGrade, term, group }]
+      : [];
+  });
+  return sortBy(entries, [({ term }) => term.startDate, ({ group }) => group?.name ?? ""]);
+}
+
 export function updateTermGrades(
   transaction: Transaction,
   updates: TermGradeUpdate[],
 ): Promise<void> {
   return writeChanges(
     transaction,
-    updates.flatMap(({ termGrade, fields }) => [
+    updates.flatMap(({ termGrade, fields, original }) => [
       createRecord("termGrade", buildTermGrade(termGrade)),
-      updateRecord("termGrade", termGrade.id, fields),
+      updateRecord("termGrade", termGrade.id, fields, original),
     ]),
   );
 }

@@ -43,6 +43,8 @@ export const activitySchema = z
     recordingUrl: optionalLinkSchema,
     status: z.enum(["planned", "completed", "cancelled"]),
     isMakeUpOwed: z.boolean(),
+    /** Present only on an activity that was planned to make up for a cancelled one. */
+    isMakeUp: z.boolean().optional(),
     /** Entered directly, or the result of `groupRubricScores`. */
     groupGrade: gradeSchema,
     groupRubricScores: rubricScoresSchema,
@@ -85,4 +87,13 @@ export function buildActivity(
 
 export function getActivityEnd(activity: Pick<Activity, "start" | "durationMin">): string {
   return addMinutesToDateTime(activity.start, activity.durationMin);
+}
+
+export function isMakeUpClass({ type, isMakeUp }: Activity): boolean {
+  return type === "class" && isMakeUp === true;
+}
+
+/** A class that needs no label in a list. */
+export function isPlainClass(activity: Activity): boolean {
+  return activity.type === "class" && activity.title === "" && !isMakeUpClass(activity);
 }

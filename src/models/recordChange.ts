@@ -6,7 +6,7 @@ export type RecordData = Record<string, unknown>;
 
 export type RecordChange =
   | { operation: "create"; type: EntityType; id: string; data: RecordData }
-  /** `original` is the version that a form edited, which sync may have changed since. */
+  /** `original` holds the values that the teacher edited, which sync may have changed since. */
   | { operation: "update"; type: EntityType; id: string; data: RecordData; original?: RecordData }
   | { operation: "delete"; type: EntityType; id: string };
 
@@ -22,12 +22,14 @@ export function createRecord<Type extends EntityType>(
   return { operation: "create", type, id: record.id, data: record };
 }
 
+/** With `original`, a value that has changed since is listed in Replaced edits when overwritten. */
 export function updateRecord<Type extends EntityType>(
   type: Type,
   id: string,
   fields: Partial<Entity<Type>>,
+  original?: Partial<Entity<Type>>,
 ): RecordChange {
-  return { operation: "update", type, id, data: fields };
+  return { operation: "update", type, id, data: fields, original };
 }
 
 export function deleteRecord(type: EntityType, id: string): RecordChange {
@@ -54,11 +56,5 @@ export function saveRecord<Type extends EntityType>(
 ): RecordChange {
   return original === null
     ? createRecord(type, edited)
-    : {
-        operation: "update",
-        type,
-        id: edited.id,
-        data: pickChangedFields(original, edited),
-        original,
-      };
+    : updateRecord(type, edited.id, pickChangedFields(original, edited), original);
 }

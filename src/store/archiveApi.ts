@@ -7,6 +7,7 @@ import {
 } from "../database/archive";
 import { copyArchivedStudent } from "../database/courseChange";
 import { selectRecord } from "../database/selectRecords";
+import { selectStudentTermGrades } from "../database/termGrades";
 import { defineMutation, defineQuery, notebookApi } from "./notebookApi";
 
 const archiveApi = notebookApi.injectEndpoints({
@@ -20,6 +21,9 @@ const archiveApi = notebookApi.injectEndpoints({
     getActivityMonths: build.query(defineQuery(selectActivityMonths, ["activity"])),
     getMonthActivities: build.query(defineQuery(selectMonthActivities, ACTIVITY_ENTRY_TOPICS)),
     getOtherYears: build.query(defineQuery(selectOtherYears, ["course", "student"])),
+    getStudentTermGrades: build.query(
+      defineQuery(selectStudentTermGrades, ["course", "group", "termGrade"]),
+    ),
     copyArchivedStudent: build.mutation(defineMutation(copyArchivedStudent)),
   }),
 });
@@ -30,5 +34,6 @@ export const {
   useGetActivityMonthsQuery,
   useGetMonthActivitiesQuery,
   useGetOtherYearsQuery,
+  useGetStudentTermGradesQuery,
   useCopyArchivedStudentMutation,
 } = archiveApi;

@@ -15,9 +15,10 @@ export function rebaseChange(
   if (change.operation !== "update" || !change.original || !current || current.isDeleted) {
     return { change, conflicts: [] };
   }
+  const base = { ...current.data, ...change.original };
   const { merged, lostValues } = mergeData({
-    base: change.original,
-    winner: { ...change.original, ...change.data },
+    base,
+    winner: { ...base, ...change.data },
     loser: current.data,
   });
   return {

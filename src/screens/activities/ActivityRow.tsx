@@ -7,6 +7,7 @@ import { ListRow } from "../../components/lists/ListRow";
 import { useCourse } from "../../hooks/useCourse";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useToday } from "../../hooks/useNow";
+import { isPlainClass } from "../../models/activity";
 import type { ActivityEntry } from "../../models/activityEntry";
 import { getDatePart } from "../../models/dates";
 import type { AgendaItem } from "../../models/occurrences";
@@ -47,13 +48,12 @@ export const ActivityRow = memo(function ActivityRow({
   const targetName = getTargetName(target);
   const dateTime = formatter.formatRelativeDateTime(activity.start, today);
   const title = layout === "target" ? dateTime : targetName;
-  const isPlainClass = activity.type === "class" && activity.title === "";
   const result = describeResult(t, formatter, entry);
   const memberCount = target.kind === "group" && target.memberCount;
   const details = joinDetails(
     layout === "date" && dateTime,
     layout === "target" && getTargetId(target) !== pageTargetId && targetName,
-    !isPlainClass && getActivityLabel(t, activity),
+    !isPlainClass(activity) && getActivityLabel(t, activity),
     result,
     !result && layout === "target" && formatter.formatMinutes(activity.durationMin),
     !result &&

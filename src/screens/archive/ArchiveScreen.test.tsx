@@ -1,14 +1,29 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { changeTestCourse } from "../../../test/support/changeTestCourse";
-import { buildTestActivity, buildTestStudent } from "../../../test/support/recordBuilders";
+import { buildTestActivity, buildTestStudent, COURSE } from "../../../test/support/recordBuilders";
 import { renderApp } from "../../../test/support/renderApp";
+import { createId } from "../../models/ids";
+import { buildTermGrade } from "../../models/termGrade";
 
 const lucia = buildTestStudent({ level: "Grade 3" });
 const exam = buildTestActivity({ studentId: lucia.id, type: "exam", title: "Scales exam" });
+const term = { id: createId(), name: "Autumn", startDate: "2026-09-01", endDate: "2026-12-20" };
+const termGrade = {
+  ...buildTermGrade({ courseId: COURSE.id, studentId: lucia.id, termId: term.id, groupId: null }),
+  grade: 8.5,
+  comment: "A steady bow arm",
+};
 
 async function renderAfterCourseChange(studentIds: string[]) {
-  const app = await renderApp({ records: { student: [lucia], activity: [exam] } });
+  const app = await renderApp({
+    records: {
+      course: [{ ...COURSE, terms: [term] }],
+      student: [lucia],
+      activity: [exam],
+      termGrade: [termGrade],
+    },
+  });
   await act(() => changeTestCourse(app.getNotebook(), { studentIds, isEveryoneMovedUp: true }));
   return app;
 }
@@ -48,4 +63,13 @@ test("an archived activity cannot be completed or edited", async () => {
 
   expect(await screen.findByRole("heading", { name: /Scales exam|Lucía/ })).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: /Complete|Edit|More actions/ })).toBeNull();
+});
+
+test("an archived student's page shows that year's term grades", async () => {
+  const app = await openArchivedCourse();
+  await app.press(/Lucía Ferrer/);
+
+  expect(await screen.findByText("A steady bow arm")).toBeOnTheScreen();
+  expect(screen.getByText("Autumn")).toBeOnTheScreen();
+  expect(screen.getByText("8.5")).toBeOnTheScreen();
 });

@@ -12,6 +12,7 @@ import type { ActivityEntry } from "../../models/activityEntry";
 import { toInstant } from "../../models/dates";
 import type { AgendaItem } from "../../models/occurrences";
 import { getTargetName } from "../../models/target";
+import { getActivityTypeLabel } from "../../translations/describeActivityFields";
 import { joinDetails } from "../../translations/joinDetails";
 import { CompleteButton } from "../activities/CompleteButton";
 import { describeResult, describeTarget } from "../activities/describeActivity";
@@ -58,7 +59,7 @@ export function CurrentActivityCard({ entry, now, onCompleted }: CurrentActivity
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
           <Badge
             tone={activity.type}
-            label={joinDetails(t(`common.activityType.${activity.type}`), countdown)}
+            label={joinDetails(getActivityTypeLabel(t, activity), countdown)}
           />
           <AppText variant="caption" className="shrink">
             {joinDetails(

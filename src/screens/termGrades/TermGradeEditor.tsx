@@ -27,8 +27,8 @@ export function TermGradeEditor({ entry, ...entryOptions }: TermGradeEditorProps
   const stats = useResultStats(summary ?? undefined);
   const averageGrade = roundAverageGrade(summary);
 
-  const saveFields = (fields: TermGradeUpdate["fields"]) =>
-    updateTermGrades([{ termGrade, fields }]).unwrap();
+  const saveFields = (fields: TermGradeUpdate["fields"], original?: TermGradeUpdate["original"]) =>
+    updateTermGrades([{ termGrade, fields, original }]).unwrap();
 
   function applyAverage() {
     // A focused field keeps its draft instead of showing the stored grade.
@@ -45,7 +45,7 @@ export function TermGradeEditor({ entry, ...entryOptions }: TermGradeEditorProps
           grade={termGrade.grade}
           fallbackGrade={null}
           autoFocus={!archived}
-          onSave={(grade) => saveFields({ grade })}
+          onSave={(grade, original) => saveFields({ grade }, { grade: original })}
           {...entryOptions}
         />
         {!archived && averageGrade !== null && termGrade.grade === null && (
@@ -59,7 +59,7 @@ export function TermGradeEditor({ entry, ...entryOptions }: TermGradeEditorProps
           label={t("common.comment")}
           placeholder={t("reports.termGrades.commentPlaceholder")}
           storedText={termGrade.comment}
-          onSave={(comment) => saveFields({ comment })}
+          onSave={(comment, original) => saveFields({ comment }, { comment: original })}
         />
       </CardList>
     </>

@@ -1,9 +1,13 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { applyTestChanges } from "../../../../test/support/createTestNotebook";
 import { TRIO, TRIO_RECORDS } from "../../../../test/support/createTrioNotebook";
 import { buildTestActivity } from "../../../../test/support/recordBuilders";
 import { renderApp } from "../../../../test/support/renderApp";
+import { selectReplacedEdits } from "../../../database/sync/replacedEdits";
 import type { Activity } from "../../../models/activity";
+import { createId } from "../../../models/ids";
+import { updateRecord } from "../../../models/recordChange";
 
 async function openRehearsal(fields: Partial<Activity> = {}) {
   const activity = buildTestActivity({ groupId: TRIO.id, ...fields });
@@ -91,4 +95,24 @@ test("the recording opens from the activity", async () => {
   await app.press(/Open recording/, "link");
 
   expect(app.services.device.openedUrls).toEqual(["https://example.org/trio"]);
+});
+
+test("typing over a note that synced meanwhile lists only that note in Replaced edits", async () => {
+  const id = createId();
+  const notebook = (await openRehearsal({ id })).getNotebook();
+  const field = screen.getByLabelText("Content");
+  async function typeAndPause(text: string) {
+    fireEvent.changeText(field, text);
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+  }
+  fireEvent(field, "focus");
+  await typeAndPause("Scales ");
+  await typeAndPause("Scales and ");
+
+  await act(() => applyTestChanges(notebook, updateRecord("activity", id, { content: "Haydn" })));
+  await typeAndPause("Scales and arpeggios");
+
+  expect(await notebook.read(selectReplacedEdits)).toMatchObject([
+    { lostValue: { values: { content: "Haydn" } } },
+  ]);
 });

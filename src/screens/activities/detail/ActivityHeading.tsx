@@ -6,6 +6,7 @@ import { useFormatter } from "../../../hooks/useFormatter";
 import type { ActivityStatus } from "../../../models/activity";
 import type { AgendaItem } from "../../../models/occurrences";
 import { getTargetName } from "../../../models/target";
+import { getActivityTypeLabel } from "../../../translations/describeActivityFields";
 import { joinDetails } from "../../../translations/joinDetails";
 
 const STATUS_TONES = { planned: "neutral", completed: "success", cancelled: "danger" } as const;
@@ -31,7 +32,7 @@ export function ActivityHeading({ item: { activity, target }, status }: Activity
       badges={
         <>
           <Badge tone={STATUS_TONES[status]} label={t(`common.activityStatus.${status}`)} />
-          <Badge tone={activity.type} label={t(`common.activityType.${activity.type}`)} />
+          <Badge tone={activity.type} label={getActivityTypeLabel(t, activity)} />
         </>
       }
     />

@@ -21,12 +21,18 @@ function validateText(text: string): string | undefined {
 export function AutosavedTextField({
   label,
   placeholder,
+  storedText,
   onChangeText,
-  ...options
+  onSave,
 }: AutosavedTextFieldProps) {
   const { t } = useTranslation();
   const { archived } = useCourse();
-  const { inputProps, error, retrySave } = useAutosavedText({ ...options, validateText });
+  const { inputProps, error, retrySave } = useAutosavedText({
+    storedText,
+    // Text is stored trimmed, so an untrimmed original would look like another device's edit.
+    onSave: (text, originalText) => onSave(text, originalText.trim()),
+    validateText,
+  });
   return (
     <LabeledInput
       multiline

@@ -33,7 +33,7 @@ interface GradeFieldProps extends GradeEntryOptions {
   grade: number | null;
   /** The grade that applies while this one is blank. */
   fallbackGrade: number | null;
-  onSave: (grade: number | null) => Promise<unknown>;
+  onSave: (grade: number | null, originalGrade: number | null) => Promise<unknown>;
 }
 
 export function GradeField({
@@ -57,7 +57,9 @@ export function GradeField({
   const isTextLarge = useIsTextLarge();
   const { inputProps, isFocused, error, retrySave } = useAutosavedText({
     storedText,
-    onSave: (text) => onSave(parseDecimal(text)),
+    // `storedText` can be rounded.
+    onSave: (text, originalText) =>
+      onSave(parseDecimal(text), originalText === storedText ? grade : parseDecimal(originalText)),
     validateText,
   });
 

@@ -6,7 +6,6 @@ import { CardList } from "../../../components/lists/CardList";
 import { Section } from "../../../components/lists/Section";
 import { useFormatter } from "../../../hooks/useFormatter";
 import { useServices } from "../../../hooks/useServices";
-import type { Activity } from "../../../models/activity";
 import type { AgendaItem } from "../../../models/occurrences";
 import { getTargetName } from "../../../models/target";
 import { useUpdateActivityMutation } from "../../../store/activityApi";
@@ -22,7 +21,13 @@ export function NotesSection({ item }: { item: AgendaItem }) {
   // Share can be pressed before the last keystrokes are stored.
   const [unsavedTasks, setUnsavedTasks] = useState<{ text: string; storedText: string }>();
   const tasks = unsavedTasks?.storedText === activity.tasks ? unsavedTasks.text : activity.tasks;
-  const saveFields = (fields: Partial<Activity>) => updateActivity({ item, fields }).unwrap();
+  const createSaveHandler =
+    (field: "content" | "exercises" | "tasks") => (text: string, originalText: string) =>
+      updateActivity({
+        item,
+        fields: { [field]: text },
+        original: { [field]: originalText },
+      }).unwrap();
 
   async function shareTasks() {
     const heading = t("activities.sharedTasksHeading", {
@@ -51,20 +56,20 @@ export function NotesSection({ item }: { item: AgendaItem }) {
           label={t("activities.content")}
           placeholder={t("activities.contentPlaceholder")}
           storedText={activity.content}
-          onSave={(content) => saveFields({ content })}
+          onSave={createSaveHandler("content")}
         />
         <AutosavedTextField
           label={t("activities.exercises")}
           placeholder={t("activities.exercisesPlaceholder")}
           storedText={activity.exercises}
-          onSave={(exercises) => saveFields({ exercises })}
+          onSave={createSaveHandler("exercises")}
         />
         <AutosavedTextField
           label={t("activities.tasks")}
           placeholder={t("activities.tasksPlaceholder")}
           storedText={activity.tasks}
           onChangeText={(text) => setUnsavedTasks({ text, storedText: activity.tasks })}
-          onSave={(text) => saveFields({ tasks: text })}
+          onSave={createSaveHandler("tasks")}
         />
       </CardList>
     </Section>

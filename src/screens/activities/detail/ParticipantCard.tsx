@@ -22,8 +22,10 @@ export function ParticipantCard({ item, participant }: ParticipantCardProps) {
   const { archived } = useCourse();
   const [updateParticipation] = useUpdateParticipationMutation();
   const { student, participation } = participant;
-  const saveFields = (fields: ParticipationUpdate["fields"]) =>
-    updateParticipation({ item, studentId: student.id, fields }).unwrap();
+  const saveFields = (
+    fields: ParticipationUpdate["fields"],
+    original?: ParticipationUpdate["original"],
+  ) => updateParticipation({ item, studentId: student.id, fields, original }).unwrap();
 
   return (
     <CardList>
@@ -39,7 +41,7 @@ export function ParticipantCard({ item, participant }: ParticipantCardProps) {
         label={t("common.comment")}
         placeholder={t("activities.commentPlaceholder", { name: student.firstName })}
         storedText={participation?.comment ?? ""}
-        onSave={(comment) => saveFields({ comment })}
+        onSave={(comment, original) => saveFields({ comment }, { comment: original })}
       />
     </CardList>
   );

@@ -33,7 +33,7 @@ export function ResultEditor({ detail, participation, ...entryOptions }: ResultE
     <CardList>
       <GradeField
         label={label}
-        onSave={(grade) => setGrade({ ...recipient, grade }).unwrap()}
+        onSave={(grade, originalGrade) => setGrade({ ...recipient, grade, originalGrade }).unwrap()}
         grade={participation ? participation.grade : activity.groupGrade}
         fallbackGrade={
           participation && getStudentGrade(activity, { ...participation, grade: null })

@@ -1,5 +1,5 @@
 import { debounce } from "es-toolkit";
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { AppState } from "react-native";
 
 import { showSaveError } from "../../../components/feedback/showSaveError";
@@ -9,7 +9,8 @@ const SAVE_DELAY_MS = 700;
 
 export interface AutosaveOptions {
   storedText: string;
-  onSave: (text: string) => Promise<unknown>;
+  /** `originalText` is what `text` replaces: the text before typing began, or the last one saved. */
+  onSave: (text: string, originalText: string) => Promise<unknown>;
   /** Returns the message for text that must not be saved. */
   validateText: (text: string) => string | undefined;
 }
@@ -21,6 +22,7 @@ export function useAutosavedText({ storedText, onSave, validateText }: AutosaveO
   const [isFocused, setIsFocused] = useState(false);
   const [lastStoredText, setLastStoredText] = useState(storedText);
   const [scheduleSave] = useState(() => debounce((save: () => void) => save(), SAVE_DELAY_MS));
+  const originalTextRef = useRef(storedText);
 
   const value = draft ?? storedText;
   const validationError = validateText(value);
@@ -40,9 +42,12 @@ export function useAutosavedText({ storedText, onSave, validateText }: AutosaveO
   }, [scheduleSave]);
 
   function saveText(text: string) {
-    onSave(text).then(
+    const originalText = originalTextRef.current;
+    originalTextRef.current = text;
+    onSave(text, originalText).then(
       () => setSaveError(undefined),
       (error: unknown) => {
+        if (originalTextRef.current === text) originalTextRef.current = originalText;
         setSaveError(describeSaveError(error));
         showSaveError(error);
       },
@@ -50,6 +55,7 @@ export function useAutosavedText({ storedText, onSave, validateText }: AutosaveO
   }
 
   function changeText(text: string) {
+    if (draft === null) originalTextRef.current = storedText;
     setDraft(text);
     setLastStoredText(storedText);
     if (validateText(text)) scheduleSave.cancel();

@@ -70,7 +70,7 @@ test("an invalid duration and link each say what to enter", async () => {
   expect(screen.getByText(/starts with http/)).toBeOnTheScreen();
 });
 
-test("a make-up starts with the duration and the plan of the cancelled class", async () => {
+async function openMakeUpForm() {
   const cancelledClass = buildTestActivity({
     studentId: lucia.id,
     start: "2027-01-11T12:00",
@@ -85,7 +85,21 @@ test("a make-up starts with the duration and the plan of the cancelled class", a
   await app.press("Activities", "tab");
 
   await app.press("Plan make-up");
+  return app;
+}
+
+test("a make-up starts with the duration and the plan of the cancelled class", async () => {
+  await openMakeUpForm();
 
   expect(await screen.findByLabelText("Duration")).toHaveDisplayValue("90");
   expect(screen.getByLabelText("Content")).toHaveDisplayValue("Mock audition");
+});
+
+test("a planned make-up is labelled in its row and on its page", async () => {
+  const app = await openMakeUpForm();
+  await app.press("Save");
+
+  await app.press(/Make-up class/);
+
+  expect(await screen.findByText("Make-up class")).toBeOnTheScreen();
 });

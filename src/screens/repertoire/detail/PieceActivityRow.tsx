@@ -8,6 +8,7 @@ import { ListRow } from "../../../components/lists/ListRow";
 import type { PieceActivity } from "../../../database/pieces";
 import { useFormatter } from "../../../hooks/useFormatter";
 import { useOpenUrl } from "../../../hooks/useOpenUrl";
+import { isPlainClass } from "../../../models/activity";
 import { getTargetName } from "../../../models/target";
 import { joinDetails } from "../../../translations/joinDetails";
 import { getActivityLabel } from "../../activities/describeActivity";
@@ -21,7 +22,6 @@ export function PieceActivityRow({ item }: { item: PieceActivity }) {
   const openActivity = useOpenActivity();
   const openUrl = useOpenUrl();
   const { activity, target, outcome } = item;
-  const isPlainClass = activity.type === "class" && activity.title === "";
   const targetName = getTargetName(target);
   const outcomeLabel = t(`repertoire.outcomes.${outcome}`);
   // A phone has no room for both the badge and the play button.
@@ -29,11 +29,11 @@ export function PieceActivityRow({ item }: { item: PieceActivity }) {
 
   return (
     <ListRow
-      title={isPlainClass ? targetName : getActivityLabel(t, activity)}
+      title={isPlainClass(activity) ? targetName : getActivityLabel(t, activity)}
       subtitle={joinDetails(
         hasRecording && outcomeLabel,
         formatDate(activity.start, "short"),
-        !isPlainClass && targetName,
+        !isPlainClass(activity) && targetName,
       )}
       leading={<IconTile icon={ACTIVITY_TYPE_ICONS[activity.type]} tone={activity.type} />}
       trailing={!hasRecording && <Badge label={outcomeLabel} tone={OUTCOME_TONES[outcome]} />}

@@ -8,6 +8,7 @@ import { useCourse } from "../../../hooks/useCourse";
 import type { Student } from "../../../models/student";
 import { CopyStudentAction } from "../../archive/CopyStudentAction";
 import { EarlierYearsSection } from "../../archive/EarlierYearsSection";
+import { TermGradesSection } from "../../archive/TermGradesSection";
 import { CurrentRepertoireSection } from "../../repertoire/assignments/CurrentRepertoireSection";
 import { useStudentGroups } from "../useStudentGroups";
 import { EnrolmentActions } from "./EnrolmentActions";
@@ -24,6 +25,7 @@ export function OverviewTab({ student }: { student: Student }) {
   return (
     <>
       {course.archived && <CopyStudentAction student={student} />}
+      {course.archived && <TermGradesSection studentId={student.id} />}
       {!course.archived && student.withdrawnAt === null && (
         <NextClassSection
           target={{ kind: "student", student }}
