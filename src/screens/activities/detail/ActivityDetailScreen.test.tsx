@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { applyTestChanges } from "../../../../test/support/createTestNotebook";
 import { TRIO, TRIO_RECORDS } from "../../../../test/support/createTrioNotebook";
 import { buildTestActivity } from "../../../../test/support/recordBuilders";
 import { renderApp } from "../../../../test/support/renderApp";
+import { loadRecord } from "../../../database/selectRecords";
 import { selectReplacedEdits } from "../../../database/sync/replacedEdits";
 import type { Activity } from "../../../models/activity";
 import { createId } from "../../../models/ids";
@@ -101,16 +102,17 @@ test("typing over a note that synced meanwhile lists only that note in Replaced 
   const id = createId();
   const notebook = (await openRehearsal({ id })).getNotebook();
   const field = screen.getByLabelText("Content");
-  async function typeAndPause(text: string) {
+  async function typeAndWaitForSave(text: string) {
     fireEvent.changeText(field, text);
-    await act(() => jest.advanceTimersByTimeAsync(1000));
+    const readActivity = () => notebook.read((reader) => loadRecord(reader, "activity", id));
+    await waitFor(async () => expect((await readActivity()).content).toBe(text.trim()));
   }
   fireEvent(field, "focus");
-  await typeAndPause("Scales ");
-  await typeAndPause("Scales and ");
+  await typeAndWaitForSave("Scales ");
+  await typeAndWaitForSave("Scales and ");
 
   await act(() => applyTestChanges(notebook, updateRecord("activity", id, { content: "Haydn" })));
-  await typeAndPause("Scales and arpeggios");
+  await typeAndWaitForSave("Scales and arpeggios");
 
   expect(await notebook.read(selectReplacedEdits)).toMatchObject([
     { lostValue: { values: { content: "Haydn" } } },
