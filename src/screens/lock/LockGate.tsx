@@ -2,8 +2,10 @@ import { clsx } from "clsx";
 import { useEffect, type ReactNode } from "react";
 import { Keyboard, View } from "react-native";
 
+import { useIsAppActive } from "../../hooks/useIsAppActive";
 import { useObservable } from "../../hooks/useObservable";
-import { IsLockedContext } from "../../provider/lockContext";
+import { IsCoveredContext, IsLockedContext } from "../../provider/lockContext";
+import { useDeviceSettings } from "../../store/settingsApi";
 import { LockScreen } from "./LockScreen";
 import { useAppLock } from "./useAppLock";
 
@@ -11,6 +13,8 @@ import { useAppLock } from "./useAppLock";
 export function LockGate({ children }: { children: ReactNode }) {
   const appLock = useAppLock();
   const isLocked = useObservable(appLock.isLocked);
+  const { isPasscodeSet } = useDeviceSettings();
+  const isAppActive = useIsAppActive();
 
   useEffect(() => appLock.isLocked.subscribe(Keyboard.dismiss), [appLock]);
 
@@ -21,7 +25,9 @@ export function LockGate({ children }: { children: ReactNode }) {
         collapsable={false}
         className={clsx("flex-1", isLocked && "pointer-events-none opacity-0 web:invisible")}
       >
-        <IsLockedContext value={isLocked}>{children}</IsLockedContext>
+        <IsLockedContext value={isLocked}>
+          <IsCoveredContext value={isPasscodeSet && !isAppActive}>{children}</IsCoveredContext>
+        </IsLockedContext>
       </View>
       {isLocked && (
         <View className="absolute inset-0">

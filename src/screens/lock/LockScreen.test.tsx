@@ -1,5 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { AppState, type AppStateStatus } from "react-native";
 
 import { createFakeServices } from "../../../test/fakes/createFakeServices";
 import { enterPasscode, PASSCODE, renderLockedApp } from "../../../test/support/lockedApp";
@@ -92,4 +92,20 @@ test("the recovery key resets a forgotten passcode", async () => {
   await app.press("Continue");
 
   expect(await screen.findByText("New passcode")).toBeOnTheScreen();
+});
+
+test("an open sheet is hidden while the app switcher shows the app", async () => {
+  const listenerSpy = jest.spyOn(AppState, "addEventListener");
+  const changeAppState = (appState: AppStateStatus) =>
+    act(async () => listenerSpy.mock.calls.forEach(([, listener]) => listener(appState)));
+  const app = await renderLockedApp({ biometric: true });
+  await openProtection(app);
+  await app.press(/^Lock/);
+  const option = await screen.findByText("After 5 minutes");
+
+  await changeAppState("inactive");
+  expect(option).not.toBeVisible();
+
+  await changeAppState("active");
+  expect(option).toBeVisible();
 });
