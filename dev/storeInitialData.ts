@@ -21,4 +21,5 @@ export async function storeInitialData(
     if (changes) await writeChanges(transaction, changes);
     if (deviceSettings) await updateDeviceSettings(transaction, deviceSettings);
   });
+  await notebook.checkpoint();
 }

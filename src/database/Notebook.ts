@@ -56,7 +56,7 @@ export class Notebook {
       markChanged: (topic) => topics.add(topic),
     };
 
-    const runTransaction = async () => {
+    const result = await this.runExclusive(async () => {
       await connection.execute("BEGIN IMMEDIATE");
       try {
         const operationResult = await operation(transaction);
@@ -68,18 +68,24 @@ export class Notebook {
         await connection.execute("ROLLBACK").catch(() => undefined);
         throw error;
       }
-    };
-    const result = await this.semaphore.runExclusive(runTransaction, {
-      weight: MAX_CONCURRENT_READS,
     });
 
     if (topics.size > 0) this.listeners.forEach((listener) => listener(topics));
     return result;
   }
 
+  /** Moves the write-ahead log into the database file and empties it. */
+  checkpoint(): Promise<void> {
+    return this.runExclusive(() => this.connection.execute("PRAGMA wal_checkpoint(TRUNCATE)"));
+  }
+
   /** Returns the function that unsubscribes. */
   subscribe(listener: ChangeListener): () => void {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
+  }
+
+  private runExclusive<Result>(operation: () => Promise<Result>): Promise<Result> {
+    return this.semaphore.runExclusive(operation, { weight: MAX_CONCURRENT_READS });
   }
 }

@@ -4,6 +4,8 @@ import { Notebook } from "./Notebook";
 
 // A browser pays for each write call, and larger pages need fewer. Only a new database takes it.
 const PAGE_SIZE_BYTES = 16_384;
+// Bounds the log during a long run of writes. Otherwise the checkpoint service empties it.
+const MAX_LOG_PAGE_COUNT = 4096;
 const PAGE_CACHE_KIBIBYTES = 32_768;
 
 export class NewerDatabaseError extends Error {
@@ -18,6 +20,7 @@ export async function openNotebook(connection: SqlConnection): Promise<Notebook>
   await connection.execute(`
     PRAGMA page_size = ${PAGE_SIZE_BYTES};
     PRAGMA journal_mode = WAL;
+    PRAGMA wal_autocheckpoint = ${MAX_LOG_PAGE_COUNT};
     PRAGMA synchronous = FULL;
     PRAGMA cache_size = -${PAGE_CACHE_KIBIBYTES};
   `);

@@ -1,6 +1,7 @@
 import type { Notebook } from "../database/Notebook";
 import type { Services } from "../interfaces/Services";
 import { SystemCalendarService } from "./calendar/SystemCalendarService";
+import { createCheckpointService } from "./createCheckpointService";
 import { AppLock } from "./lock/AppLock";
 import { ReminderService } from "./reminders/ReminderService";
 import { createSyncServices } from "./sync/createSyncServices";
@@ -19,6 +20,7 @@ export async function createBackgroundServices(notebook: Notebook, services: Ser
   const { appInfo, calendarSync, notifier } = services;
   return {
     appLock: await AppLock.load(notebook, services),
+    checkpoints: createCheckpointService(notebook),
     systemCalendar: calendarSync && new SystemCalendarService(notebook, calendarSync),
     reminders: notifier && new ReminderService(notebook, notifier, appInfo),
     sync: await createSyncServices(notebook, services),
