@@ -23,6 +23,7 @@ beforeAll(async () => storeTestRecords(await openNotebook(connection), WORKED_NO
 async function explainQueries(operation: Operation): Promise<string> {
   const steps: { detail: string }[] = [];
   await operation({
+    cacheResult: (_key, _topics, select) => select(),
     async query(sql, parameters) {
       const plan = await connection.query<{ detail: string }>(
         `EXPLAIN QUERY PLAN ${sql}`,
