@@ -80,6 +80,8 @@ module.exports = {
     createDeviceProject("ios", iosPreset),
     createDeviceProject("android", androidPreset),
   ],
+  // The default leaves a core free, which is half of a small CI machine.
+  maxWorkers: "100%",
   testTimeout: 300_000,
   workerIdleMemoryLimit: "1GB",
 };

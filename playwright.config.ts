@@ -15,6 +15,7 @@ export default defineConfig({
   testMatch: "*.spec.ts",
   outputDir: path.join(OUTPUT_DIRECTORY, "e2e"),
   globalSetup: require.resolve("./test/e2e/support/globalSetup"),
+  workers: 2,
   forbidOnly: true,
   reporter: "list",
   timeout: 180_000,
