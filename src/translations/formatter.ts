@@ -1,6 +1,13 @@
 import { memoize, upperFirst } from "es-toolkit";
 
-import { addDaysToDate, addMinutesToDateTime, getDatePart, type DateRange } from "../models/dates";
+import {
+  addDaysToDate,
+  addMinutesToDateTime,
+  getDatePart,
+  getTimePart,
+  joinDateTime,
+  type DateRange,
+} from "../models/dates";
 import type { Language } from "../models/deviceSettings";
 import { i18n } from "./i18n";
 
@@ -36,7 +43,9 @@ const SUNDAY_FIRST_REGIONS =
   );
 const SATURDAY_FIRST_REGIONS = "AF BH DJ DZ EG IQ IR JO KW LY OM QA SD SY".split(" ");
 
-const REFERENCE_MONDAY = "2024-01-01";
+// This month starts on a Monday, so its first seven days are the weekday numbers.
+const REFERENCE_MONTH = "2024-01";
+const REFERENCE_MONDAY = `${REFERENCE_MONTH}-01`;
 const BYTES_PER_KILOBYTE = 1024;
 const MISSING_VALUE = "–";
 
@@ -64,14 +73,17 @@ function createFormatter(language: Language, regionCode: string | null) {
   const t = i18n.getFixedT(language);
   const firstWeekday = getFirstWeekday(regionCode);
 
-  const createDateFormat = (options: Intl.DateTimeFormatOptions) =>
-    new Intl.DateTimeFormat(locale, { ...options, timeZone: "UTC" });
-  const getDateFormat = memoize((style: DateStyle) => createDateFormat(DATE_STYLES[style]));
-  const getWeekdayFormat = memoize((weekday: WeekdayWidth) => createDateFormat({ weekday }));
+  // Rows and tiles repeat few dates and times, and on Android each Intl call crosses into Java.
+  const createDatePrinter = (options: Intl.DateTimeFormatOptions) => {
+    const format = new Intl.DateTimeFormat(locale, { ...options, timeZone: "UTC" });
+    return memoize((dateOrDateTime: string) => format.format(toUtcDate(dateOrDateTime)));
+  };
+  const getDatePrinter = memoize((style: DateStyle) => createDatePrinter(DATE_STYLES[style]));
+  const getWeekdayPrinter = memoize((weekday: WeekdayWidth) => createDatePrinter({ weekday }));
   const getNumberFormat = memoize(
     (maximumFractionDigits: number) => new Intl.NumberFormat(locale, { maximumFractionDigits }),
   );
-  const timeFormat = createDateFormat({
+  const printTime = createDatePrinter({
     hour: uses24HourClock(locale) ? "2-digit" : "numeric",
     minute: "2-digit",
   });
@@ -83,7 +95,7 @@ function createFormatter(language: Language, regionCode: string | null) {
 
   /** Accepts a date or a date-time. Keeps the language's own case, as inside a sentence. */
   function formatDate(date: string, style: DateStyle = "medium"): string {
-    return getDateFormat(style).format(toUtcDate(date));
+    return getDatePrinter(style)(getDatePart(date));
   }
 
   /** `formatDate` with a capital first letter, for a title or the start of a line. */
@@ -98,7 +110,7 @@ function createFormatter(language: Language, regionCode: string | null) {
 
   /** Accepts `HH:mm` or a date-time. */
   function formatTime(time: string): string {
-    return timeFormat.format(toUtcDate(toDateTime(time)));
+    return printTime(joinDateTime(REFERENCE_MONDAY, time.includes("T") ? getTimePart(time) : time));
   }
 
   function formatTimeRange(start: string, durationMin: number): string {
@@ -129,9 +141,7 @@ function createFormatter(language: Language, regionCode: string | null) {
 
   /** `weekday` runs from 1 (Monday) to 7 (Sunday). The name has a capital first letter. */
   function formatWeekday(weekday: number, width: WeekdayWidth = "long"): string {
-    return upperFirst(
-      getWeekdayFormat(width).format(toUtcDate(addDaysToDate(REFERENCE_MONDAY, weekday - 1))),
-    );
+    return upperFirst(getWeekdayPrinter(width)(`${REFERENCE_MONTH}-0${weekday}`));
   }
 
   function formatNumber(value: number, maximumFractionDigits = 1): string {

@@ -48,36 +48,42 @@ export function ListRow({
 }: ListRowProps) {
   const isTextLarge = useIsTextLarge();
   const isValueBesideText = Boolean(subtitle) && !isTextLarge;
+  const textClassName = clsx("flex-1", isTextLarge && MIN_TEXT_WIDTH_CLASS_NAME);
+  const text = (
+    <View className={clsx("gap-px", value ? "shrink grow" : textClassName)}>
+      <AppText variant="rowTitle" color={titleColor}>
+        {title}
+      </AppText>
+      {subtitle ? (
+        <AppText variant="caption" numberOfLines={isTextLarge ? 6 : 3}>
+          {subtitle}
+        </AppText>
+      ) : null}
+    </View>
+  );
   const content = (
     <>
       {leading}
-      {/* With large text the value moves under the title instead of breaking its words. */}
-      <View
-        className={clsx(
-          "flex-1 flex-row items-center gap-x-3",
-          !isValueBesideText && "flex-wrap",
-          isTextLarge && MIN_TEXT_WIDTH_CLASS_NAME,
-        )}
-      >
-        <View className="shrink grow gap-px">
-          <AppText variant="rowTitle" color={titleColor}>
-            {title}
-          </AppText>
-          {subtitle ? (
-            <AppText variant="caption" numberOfLines={isTextLarge ? 6 : 3}>
-              {subtitle}
-            </AppText>
-          ) : null}
-        </View>
-        {value ? (
+      {value ? (
+        // With large text the value moves under the title instead of breaking its words.
+        <View
+          className={clsx(
+            "flex-row items-center gap-x-3",
+            textClassName,
+            !isValueBesideText && "flex-wrap",
+          )}
+        >
+          {text}
           <AppText
             color="textMuted"
             className={isValueBesideText ? "max-w-[50%] shrink-0 text-right" : undefined}
           >
             {value}
           </AppText>
-        ) : null}
-      </View>
+        </View>
+      ) : (
+        text
+      )}
       {trailing}
       {hasChevron && !isTextLarge && <Icon name="chevron-right" />}
     </>
