@@ -4,11 +4,11 @@ import { useWindowDimensions, View } from "react-native";
 import { useFormatter } from "../../hooks/useFormatter";
 import type { Activity } from "../../models/activity";
 import { type DayBlock, layOutDay } from "../../models/dayLayout";
-import { getNameInitials } from "../../models/initials";
 import { joinDetails } from "../../translations/joinDetails";
 import type { IconName } from "../icons/Icon";
 import { GRID_FONT_SCALE_LIMIT, ITEM_ICONS, POINTS_PER_MINUTE } from "./calendarStyles";
 import { getTileAccessibleName, getTileLabel } from "./describeGridItem";
+import { fitLabel } from "./fitLabel";
 import { GridTile } from "./GridTile";
 import { NowLine } from "./NowLine";
 import { OverflowTile } from "./OverflowTile";
@@ -20,9 +20,6 @@ const MAX_LANE_COUNT = 4;
 /** The smallest touch target that WCAG 2.2 allows. */
 const MIN_TILE_WIDTH = 24;
 const MIN_DETAIL_WIDTH = 84;
-const MIN_NAME_WIDTH = 34;
-const AVERAGE_CHARACTER_WIDTH = 5.6;
-const TILE_INDENT = 5;
 const TILE_GAP = 2;
 const TILE_PADDING = 8;
 const LINE_HEIGHT = 14;
@@ -41,14 +38,6 @@ function getTileIcon({ type, status }: Activity): IconName | undefined {
 function getMaxLaneCount(columnWidth: number): number {
   if (columnWidth / MIN_LANE_COUNT - TILE_GAP < MIN_TILE_WIDTH) return 1;
   return clamp(Math.floor(columnWidth / MIN_LANE_WIDTH), MIN_LANE_COUNT, MAX_LANE_COUNT);
-}
-
-/** Keeps a word from breaking across lines: a narrow tile has initials, or one shortened line. */
-function fitLabel(label: string, tileWidth: number, maxLineCount: number, fontScale: number) {
-  if (tileWidth < MIN_NAME_WIDTH) return { text: getNameInitials(label), lineCount: 1 };
-  const charactersPerLine = (tileWidth - TILE_INDENT) / (AVERAGE_CHARACTER_WIDTH * fontScale);
-  const hasLongWord = label.split(" ").some((word) => word.length > charactersPerLine);
-  return { text: label, lineCount: hasLongWord ? 1 : maxLineCount };
 }
 
 /** The names that fit in a tile of merged items, leaving a line to count the others. */
