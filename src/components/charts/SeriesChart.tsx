@@ -10,6 +10,7 @@ const PLOT_HEIGHT = 140;
 const MIN_COLUMN_WIDTH = 29;
 const MAX_FONT_SCALE = 1.3;
 const MAX_CAPTION_COLUMN_COUNT = 7;
+const MAX_CAPTION_LENGTH = 6;
 
 interface SeriesChartProps extends ChartProps {
   plot: "ColumnPlot" | "LinePlot";
@@ -24,6 +25,8 @@ export function SeriesChart({ plot, ...chartProps }: SeriesChartProps) {
 
   const isTooNarrow = width > 0 && width / data.length < MIN_COLUMN_WIDTH * fontScale;
   const usesBars = isTooNarrow || fontScale > MAX_FONT_SCALE || plots === "failed";
+  const hasLongLabel = data.some(({ label }) => label.length > MAX_CAPTION_LENGTH);
+  const labelVariant = hasLongLabel || data.length > MAX_CAPTION_COLUMN_COUNT ? "tiny" : "caption";
   const Plot = typeof plots === "object" && width > 0 ? plots[plot] : null;
 
   return (
@@ -40,7 +43,7 @@ export function SeriesChart({ plot, ...chartProps }: SeriesChartProps) {
             {data.map(({ label }, index) => (
               <AppText
                 key={index}
-                variant={data.length > MAX_CAPTION_COLUMN_COUNT ? "tiny" : "caption"}
+                variant={labelVariant}
                 color="textMuted"
                 maxFontSizeMultiplier={1}
                 className="flex-1 text-center"

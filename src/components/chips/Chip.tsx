@@ -45,7 +45,7 @@ export function Chip({
           isSelected ? "bg-text" : unselectedClassName,
         )}
       >
-        <AppText variant="label" color={color} numberOfLines={1}>
+        <AppText variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.5}>
           {label}
         </AppText>
         {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}

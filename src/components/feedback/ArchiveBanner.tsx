@@ -14,7 +14,13 @@ export function ArchiveBanner() {
   return (
     <View className="mx-4 mt-1 flex-row items-center justify-center gap-1.5 rounded-control bg-surface-muted px-3 py-1.5">
       <Icon name="inventory-2" size={16} color="text" />
-      <AppText variant="caption" weight="semibold" color="text" className="shrink">
+      <AppText
+        variant="caption"
+        weight="semibold"
+        color="text"
+        maxFontSizeMultiplier={1.5}
+        className="shrink"
+      >
         {t("archive.readOnly", { name: course.name })}
       </AppText>
     </View>

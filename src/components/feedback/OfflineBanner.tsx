@@ -14,7 +14,13 @@ export function OfflineBanner() {
       className="mx-4 mt-1 flex-row items-center justify-center gap-1.5 rounded-control bg-warning-muted px-3 py-1.5"
     >
       <Icon name="cloud-off" size={18} color="warning" />
-      <AppText variant="caption" weight="semibold" color="warning" className="shrink">
+      <AppText
+        variant="caption"
+        weight="semibold"
+        color="warning"
+        maxFontSizeMultiplier={1.5}
+        className="shrink"
+      >
         {t("common.offline")}
       </AppText>
     </View>

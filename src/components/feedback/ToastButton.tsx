@@ -8,7 +8,7 @@ export function ToastButton({ label, onPress }: ToastAction) {
   return (
     <Pressable
       role="button"
-      className="min-h-12 justify-center px-4 active:opacity-60"
+      className="min-h-12 justify-center px-4 py-2 active:opacity-60"
       onPress={() => {
         Toast.hide();
         onPress();

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { IconButton } from "../buttons/IconButton";
 import { Icon } from "../icons/Icon";
 import { AppTextInput } from "./AppTextInput";
@@ -10,12 +11,13 @@ import { AppTextInput } from "./AppTextInput";
 interface SearchBoxProps {
   value: string;
   onChangeText: (text: string) => void;
-  /** Also the accessible name. */
+  /** Also the accessible name. Large text has room only for "Search". */
   placeholder: string;
 }
 
 export function SearchBox({ value, onChangeText, placeholder }: SearchBoxProps) {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View
@@ -28,7 +30,7 @@ export function SearchBox({ value, onChangeText, placeholder }: SearchBoxProps) 
       <AppTextInput
         role="searchbox"
         aria-label={placeholder}
-        placeholder={placeholder}
+        placeholder={isTextLarge ? t("common.search") : placeholder}
         value={value}
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}

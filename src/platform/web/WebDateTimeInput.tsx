@@ -18,7 +18,8 @@ export function WebDateTimeInput({
   leading,
 }: DateTimeInputProps) {
   return (
-    <div className="flex items-center justify-between gap-3">
+    // In a narrow or zoomed window the input moves under its label instead of being clipped.
+    <div className="flex flex-wrap items-center justify-between gap-x-3">
       {leading}
       <input
         {...INPUT_BY_MODE[mode]}

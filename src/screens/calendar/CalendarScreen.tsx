@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { clsx } from "clsx";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
@@ -65,7 +66,8 @@ export function CalendarScreen() {
       {...describePeriod(view, date, course, today, formatter)}
       isScrollable={false}
       action={
-        <View className="flex-row items-center">
+        // Three buttons leave a small phone little room for the month's name.
+        <View className={clsx("flex-row items-center", isOnToday ? "gap-2" : "gap-1")}>
           {!isOnToday && (
             <IconButton
               icon="today"

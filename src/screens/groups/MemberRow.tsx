@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
+import { RowSummary } from "../../components/lists/RowSummary";
 import { AppText } from "../../components/text/AppText";
 import { useFormatter } from "../../hooks/useFormatter";
 import { calculateAttendanceRate, type ResultSummary } from "../../models/results";
@@ -21,7 +21,7 @@ export const MemberRow = memo(function MemberRow({ student, summary }: MemberRow
   const { formatPercent } = useFormatter();
 
   const attendance = summary && (
-    <View className="items-end gap-px">
+    <RowSummary>
       <AppText weight="semibold" isTabular>
         {formatPercent(calculateAttendanceRate(summary))}
       </AppText>
@@ -31,7 +31,7 @@ export const MemberRow = memo(function MemberRow({ student, summary }: MemberRow
           participationCount: summary.participationCount,
         })}
       </AppText>
-    </View>
+    </RowSummary>
   );
 
   return (

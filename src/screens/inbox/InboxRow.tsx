@@ -51,7 +51,7 @@ export function InboxRow({ entry, timeLabel, title, onPress }: InboxRowProps) {
             {heading}
           </AppText>
           {timeLabel ? (
-            <AppText variant="caption" isTabular>
+            <AppText variant="caption" isTabular maxFontSizeMultiplier={1.3}>
               {timeLabel}
             </AppText>
           ) : null}

@@ -26,7 +26,7 @@ export function LevelFields({ path, levelNumber, onRemove }: LevelFieldsProps) {
       <View className={isTextLarge ? "w-full" : "flex-[3]"}>
         <TextField control={control} name={`${path}.label`} label={label} />
       </View>
-      <View className="flex-[2]">
+      <View className={isTextLarge ? "grow basis-1/2" : "flex-[2]"}>
         <NumberField
           control={control}
           name={`${path}.points`}

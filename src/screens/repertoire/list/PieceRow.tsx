@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { IconTile } from "../../../components/icons/IconTile";
 import { ListRow } from "../../../components/lists/ListRow";
+import { RowSummary } from "../../../components/lists/RowSummary";
 import { AppText } from "../../../components/text/AppText";
 import type { Piece } from "../../../models/piece";
 import type { PieceSort } from "../../../models/pieceList";
@@ -37,14 +37,14 @@ export const PieceRow = memo(function PieceRow({ piece, studentCount, sort }: Pi
         />
       }
       trailing={
-        <View className="max-w-[30%] items-end gap-0.5">
+        <RowSummary>
           {piece.difficulty !== null && <DifficultyDots difficulty={piece.difficulty} />}
           {studentCount > 0 && (
-            <AppText variant="caption" maxFontSizeMultiplier={1.3} className="text-right">
+            <AppText variant="caption" className="text-right">
               {t("common.studentCount", { count: studentCount })}
             </AppText>
           )}
-        </View>
+        </RowSummary>
       }
       onPress={() => navigation.navigate("PieceDetail", { pieceId: piece.id })}
     />

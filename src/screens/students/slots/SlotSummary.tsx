@@ -1,6 +1,4 @@
-import { View } from "react-native";
-
-import { useIsTextLarge } from "../../../hooks/useIsTextLarge";
+import { RowSummary } from "../../../components/lists/RowSummary";
 import { AppText } from "../../../components/text/AppText";
 import { useFormatter } from "../../../hooks/useFormatter";
 import type { Slot } from "../../../models/slot";
@@ -14,20 +12,13 @@ interface SlotSummaryProps {
 
 /** The first slot at the end of a list row, above its room or the other slots' weekdays. */
 export function SlotSummary({ slots: [slot, ...otherSlots], isUnderWeekday }: SlotSummaryProps) {
-  const isTextLarge = useIsTextLarge();
   const { formatTime, formatWeekday } = useFormatter();
   if (!slot) return null;
   const time = formatTime(slot.startTime);
   const weekdays = otherSlots.map(({ weekday }) => formatWeekday(weekday, "short")).join(", ");
   const detail = weekdays ? `+ ${weekdays}` : slot.room;
   return (
-    <View
-      className={
-        isTextLarge
-          ? "w-full flex-row flex-wrap items-baseline gap-x-3"
-          : "max-w-[36%] items-end gap-px"
-      }
-    >
+    <RowSummary>
       <AppText variant={isUnderWeekday ? "body" : "label"} weight="semibold" isTabular>
         {isUnderWeekday ? time : `${formatWeekday(slot.weekday, "short")} ${time}`}
       </AppText>
@@ -36,6 +27,6 @@ export function SlotSummary({ slots: [slot, ...otherSlots], isUnderWeekday }: Sl
           {detail}
         </AppText>
       ) : null}
-    </View>
+    </RowSummary>
   );
 }

@@ -1,8 +1,10 @@
+import { clsx } from "clsx";
 import { View } from "react-native";
 
 import { CardList } from "../../../components/lists/CardList";
 import { AppText } from "../../../components/text/AppText";
 import { useFormatter } from "../../../hooks/useFormatter";
+import { useIsTextLarge } from "../../../hooks/useIsTextLarge";
 import { findOverlaps, type TimetableEntry } from "../../../models/timetable";
 import { TimetableBlock } from "./TimetableBlock";
 
@@ -15,6 +17,7 @@ interface WeekTimetableProps {
 /** One row for each weekday that has a slot. */
 export function WeekTimetable({ timetable, getEntryAction }: WeekTimetableProps) {
   const { weekdays, formatWeekday } = useFormatter();
+  const isTextLarge = useIsTextLarge();
   const days = weekdays
     .map((weekday) => ({
       weekday,
@@ -25,11 +28,18 @@ export function WeekTimetable({ timetable, getEntryAction }: WeekTimetableProps)
   return (
     <CardList>
       {days.map(({ weekday, entries }) => (
-        <View key={weekday} className="flex-row gap-2 py-2.5 pl-3.5 pr-2.5">
-          <AppText aria-label={formatWeekday(weekday)} weight="semibold" className="min-w-11 pt-4">
+        <View
+          key={weekday}
+          className={clsx("gap-2 py-2.5 pl-3.5 pr-2.5", !isTextLarge && "flex-row")}
+        >
+          <AppText
+            aria-label={formatWeekday(weekday)}
+            weight="semibold"
+            className={clsx(!isTextLarge && "min-w-11 pt-4")}
+          >
             {formatWeekday(weekday, "short")}
           </AppText>
-          <View className="flex-1 gap-1.5">
+          <View className={clsx("gap-1.5", !isTextLarge && "flex-1")}>
             {entries.map((entry) => (
               <TimetableBlock
                 key={entry.slot.id}
