@@ -5,7 +5,7 @@ import { test } from "./support/fixtures";
 
 test("views", async ({ app, capture }) => {
   await app.open({ notebook: "demo", path: "calendar", deviceSettings: { calendarSync: true } });
-  await app.findControl(/16:5\d/, "switch");
+  await app.findControl("Lucía Ferrer");
   await capture("week");
   await app.press(app.t("calendar.views.month"), "radio");
   await capture("month");
@@ -15,8 +15,6 @@ test("views", async ({ app, capture }) => {
   await app.press(app.t("calendar.type"));
   await app.press(app.t("common.activityType.recital"), "radio");
   await capture("filtered agenda");
-  await app.press(app.t("systemCalendar.title"), "switch");
-  await capture("turn off");
 });
 
 test("holiday", async ({ app, capture }) => {
@@ -54,10 +52,11 @@ test("empty and denied", async ({ app, capture }) => {
     path: "calendar",
     standIns: { calendarSync: { permissionState: "denied" } },
   });
-  await app.press(app.t("systemCalendar.title"), "switch");
-  await capture("permission denied");
   await app.press(app.t("calendar.views.agenda"), "radio");
   await capture("empty agenda");
+  await app.goTo("settings/calendar");
+  await app.press(app.t("systemCalendar.title"), "switch");
+  await capture("permission denied");
 });
 
 test("system calendar settings", async ({ app, capture }) => {
@@ -72,6 +71,8 @@ test("system calendar settings", async ({ app, capture }) => {
   await app.press("Personal", "radio");
   await app.waitForText(app.t("systemCalendar.updateNow"));
   await capture("system calendar");
+  await app.press(app.t("systemCalendar.title"), "switch");
+  await capture("turn off");
 });
 
 test("reminders", async ({ app, capture }) => {

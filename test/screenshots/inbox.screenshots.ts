@@ -11,7 +11,7 @@ import { test as screenshotTest } from "./support/fixtures";
 
 const test = mergeTests(screenshotTest, serverTest);
 
-test("without an account", async ({ app, capture }) => {
+test("without an account", async ({ app, capture, fontScale }) => {
   const { t, page } = app;
   await app.open({ notebook: "demo" });
   await (await app.findControl(t("inbox.open"))).scrollIntoViewIfNeeded();
@@ -33,7 +33,8 @@ test("without an account", async ({ app, capture }) => {
   await capture("rehearsal");
   await app.press(t("inbox.sessions.title"));
   await app.waitForText(t("inbox.sessions.minutesPerWeek"));
-  await page.locator("svg text").first().waitFor();
+  // With large text the chart is a list of bars, which needs no chart library.
+  if (fontScale === 1) await page.locator("svg text").first().waitFor();
   await capture("shared sessions");
   await page.getByText(t("activities.showMore")).scrollIntoViewIfNeeded();
   await capture("history");

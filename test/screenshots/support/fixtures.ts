@@ -37,17 +37,16 @@ export const test = baseTest.extend<VariantOptions & ScreenshotFixtures>({
     await session.send("Emulation.setSafeAreaInsetsOverride", {
       insets: SAFE_AREA_INSETS[viewportWidth] ?? {},
     });
-    await addLaunchOptions(page, { fontScale });
+    if (fontScale !== 1) {
+      await addLaunchOptions(page, { fontScale });
+      await scaleText(page, fontScale);
+    }
 
     await provide(async (name) => {
       await page.mouse.move(0, 0);
       for (const colorScheme of colorSchemes) {
         await page.emulateMedia({ colorScheme });
         await waitUntilSettled(page);
-        if (fontScale !== 1) {
-          await scaleText(page, fontScale);
-          await waitUntilSettled(page);
-        }
         if (checksAccessibility) {
           const violations = await findAccessibilityViolations(page);
           expect.soft(violations, `${name}, ${colorScheme}`).toEqual([]);

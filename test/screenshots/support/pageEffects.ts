@@ -34,7 +34,7 @@ interface Fiber {
 
 /** Imitates the system font size, which react-native-web ignores, with each text's own limit. */
 export async function scaleText(page: Page, fontScale: number): Promise<void> {
-  await page.evaluate((systemScale) => {
+  await page.addInitScript((systemScale) => {
     // The limits do not reach the DOM, so they are read from the components around the element.
     function getScale(element: HTMLElement): number {
       const fiberEntry = Object.entries(element).find(([key]) => key.startsWith("__reactFiber"));
@@ -47,17 +47,23 @@ export async function scaleText(page: Page, fontScale: number): Promise<void> {
       return systemScale;
     }
 
-    const selector = ":is([dir=auto], [dir=auto] span, input, textarea):not([data-scaled])";
-    const textStyles = [...document.querySelectorAll<HTMLElement>(selector)].map((element) => {
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      return { element, fontSize, lineHeight, scale: getScale(element) };
-    });
+    function scaleNewText() {
+      // Phones have their own date pickers, and a browser enlarges its own only by zooming the page.
+      const selector =
+        ":is([dir=auto], [dir=auto] span, input, textarea):not([data-scaled], [type^=date])";
+      const textStyles = [...document.querySelectorAll<HTMLElement>(selector)].map((element) => {
+        const { fontSize, lineHeight } = getComputedStyle(element);
+        return { element, fontSize, lineHeight, scale: getScale(element) };
+      });
 
-    for (const { element, fontSize, lineHeight, scale } of textStyles) {
-      element.dataset.scaled = "true";
-      element.style.fontSize = `calc(${fontSize} * ${scale})`;
-      if (lineHeight !== "normal") element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
+      for (const { element, fontSize, lineHeight, scale } of textStyles) {
+        element.dataset.scaled = "true";
+        element.style.fontSize = `calc(${fontSize} * ${scale})`;
+        if (lineHeight !== "normal") element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
+      }
     }
+
+    new MutationObserver(scaleNewText).observe(document, { subtree: true, childList: true });
   }, fontScale);
 }
 
