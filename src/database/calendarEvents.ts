@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import type { TimeRange } from "../interfaces/CalendarSync";
 import type { SqlReader } from "../interfaces/SqlConnection";
 import { selectDeviceValue, storeDeviceValue } from "./deviceValues";
 import type { Transaction } from "./Notebook";
@@ -17,6 +18,19 @@ export interface EventLink {
   endTime: number;
 }
 
+/** The state of the notebook that the calendar reflects. */
+const checkpointSchema = z.object({
+  /** What events depend on besides the records: calendar, language and time zone. */
+  environment: z.string(),
+  /** The highest rowid of `records`. */
+  rowId: z.number(),
+  /** When the whole calendar was last compared, in milliseconds since the epoch. */
+  comparedAt: z.number(),
+  /** Events are missing or surplus, and stay so until the notebook has synced. */
+  hasDeferredChanges: z.boolean(),
+});
+export type CalendarCheckpoint = z.infer<typeof checkpointSchema>;
+
 const calendarStateSchema = z.object({
   calendar: z
     .object({ id: z.string(), title: z.string(), accountName: z.string() })
@@ -24,6 +38,7 @@ const calendarStateSchema = z.object({
     .default(null),
   /** Set from turning sync off until its events have been removed. */
   isRemovalPending: z.boolean().default(false),
+  checkpoint: checkpointSchema.nullable().default(null),
 });
 export type CalendarState = z.infer<typeof calendarStateSchema>;
 
@@ -40,12 +55,22 @@ export async function updateCalendarState(
   await storeDeviceValue(transaction, CALENDAR_STATE_KEY, state);
 }
 
+const LINK_COLUMNS =
+  "item_id AS itemId, event_id AS calendarEventId, fingerprint, end_time AS endTime";
+
 /** Returns every link unless `itemIds` is given. */
 export function selectEventLinks(reader: SqlReader, itemIds?: string[]): Promise<EventLink[]> {
   return reader.query<EventLink>(
-    `SELECT item_id AS itemId, event_id AS calendarEventId, fingerprint, end_time AS endTime
+    `SELECT ${LINK_COLUMNS}
      FROM calendar_events ${itemIds ? "WHERE item_id IN (SELECT value FROM json_each(?))" : ""}`,
     itemIds ? [JSON.stringify(itemIds)] : [],
+  );
+}
+
+export function selectLinksEndingIn(reader: SqlReader, range: TimeRange): Promise<EventLink[]> {
+  return reader.query<EventLink>(
+    `SELECT ${LINK_COLUMNS} FROM calendar_events WHERE end_time > ? AND end_time <= ?`,
+    [range.startTime, range.endTime],
   );
 }
 

@@ -61,20 +61,23 @@ export async function selectActivityItems(
   return (await attachTargets(reader, activities)).map(toActivityItem);
 }
 
-/** `updated_at` of the courses and of what yields the items of `courseId`, by record id. */
-export type CalendarVersions = Map<string, { type: string; updatedAt: number }>;
-
-export async function selectCalendarVersions(
-  reader: SqlReader,
-  courseId: string,
-): Promise<CalendarVersions> {
-  const rows = await reader.query<{ id: string; type: string; updatedAt: number }>(
-    `SELECT id, type, updated_at AS updatedAt FROM live_records
-     WHERE type IN ('student', 'group', 'subjectRecord', 'activity') AND course_id = ?
-     UNION ALL SELECT id, type, updated_at FROM live_records WHERE type = 'course'
-     UNION ALL SELECT id, type, updated_at FROM records
-     WHERE is_deleted = 1 AND type = 'activity' AND course_id = ?`,
-    [courseId, courseId],
+/** Storing a record replaces its row, so every write raises the highest rowid. */
+export async function selectLastRowId(reader: SqlReader): Promise<number> {
+  const [row] = await reader.query<{ rowId: number | null }>(
+    "SELECT max(rowid) AS rowId FROM records",
   );
-  return new Map(rows.map((row) => [row.id, row]));
+  return row?.rowId ?? 0;
+}
+
+/** Returns up to `limit` of the records that yield calendar items and were stored after `rowId`. */
+export function selectChangedRecords(
+  reader: SqlReader,
+  { courseId, rowId, limit }: { courseId: string; rowId: number; limit: number },
+) {
+  return reader.query<{ id: string; type: string }>(
+    `SELECT id, type FROM records
+     WHERE rowid > ? AND type IN (SELECT value FROM json_each(?)) AND coalesce(course_id = ?, TRUE)
+     LIMIT ?`,
+    [rowId, JSON.stringify(CALENDAR_TOPICS), courseId, limit],
+  );
 }

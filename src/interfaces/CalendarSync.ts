@@ -8,6 +8,12 @@ export interface SystemCalendar {
   isVisible: boolean;
 }
 
+/** Milliseconds since the epoch. */
+export interface TimeRange {
+  startTime: number;
+  endTime: number;
+}
+
 export interface EventContent {
   title: string;
   location: string;
@@ -32,8 +38,11 @@ export interface CalendarSync {
   listWritableCalendars(): Promise<SystemCalendar[]>;
   /** Null when every account refuses a new calendar. */
   createCalendar(title: string): Promise<SystemCalendar | null>;
-  /** May include events of the adjacent days. An event's absence does not prove its deletion. */
-  listEvents(calendarId: string, year: number): Promise<SystemEvent[]>;
+  /**
+   * `range` spans at most a year. May include events of the adjacent days. An event's absence does
+   * not prove its deletion.
+   */
+  listEvents(calendarId: string, range: TimeRange): Promise<SystemEvent[]>;
   /** Null when the event was deleted or belongs to another calendar. */
   getEvent(calendarId: string, eventId: string): Promise<SystemEvent | null>;
   /** Updates `eventId`, or creates an event if that is null or missing. Returns the event's id. */

@@ -18,12 +18,14 @@ export interface BackgroundService {
 /** A service is null where the platform lacks what it needs. */
 export async function createBackgroundServices(notebook: Notebook, services: Services) {
   const { appInfo, calendarSync, notifier } = services;
+  const sync = await createSyncServices(notebook, services);
   return {
     appLock: await AppLock.load(notebook, services),
     checkpoints: createCheckpointService(notebook),
-    systemCalendar: calendarSync && new SystemCalendarService(notebook, calendarSync),
+    systemCalendar:
+      calendarSync && new SystemCalendarService(notebook, calendarSync, sync.syncNotebook),
     reminders: notifier && new ReminderService(notebook, notifier, appInfo),
-    sync: await createSyncServices(notebook, services),
+    sync,
   } satisfies Record<string, BackgroundService | null>;
 }
 

@@ -3,6 +3,7 @@ import type {
   EventDraft,
   SystemCalendar,
   SystemEvent,
+  TimeRange,
 } from "../../src/interfaces/CalendarSync";
 import type { PermissionState } from "../../src/interfaces/Permission";
 
@@ -74,12 +75,11 @@ export class FakeCalendarSync implements CalendarSync {
     return this.acceptsNewCalendars ? this.account.addCalendar(title) : null;
   }
 
-  async listEvents(calendarId: string, year: number): Promise<SystemEvent[]> {
+  async listEvents(calendarId: string, range: TimeRange): Promise<SystemEvent[]> {
     if (!this.account.calendars.get(calendarId)?.isVisible) return [];
-    return this.account
-      .listEvents()
+    return [...this.account.events.values()]
       .filter((event) => event.calendarId === calendarId)
-      .filter((event) => new Date(event.startTime).getFullYear() === year);
+      .filter((event) => event.endTime > range.startTime && event.startTime < range.endTime);
   }
 
   async getEvent(calendarId: string, eventId: string): Promise<SystemEvent | null> {

@@ -1,6 +1,7 @@
 import type { FakeExpoCalendar } from "../../../test/fakes/FakeExpoCalendar";
 import type { EventDraft } from "../../interfaces/CalendarSync";
 import { toInstant } from "../../models/dates";
+import { getYearRange } from "../../services/calendar/reconcileCalendar";
 import { createSystemDialogs } from "../common/createSystemDialogs";
 import { createNativeCalendarSync } from "./createNativeCalendarSync";
 
@@ -58,7 +59,9 @@ describe.each(["ios", "android"] as const)("on %s", (platform) => {
     ["an all-day event on the day of a clock change", ASSESSMENT],
   ])("%s is read back as it was written", async (_name, draft) => {
     const id = await calendarSync.upsert(calendarId, null, draft);
-    expect(await calendarSync.listEvents(calendarId, 2027)).toEqual([{ ...draft, id }]);
+    expect(await calendarSync.listEvents(calendarId, getYearRange(2027))).toEqual([
+      { ...draft, id },
+    ]);
   });
 
   test("an update keeps the room, the marker, the zone and the user's alert", async () => {
@@ -104,12 +107,12 @@ describe.each(["ios", "android"] as const)("on %s", (platform) => {
 
   test("an unknown calendar lists no events", async () => {
     await calendarSync.upsert(calendarId, null, CLASS);
-    expect(await calendarSync.listEvents("404", 2027)).toEqual([]);
+    expect(await calendarSync.listEvents("404", getYearRange(2027))).toEqual([]);
   });
 
   test("an event that runs into the new year is listed", async () => {
     await calendarSync.upsert(calendarId, null, buildDraft("2026-12-31T23:00", "2027-01-01T01:00"));
-    expect(await calendarSync.listEvents(calendarId, 2026)).toHaveLength(1);
+    expect(await calendarSync.listEvents(calendarId, getYearRange(2026))).toHaveLength(1);
   });
 
   test("a failed lookup is not taken for a deleted event", async () => {

@@ -1,3 +1,4 @@
+import { addDays } from "date-fns";
 // The legacy API, because on iOS the object API looks events up by a different id than it returns.
 import * as Calendar from "expo-calendar/legacy";
 import { Platform } from "react-native";
@@ -8,6 +9,7 @@ import { THEME_COLORS } from "../../theme/colors";
 import { toEventFields, toSystemEvent } from "./calendarEventFields";
 import { toPermissionState } from "./toPermissionState";
 
+const RANGE_MARGIN_DAYS = 2;
 const EVENT_NOT_FOUND_CODES = { ios: "ERR_EVENT_NOT_FOUND", android: "E_EVENT_NOT_FOUND" };
 
 export function createNativeCalendarSync(systemDialogs: SystemDialogs): CalendarSync {
@@ -18,10 +20,10 @@ export function createNativeCalendarSync(systemDialogs: SystemDialogs): Calendar
     listWritableCalendars,
     createCalendar,
 
-    async listEvents(calendarId, year) {
-      // Android omits an event that straddles either end, so the range extends past the year.
-      const rangeStart = new Date(year - 1, 11, 30);
-      const rangeEnd = new Date(year + 1, 0, 3);
+    async listEvents(calendarId, { startTime, endTime }) {
+      // Android omits an event that straddles either end, so the range is extended.
+      const rangeStart = addDays(startTime, -RANGE_MARGIN_DAYS);
+      const rangeEnd = addDays(endTime, RANGE_MARGIN_DAYS);
       const events = await Calendar.getEventsAsync([calendarId], rangeStart, rangeEnd);
       // iOS searches every calendar when it does not know `calendarId`.
       return events.filter((event) => event.calendarId === calendarId).map(toSystemEvent);

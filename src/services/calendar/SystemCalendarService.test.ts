@@ -1,84 +1,26 @@
-import { FakeCalendarAccount, FakeCalendarSync } from "../../../test/fakes/FakeCalendarSync";
+import { FakeCalendarSync } from "../../../test/fakes/FakeCalendarSync";
+import {
+  ALL_STARTS,
+  confirmSync,
+  createDevice,
+  createSyncedDevice,
+  pastClass,
+  recital,
+  RECORDS,
+  slot,
+  student,
+} from "../../../test/support/calendarDevice";
 import { buildHarmonyRecord, SHORT_COURSE } from "../../../test/support/calendarRecords";
 import { TEST_NOW } from "../../../test/support/clock";
-import {
-  applyTestChanges,
-  createTestNotebook,
-  type TestRecords,
-} from "../../../test/support/createTestNotebook";
-import {
-  buildTestActivity,
-  buildTestSlot,
-  buildTestStudent,
-  COURSE,
-} from "../../../test/support/recordBuilders";
+import { applyTestChanges } from "../../../test/support/createTestNotebook";
+import { buildTestActivity, buildTestSlot, COURSE } from "../../../test/support/recordBuilders";
 import { selectDeviceSettings } from "../../database/settings";
-import { toDateTimeString, toInstant } from "../../models/dates";
+import { toInstant } from "../../models/dates";
 import { createId } from "../../models/ids";
 import { getOccurrenceId } from "../../models/occurrences";
-import {
-  createRecord,
-  deleteRecord,
-  type RecordChange,
-  updateRecord,
-} from "../../models/recordChange";
+import { createRecord, deleteRecord, updateRecord } from "../../models/recordChange";
+import { getYearRange } from "./reconcileCalendar";
 import { SystemCalendarService } from "./SystemCalendarService";
-
-const slot = buildTestSlot({ room: "Room 12" });
-const student = buildTestStudent({ classSlots: [slot], notes: "Dyslexia", phone: "600123456" });
-const recital = buildTestActivity({
-  studentId: student.id,
-  type: "recital",
-  title: "Winter recital",
-  start: "2027-01-20T19:00",
-  content: "Memory lapses",
-});
-const pastClass = buildTestActivity({
-  studentId: student.id,
-  start: "2026-12-14T10:00",
-  status: "completed",
-  groupGrade: 9.5,
-});
-const RECORDS: TestRecords = {
-  course: [SHORT_COURSE],
-  student: [student],
-  activity: [recital, pastClass],
-};
-const ALL_STARTS = [
-  "2026-12-14T10:00",
-  "2027-01-11T17:00",
-  "2027-01-18T17:00",
-  "2027-01-20T19:00",
-  "2027-01-25T17:00",
-];
-
-async function createDevice(records = RECORDS, account = new FakeCalendarAccount()) {
-  const notebook = await createTestNotebook(records);
-  const calendarSync = new FakeCalendarSync(account);
-  const service = new SystemCalendarService(notebook, calendarSync);
-  return {
-    notebook,
-    account,
-    calendarSync,
-    service,
-    listStarts: () =>
-      account.listEvents().map((event) => toDateTimeString(new Date(event.startTime))),
-    async turnOn() {
-      await service.turnOn();
-      await service.syncNow();
-    },
-    async edit(...changes: RecordChange[]) {
-      await applyTestChanges(notebook, ...changes);
-      await service.syncChanges();
-    },
-  };
-}
-
-async function createSyncedDevice(records = RECORDS, account?: FakeCalendarAccount) {
-  const device = await createDevice(records, account);
-  await device.turnOn();
-  return device;
-}
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(TEST_NOW) }));
 afterEach(() => jest.useRealTimers());
@@ -134,7 +76,7 @@ describe("turning it on", () => {
     await device.turnOn();
     expect(device.account.events.size).toBe(50);
 
-    await new SystemCalendarService(device.notebook, device.calendarSync).syncNow();
+    await new SystemCalendarService(device.notebook, device.calendarSync, confirmSync).syncNow();
 
     expect([device.account.events.size, device.calendarSync.writeCount]).toEqual([75, 75]);
   });
@@ -152,7 +94,9 @@ describe("turning it on", () => {
     await device.service.chooseCalendar(personalCalendar);
     await device.service.syncNow();
 
-    expect(await device.calendarSync.listEvents(personalCalendar.id, 2027)).toHaveLength(4);
+    expect(
+      await device.calendarSync.listEvents(personalCalendar.id, getYearRange(2027)),
+    ).toHaveLength(4);
   });
 });
 
@@ -385,7 +329,7 @@ describe("turning it off", () => {
     calendarSync.isFailing = true;
     await service.turnOff({ shouldRemoveEvents: true });
     await service.syncNow();
-    await new SystemCalendarService(notebook, new FakeCalendarSync(account)).syncNow();
+    await new SystemCalendarService(notebook, new FakeCalendarSync(account), confirmSync).syncNow();
     expect(account.events.size).toBe(0);
   });
 });

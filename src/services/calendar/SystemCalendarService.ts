@@ -4,11 +4,7 @@ import {
   selectCalendarState,
   updateCalendarState,
 } from "../../database/calendarEvents";
-import {
-  CALENDAR_TOPICS,
-  type CalendarVersions,
-  selectCalendarVersions,
-} from "../../database/calendarItems";
+import { CALENDAR_TOPICS } from "../../database/calendarItems";
 import { selectActiveCourse } from "../../database/courses";
 import type { Notebook } from "../../database/Notebook";
 import { selectDeviceSettings, updateDeviceSettings } from "../../database/settings";
@@ -17,9 +13,9 @@ import { toDateTimeString } from "../../models/dates";
 import { i18n } from "../../translations/i18n";
 import { BackgroundTask } from "../BackgroundTask";
 import { Observable } from "../Observable";
+import { advanceCheckpoint, type PassScope } from "./advanceCheckpoint";
 import type { Progress, ReconciliationContext } from "./applyEventChanges";
-import { listChangedActivities } from "./listChangedActivities";
-import { reconcileAllEvents, reconcileChangedEvents, removeAllEvents } from "./reconcileCalendar";
+import { removeAllEvents } from "./reconcileCalendar";
 
 const OWN_CALENDAR_TITLE = "Ledgerline";
 const CHANGE_DELAY_MS = 1000;
@@ -42,12 +38,14 @@ export type SystemCalendarStatus =
 export class SystemCalendarService {
   readonly status = new Observable<SystemCalendarStatus>({ phase: "off" });
   private readonly task = new BackgroundTask((signal) => this.runPass(signal));
-  /** The notebook as the calendar reflects it. Null makes the next pass compare the whole calendar. */
-  private syncedVersions: CalendarVersions | null = null;
+  /** The widest scope requested since the last completed pass. */
+  private pendingScope: PassScope = "changes";
 
+  /** `syncNotebook` resolves to whether the notebook now has the other devices' edits. */
   constructor(
     private readonly notebook: Notebook,
     private readonly calendarSync: CalendarSync,
+    private readonly syncNotebook: () => Promise<boolean>,
   ) {}
 
   /** Returns the function that stops the service. */
@@ -56,19 +54,19 @@ export class SystemCalendarService {
       const isAffected = CALENDAR_TOPICS.some((topic) => topics.has(topic));
       if (isAffected) this.task.schedule(CHANGE_DELAY_MS);
     });
-    const scheduleFullPass = () => this.handleForeground();
-    i18n.on("languageChanged", scheduleFullPass);
-    scheduleFullPass();
+    const scheduleCheck = () => this.handleForeground();
+    i18n.on("languageChanged", scheduleCheck);
+    scheduleCheck();
     return () => {
       unsubscribe();
-      i18n.off("languageChanged", scheduleFullPass);
+      i18n.off("languageChanged", scheduleCheck);
       this.task.cancel();
     };
   }
 
   /** The user may have changed the calendar or the permission while the app was away. */
   handleForeground(): void {
-    this.syncedVersions = null;
+    if (this.pendingScope === "changes") this.pendingScope = "upcoming";
     this.task.schedule(FOREGROUND_DELAY_MS);
   }
 
@@ -83,7 +81,7 @@ export class SystemCalendarService {
 
   /** Also restores deleted events and removes duplicates. */
   syncNow(): Promise<void> {
-    this.syncedVersions = null;
+    this.pendingScope = "all";
     return this.task.run();
   }
 
@@ -94,7 +92,7 @@ export class SystemCalendarService {
       return;
     }
     this.task.cancel();
-    await this.storeSetting(true, { isRemovalPending: false });
+    await this.storeSetting(true, { isRemovalPending: false, checkpoint: null });
     this.status.setValue({ phase: "checking" });
     void this.syncNow();
   }
@@ -124,7 +122,7 @@ export class SystemCalendarService {
       const status = await this.updateCalendar(signal);
       if (status && !signal.aborted) this.status.setValue(status);
     } catch (error) {
-      this.syncedVersions = null;
+      this.pendingScope = "all";
       if (!signal.aborted) this.status.setValue({ phase: "failed" });
       throw error;
     }
@@ -157,11 +155,15 @@ export class SystemCalendarService {
       (await this.calendarSync.createCalendar(OWN_CALENDAR_TITLE));
     if (!calendar) return { phase: "needsCalendar", calendars };
     if (calendar.id !== state.calendar?.id) {
-      this.syncedVersions = null;
       await this.notebook.write((transaction) => updateCalendarState(transaction, { calendar }));
     }
 
-    await this.reconcile(this.createContext(calendar, "writing", signal));
+    await advanceCheckpoint(this.createContext(calendar, "writing", signal), {
+      checkpoint: state.checkpoint,
+      scope: this.pendingScope,
+      syncNotebook: this.syncNotebook,
+    });
+    if (!signal.aborted) this.pendingScope = "changes";
     const eventCount = await this.notebook.read(countLinkedEvents);
     const phase = calendar.isVisible ? "upToDate" : "hidden";
     return { phase, calendar, eventCount, updatedAt: toDateTimeString(new Date()) };
@@ -175,22 +177,6 @@ export class SystemCalendarService {
     await this.notebook.write((transaction) =>
       updateCalendarState(transaction, { isRemovalPending: false }),
     );
-  }
-
-  private async reconcile(context: ReconciliationContext): Promise<void> {
-    const course = await this.notebook.read(selectActiveCourse);
-    const versions =
-      course && (await this.notebook.read((reader) => selectCalendarVersions(reader, course.id)));
-    if (course && versions && this.syncedVersions) {
-      await reconcileChangedEvents(
-        context,
-        course,
-        listChangedActivities(this.syncedVersions, versions),
-      );
-    } else {
-      await reconcileAllEvents(context, course);
-    }
-    if (!context.signal.aborted) this.syncedVersions = context.calendar.isVisible ? versions : null;
   }
 
   private createContext(

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 
 import { FakeCalendarAccount, FakeCalendarSync } from "../../../test/fakes/FakeCalendarSync";
+import { confirmSync } from "../../../test/support/calendarDevice";
 import { SHORT_COURSE } from "../../../test/support/calendarRecords";
 import { TEST_NOW } from "../../../test/support/clock";
 import { applyTestChanges, createTestNotebook } from "../../../test/support/createTestNotebook";
@@ -72,7 +73,7 @@ class Device {
     readonly notebook: Notebook,
     readonly calendarSync: FaultyCalendarSync,
   ) {
-    this.service = new SystemCalendarService(notebook, calendarSync);
+    this.service = new SystemCalendarService(notebook, calendarSync, confirmSync);
   }
 
   static async install(account: FakeCalendarAccount, changeLog: RecordChange[]): Promise<Device> {
@@ -101,7 +102,7 @@ class Device {
   }
 
   restart(): void {
-    this.service = new SystemCalendarService(this.notebook, this.calendarSync);
+    this.service = new SystemCalendarService(this.notebook, this.calendarSync, confirmSync);
   }
 }
 

@@ -78,6 +78,25 @@ export function planEventChanges(input: ReconciliationInput): EventChanges {
   return changes;
 }
 
+/**
+ * Omits the changes that would undo another device's work if this notebook were behind: restoring
+ * a linked event that is gone, and removing an unexpected event that this device did not write.
+ */
+export function omitReversals(changes: EventChanges, state: LocalState): EventChanges {
+  const linkedIds = new Set(state.links.map((link) => link.itemId));
+  const writtenIds = new Set(
+    state.links.filter((link) => link.calendarEventId !== null).map((link) => link.itemId),
+  );
+  const expectedIds = new Set(state.expectedEvents.map((expected) => expected.itemId));
+  return {
+    ...changes,
+    creates: changes.creates.filter(({ itemId }) => !writtenIds.has(itemId)),
+    removes: changes.removes.filter(
+      ({ marker }) => linkedIds.has(marker.itemId) || expectedIds.has(marker.itemId),
+    ),
+  };
+}
+
 /** Returns `state` without the items that have not changed since this device last wrote them. */
 export function omitUnchangedItems(state: LocalState): LocalState {
   const fingerprints = new Map(state.links.map((link) => [link.itemId, link.fingerprint]));

@@ -1,12 +1,15 @@
+import { millisecondsInWeek } from "date-fns/constants";
 import { compact, difference, range, union, uniqBy } from "es-toolkit";
 
 import {
   type EventLink,
   selectEventLinks,
   selectKnownIds,
+  selectLinksEndingIn,
   selectRetractedIds,
 } from "../../database/calendarEvents";
 import type { Notebook } from "../../database/Notebook";
+import type { TimeRange } from "../../interfaces/CalendarSync";
 import type { Course } from "../../models/course";
 import { toInstant } from "../../models/dates";
 import { applyEventChanges, type ReconciliationContext } from "./applyEventChanges";
@@ -15,6 +18,7 @@ import { type ExpectedEvent, readActivityEvents, readExpectedEvents } from "./ex
 import {
   type EventChanges,
   type LocalState,
+  omitReversals,
   omitUnchangedItems,
   planEventChanges,
 } from "./planEventChanges";
@@ -22,15 +26,24 @@ import {
 // Above this, listing the calendar is cheaper than fetching each changed event.
 const MAX_INDIVIDUAL_LOOKUPS = 50;
 
+export interface PassOutcome {
+  /** Some changes wait until the notebook is known to be current. */
+  hasDeferredChanges: boolean;
+}
+
 /** Compares the whole calendar, which also finds deleted and duplicated events. */
 export async function reconcileAllEvents(
   context: ReconciliationContext,
   course: Course | null,
-): Promise<void> {
+  { isNotebookCurrent }: { isNotebookCurrent: boolean },
+): Promise<PassOutcome> {
   const { notebook, signal } = context;
   const expectedEvents = course ? await readExpectedEvents(notebook, course, signal) : [];
   const state = await readLocalState(notebook, expectedEvents, Date.now());
-  await applyEventChanges(context, await planFromListing(context, state, course));
+  const changes = await planFromListing(context, state, course);
+  if (!isNotebookCurrent) return applyWithoutReversals(context, changes, state);
+  await applyEventChanges(context, changes);
+  return { hasDeferredChanges: false };
 }
 
 /** Looks only at changed items. With `activityIds`, no other item has changed. */
@@ -38,7 +51,7 @@ export async function reconcileChangedEvents(
   context: ReconciliationContext,
   course: Course,
   activityIds?: string[],
-): Promise<void> {
+): Promise<PassOutcome> {
   const { notebook, signal } = context;
   const expectedEvents = activityIds
     ? await readActivityEvents(notebook, activityIds)
@@ -47,7 +60,18 @@ export async function reconcileChangedEvents(
   const changes =
     (await planFromLinks(context, state)) ??
     (await planFromListing(context, state, course, activityIds));
-  await applyEventChanges(context, changes);
+  return applyWithoutReversals(context, changes, state);
+}
+
+/** Whether an event of the coming week was deleted or duplicated. Reads no record. */
+export async function hasUpcomingMismatch(context: ReconciliationContext): Promise<boolean> {
+  const week = { startTime: Date.now(), endTime: Date.now() + millisecondsInWeek };
+  const links = await context.notebook.read((reader) => selectLinksEndingIn(reader, week));
+  const linkedIds = new Set(listItemIds(links));
+  const listedEvents = await listMarkedEvents(context, [week]);
+  const events = await addUnlistedEvents(context, listedEvents, links);
+  const observedIds = events.map(({ marker }) => marker.itemId).filter((id) => linkedIds.has(id));
+  return observedIds.length > linkedIds.size || new Set(observedIds).size < linkedIds.size;
 }
 
 /** Removes every event that this device recognizes, past ones too. */
@@ -57,6 +81,20 @@ export async function removeAllEvents(
 ): Promise<void> {
   const state = await readLocalState(context.notebook, [], -Infinity);
   await applyEventChanges(context, await planFromListing(context, state, course));
+}
+
+async function applyWithoutReversals(
+  context: ReconciliationContext,
+  changes: EventChanges,
+  state: LocalState,
+): Promise<PassOutcome> {
+  const safeChanges = omitReversals(changes, state);
+  await applyEventChanges(context, safeChanges);
+  return {
+    hasDeferredChanges:
+      safeChanges.creates.length < changes.creates.length ||
+      safeChanges.removes.length < changes.removes.length,
+  };
 }
 
 function readLocalState(
@@ -102,14 +140,10 @@ async function planFromListing(
       expectedIds.has(itemId) || endTime > state.cutoffTime || state.retractedIds.has(itemId),
   );
   const years = listYears([...state.expectedEvents, ...relevantLinks], course);
-  const listedEvents = (await listMarkedEvents(context, years)).filter(
+  const listedEvents = (await listMarkedEvents(context, years.map(getYearRange))).filter(
     ({ marker }) => itemIds?.includes(marker.itemId) ?? true,
   );
-
-  // An event's absence from the listing does not prove that it was deleted.
-  const listedIds = new Set(listedEvents.map((event) => event.id));
-  const unlistedLinks = relevantLinks.filter((link) => !listedIds.has(link.calendarEventId ?? ""));
-  const observedEvents = [...listedEvents, ...(await fetchLinkedEvents(context, unlistedLinks))];
+  const observedEvents = await addUnlistedEvents(context, listedEvents, relevantLinks);
 
   const markers = observedEvents
     .map((event) => event.marker)
@@ -136,15 +170,30 @@ function listYears(events: { endTime: number }[], course: Course | null): number
   return union([new Date().getFullYear(), ...courseYears], eventYears);
 }
 
+export function getYearRange(year: number): TimeRange {
+  return { startTime: new Date(year, 0).getTime(), endTime: new Date(year + 1, 0).getTime() };
+}
+
 async function listMarkedEvents(
   { calendarSync, calendar, signal }: ReconciliationContext,
-  years: number[],
+  ranges: TimeRange[],
 ): Promise<MarkedEvent[]> {
   if (signal.aborted) return [];
   const listings = await Promise.all(
-    years.map((year) => calendarSync.listEvents(calendar.id, year)),
+    ranges.map((timeRange) => calendarSync.listEvents(calendar.id, timeRange)),
   );
   return compact(uniqBy(listings.flat(), (event) => event.id).map(toMarkedEvent));
+}
+
+/** An event's absence from a listing does not prove that it was deleted. */
+async function addUnlistedEvents(
+  context: ReconciliationContext,
+  listedEvents: MarkedEvent[],
+  links: EventLink[],
+): Promise<MarkedEvent[]> {
+  const listedIds = new Set(listedEvents.map((event) => event.id));
+  const unlistedLinks = links.filter((link) => !listedIds.has(link.calendarEventId ?? ""));
+  return [...listedEvents, ...(await fetchLinkedEvents(context, unlistedLinks))];
 }
 
 /** Skips an event that was deleted, or whose id now belongs to an unrelated event. */

@@ -31,6 +31,14 @@ export async function createSyncServices(notebook: Notebook, services: SyncPlatf
     signIn,
     engine,
     media,
+    /** Runs a cycle if possible. Resolves to false if another device may have edits that this one lacks. */
+    syncNotebook: async (): Promise<boolean> => {
+      const status = account.state.getValue()?.status ?? "signedOut";
+      if (status === "signedOut") return true;
+      if (!services.connectivity.isOnline()) return false;
+      await engine.sync();
+      return account.getSession() !== null && engine.state.getValue().failure === null;
+    },
     start() {
       // The next launch repeats a failed cleanup.
       media.deleteExpiredScores().catch(() => undefined);

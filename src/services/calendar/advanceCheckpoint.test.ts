@@ -1,0 +1,120 @@
+import {
+  ALL_STARTS,
+  confirmSync,
+  createSyncedDevice,
+  recital,
+  RECORDS,
+} from "../../../test/support/calendarDevice";
+import { TEST_NOW } from "../../../test/support/clock";
+import { applyTestChanges } from "../../../test/support/createTestNotebook";
+import { toInstant } from "../../models/dates";
+import { updateRecord } from "../../models/recordChange";
+import { i18n } from "../../translations/i18n";
+import { SystemCalendarService } from "./SystemCalendarService";
+
+type Device = Awaited<ReturnType<typeof createSyncedDevice>>;
+
+const cancellation = updateRecord("activity", recital.id, { status: "cancelled" });
+const reinstatement = updateRecord("activity", recital.id, { status: "planned" });
+
+async function launchApp({ notebook, calendarSync }: Device, syncNotebook = confirmSync) {
+  const service = new SystemCalendarService(notebook, calendarSync, syncNotebook);
+  service.handleForeground();
+  await service.syncChanges();
+  return service;
+}
+
+beforeEach(() => jest.useFakeTimers({ now: new Date(TEST_NOW) }));
+afterEach(async () => {
+  jest.useRealTimers();
+  await i18n.changeLanguage("en");
+});
+
+describe("on opening the app", () => {
+  test("an unchanged notebook lists only the coming week", async () => {
+    const device = await createSyncedDevice();
+    const listEvents = jest.spyOn(device.calendarSync, "listEvents");
+    await launchApp(device);
+    expect(listEvents.mock.calls.map(([, range]) => range)).toEqual([
+      { startTime: Date.now(), endTime: toInstant("2027-01-18T16:52").getTime() },
+    ]);
+  });
+
+  test("an edit made just before the app closed is written", async () => {
+    const device = await createSyncedDevice();
+    await applyTestChanges(device.notebook, updateRecord("activity", recital.id, { room: "Hall" }));
+    await launchApp(device);
+    expect(device.account.listEvents()[3]?.location).toBe("Hall");
+  });
+
+  test("a deleted event of the coming week comes back", async () => {
+    const device = await createSyncedDevice();
+    device.account.events.delete(device.account.listEvents()[1]!.id);
+    await launchApp(device);
+    expect(device.listStarts()).toEqual(ALL_STARTS);
+  });
+
+  test("a duplicate in the coming week is removed", async () => {
+    const device = await createSyncedDevice();
+    const event = device.account.listEvents()[1]!;
+    device.account.storeEvent(event.calendarId, event);
+    await launchApp(device);
+    expect(device.listStarts()).toEqual(ALL_STARTS);
+  });
+
+  test("any deleted event comes back a week after the last full comparison", async () => {
+    const device = await createSyncedDevice();
+    device.account.events.delete(device.account.listEvents()[0]!.id);
+    jest.setSystemTime(toInstant("2027-01-18T17:00"));
+    await launchApp(device);
+    expect(device.listStarts()).toEqual(ALL_STARTS);
+  });
+
+  test("a new language rewrites the titles", async () => {
+    const device = await createSyncedDevice();
+    await i18n.changeLanguage("es");
+    await launchApp(device);
+    expect(device.account.listEvents()[4]?.title).toBe("Clase · Lucía Ferrer");
+  });
+});
+
+describe("a device that is behind", () => {
+  const failSync = () => Promise.resolve(false);
+
+  async function createCalendarPair() {
+    const phone = await createSyncedDevice();
+    return { phone, tablet: await createSyncedDevice(RECORDS, phone.account) };
+  }
+
+  test("does not restore a removed event while it cannot sync", async () => {
+    const { phone, tablet } = await createCalendarPair();
+    await phone.edit(cancellation);
+    await (await launchApp(tablet, failSync)).syncNow();
+    expect(phone.listStarts()).not.toContain(recital.start);
+  });
+
+  test("syncs instead of restoring a removed event", async () => {
+    const { phone, tablet } = await createCalendarPair();
+    await phone.edit(cancellation);
+    const pullCancellation = () => applyTestChanges(tablet.notebook, cancellation).then(() => true);
+    await (await launchApp(tablet, pullCancellation)).syncNow();
+    expect(tablet.calendarSync.writeCount).toBe(0);
+  });
+
+  test("does not remove the event of a reinstated activity while it cannot sync", async () => {
+    const { phone, tablet } = await createCalendarPair();
+    await tablet.edit(cancellation);
+    await phone.edit(cancellation);
+    await phone.edit(reinstatement);
+    await (await launchApp(tablet, failSync)).syncNow();
+    expect(phone.listStarts()).toEqual(ALL_STARTS);
+  });
+
+  test("restores an event that the user deleted once it can sync", async () => {
+    const device = await createSyncedDevice();
+    device.account.events.delete(device.account.listEvents()[4]!.id);
+    await (await launchApp(device, failSync)).syncNow();
+    await launchApp(device);
+    expect(device.listStarts()).toEqual(ALL_STARTS);
+  });
+});
