@@ -1,6 +1,7 @@
 import { MAX_TEXT_LENGTH } from "../../../models/fields";
 import { InvalidRowError, type InvalidRowReason } from "./importErrors";
 import type { ColumnMapping, ColumnTarget } from "./importFields";
+import { isPlaceholder } from "./parseValues";
 
 // Control characters, and the mark that another program left for a letter it could not read.
 const DAMAGED_CHARACTER = /[\uFFFD\x01-\x08\x0E-\x1F\x7F-\x9F]/;
@@ -40,13 +41,13 @@ export class RowReader {
     return this.readLines(...targets).replace(/\s+/g, " ");
   }
 
-  /** Parses the first non-empty cell of `target`. `parse` returns undefined to reject it. */
+  /** Parses the first cell of `target` that has a value. `parse` returns undefined to reject it. */
   parseFirstCell<Value>(
     target: ColumnTarget,
     parse: (text: string) => Value | undefined,
     reason: InvalidRowReason,
   ): Value {
-    const text = this.listCells(target)[0] ?? "";
+    const text = this.listCells(target).find((cell) => !isPlaceholder(cell)) ?? "";
     if (text.length > MAX_TEXT_LENGTH) throw new InvalidRowError("textTooLong");
     return requireValue(parse(text), reason, text);
   }

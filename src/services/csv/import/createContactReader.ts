@@ -6,6 +6,7 @@ import { getFullName } from "../../../models/studentName";
 import { buildTextKey } from "./importedRecord";
 import { InvalidRowError } from "./importErrors";
 import { parseEmail, parsePhone, parseRole } from "./parseValues";
+import { readFullName } from "./readPersonName";
 import type { RowReader } from "./RowReader";
 
 /** A contact is linked to each named student who is the only one of that name in `students`. */
@@ -21,7 +22,7 @@ export function createContactReader(students: Student[]): (row: RowReader) => Co
   }
 
   return (row) => {
-    const name = row.readName("fullName") || row.readName("firstName", "lastName");
+    const name = readFullName(row);
     if (!name) throw new InvalidRowError("missingName");
     return buildContact({
       name,

@@ -3,17 +3,15 @@ import { capitalize, range } from "es-toolkit";
 import { getToday } from "../../../models/dates";
 import { createId } from "../../../models/ids";
 import { buildStudent, type Guardian, type Student } from "../../../models/student";
-import type { StudentName } from "../../../models/studentName";
 import { i18n } from "../../../translations/i18n";
-import { InvalidRowError } from "./importErrors";
 import { countGuardians, parseColumnTarget } from "./importFields";
 import type { ImportSettings } from "./importSettings";
 import { parseDate } from "./parseDate";
 import { parseSchedule } from "./parseSchedule";
 import { parseEmail, parsePhone } from "./parseValues";
+import { readFullName, readStudentName } from "./readPersonName";
 import { findParentWord } from "./recognizeHeaders";
 import type { RowReader } from "./RowReader";
-import { splitFullName } from "./splitFullName";
 
 interface GuardianColumns {
   number: number;
@@ -38,24 +36,12 @@ function listGuardianColumns(headers: string[], settings: ImportSettings): Guard
 
 function readGuardian(row: RowReader, columns: GuardianColumns): Guardian | [] {
   const { number, defaultRelation, defaultName } = columns;
-  const name =
-    row.readName(`fullName/${number}`) || row.readName(`firstName/${number}`, `lastName/${number}`);
+  const name = readFullName(row, `/${number}`);
   const phone = row.parseFirstCell(`phone/${number}`, parsePhone, "invalidPhone");
   const email = row.parseFirstCell(`email/${number}`, parseEmail, "invalidEmail");
   if (!name && !phone && !email) return [];
   const relation = row.readText(`relation/${number}`) || defaultRelation;
   return { id: createId(), name: name || defaultName, relation, phone, email };
-}
-
-function readStudentName(row: RowReader, { nameOrder, language }: ImportSettings): StudentName {
-  const fullName = row.readName("fullName");
-  const firstName = row.readName("firstName");
-  const name =
-    fullName && !firstName
-      ? splitFullName(fullName, nameOrder, language)
-      : { firstName, lastName: row.readName("lastName") };
-  if (!name.firstName) throw new InvalidRowError("missingName");
-  return name;
 }
 
 export function createStudentReader(

@@ -7,11 +7,15 @@ import { findWeekday } from "./calendarNames";
 import { isPlaceholder } from "./parseValues";
 
 const MINUTES_PER_DAY = 24 * 60;
-const SLOT_TEXT =
-  /^([^\s\d.,]{2,})[.,\s]*(\d{1,2})[:.h](\d{2})(?:\s*[-–]\s*(\d{1,2})[:.h](\d{2}))?(?:\s*\((.*)\))?$/;
+// "17:00", "17.00", "17h30" and "17h".
+const TIME = String.raw`(\d{1,2})(?:[:.h]([0-5]\d)|h)(?:\s*Uhr)?`;
+const SLOT_TEXT = new RegExp(
+  String.raw`^([^\s\d.,]{2,})[.,\s]*${TIME}(?:\s*[-–]\s*${TIME})?(?:\s*\((.*)\))?$`,
+);
+const SLOT_SEPARATOR = /\n+|[;,](?=\s*[^\s\d]+\s+\d{1,2}(?:[:.]\d{2}|h))/;
 
 function parseSlot(text: string, language: Language, today: string): Slot | undefined {
-  const [, weekdayName, startHour, startMinute, endHour, endMinute, room = ""] =
+  const [, weekdayName, startHour, startMinute = "00", endHour, endMinute = "00", room = ""] =
     SLOT_TEXT.exec(text.trim()) ?? [];
   if (!weekdayName || !startHour) return undefined;
   const startTime = `${startHour.padStart(2, "0")}:${startMinute}`;
@@ -32,8 +36,6 @@ function parseSlot(text: string, language: Language, today: string): Slot | unde
 /** Reads "Monday 17:00–17:45 (Room 3); Thu 18:00". Returns undefined if any part is unreadable. */
 export function parseSchedule(text: string, language: Language, today: string): Slot[] | undefined {
   if (isPlaceholder(text)) return [];
-  const slots = text
-    .split(/\n+|[;,](?=\s*[^\s\d]+\s+\d{1,2}[:.h]\d{2})/)
-    .map((slotText) => parseSlot(slotText, language, today));
+  const slots = text.split(SLOT_SEPARATOR).map((slotText) => parseSlot(slotText, language, today));
   return slots.every((slot) => slot !== undefined) ? slots : undefined;
 }
