@@ -14,5 +14,7 @@ export interface PdfViewProps {
   onLoad: (pageCount: number) => void;
   /** The user turned to another page. */
   onPageChange: (pageNumber: number) => void;
+  /** The user pinched, in a viewer that leaves `zoom` to its parent. A native one keeps its own. */
+  onZoomChange?: (zoom: number) => void;
   onError: (error: PdfError) => void;
 }

@@ -16,12 +16,10 @@ const PAGE_STEP_BY_KEY: Record<string, number> = {
 const WHEEL_PIXELS_PER_DOUBLING = 150;
 
 export function WebPdfView(props: PdfViewProps) {
-  const { zoom: requestedZoom = 1, onPageChange, onError } = props;
+  const { zoom = 1, onPageChange, onZoomChange, onError } = props;
   const pdf = usePdfDocument(props);
   const scrollerRef = useRef<HTMLDivElement>(null);
   const [bounds, setBounds] = useState({ width: 0, height: 0 });
-  const [pinch, setPinch] = useState({ requestedZoom, zoom: requestedZoom });
-  const zoom = pinch.requestedZoom === requestedZoom ? pinch.zoom : requestedZoom;
   const pageCount = pdf?.numPages ?? 1;
   const pageNumber = clamp(props.pageNumber, 1, pageCount);
 
@@ -38,12 +36,17 @@ export function WebPdfView(props: PdfViewProps) {
     return () => controller.abort();
   }, [pdf, pageNumber, bounds, zoom]);
 
+  // A zoomed page starts at its top, wherever the previous one was scrolled to.
+  useEffect(() => {
+    scrollerRef.current?.scrollTo({ top: 0 });
+  }, [pageNumber]);
+
   // A trackpad pinch arrives as a wheel event with `ctrlKey`.
   const handleWheel = useEffectEvent((event: WheelEvent) => {
     if (!event.ctrlKey) return;
     event.preventDefault();
     const nextZoom = zoom * 2 ** (-event.deltaY / WHEEL_PIXELS_PER_DOUBLING);
-    setPinch({ requestedZoom, zoom: clamp(nextZoom, 1, MAX_PDF_ZOOM) });
+    onZoomChange?.(clamp(nextZoom, 1, MAX_PDF_ZOOM));
   });
 
   useEffect(() => {

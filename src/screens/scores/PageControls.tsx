@@ -33,7 +33,7 @@ export function PageControls({
         color="textMuted"
         label={t("scores.zoomOut")}
         isDisabled={zoom <= 1}
-        onPress={() => onZoomChange(zoom - ZOOM_STEP)}
+        onPress={() => onZoomChange(Math.max(zoom - ZOOM_STEP, 1))}
       />
       <View className="flex-row items-center gap-2">
         <IconButton
@@ -65,7 +65,7 @@ export function PageControls({
         color="textMuted"
         label={t("scores.zoomIn")}
         isDisabled={zoom >= MAX_PDF_ZOOM}
-        onPress={() => onZoomChange(zoom + ZOOM_STEP)}
+        onPress={() => onZoomChange(Math.min(zoom + ZOOM_STEP, MAX_PDF_ZOOM))}
       />
       {isJumpOpen && (
         <PageJumpSheet

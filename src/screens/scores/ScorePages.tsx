@@ -38,6 +38,7 @@ export function ScorePages({ source, initialPageNumber, onError }: ScorePagesPro
           zoom={zoom}
           onLoad={setPageCount}
           onPageChange={showPage}
+          onZoomChange={setZoom}
           onError={onError}
         />
         {pageCount === null && (

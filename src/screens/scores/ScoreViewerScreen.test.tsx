@@ -90,3 +90,28 @@ test("without a score reader the PDF can still be shared", async () => {
   await waitFor(() => expect(app.services.sharing.sharedFiles).toHaveLength(1));
   expect(screen.queryByText(/^Open in/)).toBeNull();
 });
+
+test("two quick taps hand the score over once", async () => {
+  const scoreReaders = new FakeScoreReaders();
+  const app = await openPiece(buildFakePdf(1), scoreReaders);
+  const button = await screen.findByRole("button", { name: "Open in forScore" });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await app.press("Open PDF");
+  await screen.findByText("1 / 1");
+
+  expect(scoreReaders.openedFiles).toHaveLength(1);
+});
+
+test("Zoom out returns a pinched page to its fitted size", async () => {
+  const app = await openPiece(buildFakePdf(1));
+  await app.press("Open PDF");
+  await screen.findByText("1 / 1");
+
+  fireEvent(screen.getByText("PDF page 1"), "zoomChange", 1.2);
+  expect(screen.getByRole("button", { name: "Zoom out" })).toBeEnabled();
+  await app.press("Zoom out");
+
+  expect(screen.UNSAFE_getByType(app.services.PdfView).props).toMatchObject({ zoom: 1 });
+});

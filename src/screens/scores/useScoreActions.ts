@@ -1,4 +1,4 @@
-import { useCallback } from "react";
+import { useCallback, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { showToast } from "../../components/feedback/showToast";
@@ -23,7 +23,12 @@ export function useScoreActions(piece: Piece, source: ScoreSource) {
     useCallback(async () => scoreReaders?.listInstalled(), [scoreReaders]),
   );
 
+  // A second tap during the download would open a second share sheet, which Android rejects.
+  const isExporting = useRef(false);
+
   async function exportScore(send: (file: SharedFile) => Promise<void> | undefined) {
+    if (isExporting.current) return;
+    isExporting.current = true;
     try {
       const result = source.link ? "ready" : await media.ensureScore(source.id);
       if (result !== "ready") return showToast(t(`scores.problems.${result}.title`));
@@ -31,6 +36,8 @@ export function useScoreActions(piece: Piece, source: ScoreSource) {
       await send({ path: source.path, fileName, mimeType: "application/pdf" });
     } catch {
       showToast(t("scores.shareFailed"));
+    } finally {
+      isExporting.current = false;
     }
   }
 
