@@ -7,7 +7,7 @@ import type { Group } from "../models/group";
 import { createRecord, updateRecord } from "../models/recordChange";
 import type { ResultSummary } from "../models/results";
 import { isEnrolledOn, isTaughtIndividually, type Student } from "../models/student";
-import { buildTermGrade, type TermGrade } from "../models/termGrade";
+import { buildTermGrade, type TermGrade, type TermGradeFields } from "../models/termGrade";
 import { isTermGradeBlank, type TermGradeEntry } from "../models/termGradeList";
 import type { Transaction } from "./Notebook";
 import { RESULT_SUMMARY_COLUMNS } from "./results";
@@ -34,7 +34,7 @@ export interface StudentTermGrade {
 }
 
 export interface TermGradeUpdate {
-  termGrade: TermGrade;
+  termGrade: TermGradeFields;
   fields: Partial<Pick<TermGrade, "grade" | "comment">>;
   /** The values of `fields` that the teacher typed over. */
   original?: TermGradeUpdate["fields"];
@@ -48,15 +48,17 @@ export async function selectTermGradeEntries(
   reader: SqlReader,
   { courseId, term, groupId }: TermGradeQuery,
 ): Promise<TermGradeEntry[]> {
-  const students = await selectRecords(reader, "student", { courseId });
-  const groups = await selectRecords(reader, "group", { courseId });
-  const summaries = await selectTermSummaries(reader, { courseId, term, groupId });
-  const termGrades = await selectRecordsWhere(
-    reader,
-    "termGrade",
-    "course_id = ? AND group_id IS ? AND data ->> 'termId' = ?",
-    [courseId, groupId, term.id],
-  );
+  const [students, groups, summaries, termGrades] = await Promise.all([
+    selectRecords(reader, "student", { courseId }),
+    selectRecords(reader, "group", { courseId }),
+    selectTermSummaries(reader, { courseId, term, groupId }),
+    selectRecordsWhere(
+      reader,
+      "termGrade",
+      "course_id = ? AND group_id IS ? AND data ->> 'termId' = ?",
+      [courseId, groupId, term.id],
+    ),
+  ]);
   const termGradesByStudentId = keyBy(termGrades, ({ studentId }) => studentId);
 
   const relevantGroups = groups.filter(({ id }) => groupId === null || id === groupId);
@@ -69,8 +71,14 @@ export async function selectTermGradeEntries(
     const storedGrade = termGradesByStudentId[student.id];
     const hasHistory = summary !== null || (storedGrade && !isTermGradeBlank(storedGrade));
     if (!hasHistory && !(isTaught(student) && isEnrolledOn(student, term.startDate))) return [];
-    const termGrade =
-      storedGrade ?? buildTermGrade({ courseId, studentId: student.id, termId: term.id, groupId });
+    const termGrade = storedGrade ?? {
+      courseId,
+      studentId: student.id,
+      termId: term.id,
+      groupId,
+      grade: null,
+      comment: "",
+    };
     return [{ student, summary, termGrade }];
   });
 }
@@ -119,9 +127,12 @@ export function updateTermGrades(
 ): Promise<void> {
   return writeChanges(
     transaction,
-    updates.flatMap(({ termGrade, fields, original }) => [
-      createRecord("termGrade", buildTermGrade(termGrade)),
-      updateRecord("termGrade", termGrade.id, fields, original),
-    ]),
+    updates.flatMap(({ termGrade, fields, original }) => {
+      const blankGrade = buildTermGrade(termGrade);
+      return [
+        createRecord("termGrade", blankGrade),
+        updateRecord("termGrade", blankGrade.id, fields, original),
+      ];
+    }),
   );
 }

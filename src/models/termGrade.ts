@@ -15,6 +15,9 @@ export const termGradeSchema = z.object({
 });
 export type TermGrade = z.infer<typeof termGradeSchema>;
 
+/** Deriving an id costs a SHA-1, so a list of blank term grades has none. */
+export type TermGradeFields = Omit<TermGrade, "id">;
+
 export function buildTermGrade(
   fields: Pick<TermGrade, "courseId" | "studentId" | "termId" | "groupId">,
 ): TermGrade {

@@ -4,14 +4,14 @@ import type { Period } from "./course";
 import { roundToTenth } from "./decimal";
 import type { ResultSummary } from "./results";
 import type { Student } from "./student";
-import type { TermGrade } from "./termGrade";
+import type { TermGradeFields } from "./termGrade";
 
 export interface TermGradeEntry {
   student: Student;
   /** Null without a completed activity in the term. */
   summary: ResultSummary | null;
   /** Blank, and not stored, until the teacher enters a grade or a comment. */
-  termGrade: TermGrade;
+  termGrade: TermGradeFields;
 }
 
 /** The average rounded to one decimal; null without a grade. */
@@ -20,7 +20,7 @@ export function roundAverageGrade(summary: Pick<ResultSummary, "averageGrade"> |
   return averageGrade === null ? null : roundToTenth(averageGrade);
 }
 
-export function isTermGradeBlank({ grade, comment }: TermGrade): boolean {
+export function isTermGradeBlank({ grade, comment }: TermGradeFields): boolean {
   return grade === null && comment === "";
 }
 
