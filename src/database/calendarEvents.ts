@@ -16,6 +16,8 @@ export interface EventLink {
   fingerprint: string | null;
   /** Milliseconds since the epoch. */
   endTime: number;
+  /** The student, group or subject record that yields the item. */
+  ownerId: string | null;
 }
 
 /** The state of the notebook that the calendar reflects. */
@@ -56,7 +58,7 @@ export async function updateCalendarState(
 }
 
 const LINK_COLUMNS =
-  "item_id AS itemId, event_id AS calendarEventId, fingerprint, end_time AS endTime";
+  "item_id AS itemId, event_id AS calendarEventId, fingerprint, end_time AS endTime, owner_id AS ownerId";
 
 /** Returns every link unless `itemIds` is given. */
 export function selectEventLinks(reader: SqlReader, itemIds?: string[]): Promise<EventLink[]> {
@@ -74,6 +76,18 @@ export function selectLinksEndingIn(reader: SqlReader, range: TimeRange): Promis
   );
 }
 
+export async function selectLinkedItemIds(
+  reader: SqlReader,
+  ownerIds: string[],
+): Promise<string[]> {
+  if (ownerIds.length === 0) return [];
+  const rows = await reader.query<{ id: string }>(
+    "SELECT item_id AS id FROM calendar_events WHERE owner_id IN (SELECT value FROM json_each(?))",
+    [JSON.stringify(ownerIds)],
+  );
+  return rows.map((row) => row.id);
+}
+
 export async function countLinkedEvents(reader: SqlReader): Promise<number> {
   const [row] = await reader.query<{ count: number }>(
     "SELECT count(event_id) AS count FROM calendar_events",
@@ -83,8 +97,9 @@ export async function countLinkedEvents(reader: SqlReader): Promise<number> {
 
 export function storeEventLinks(transaction: Transaction, links: EventLink[]): Promise<void> {
   return transaction.run(
-    `INSERT OR REPLACE INTO calendar_events (item_id, event_id, fingerprint, end_time)
-     SELECT value ->> 'itemId', value ->> 'calendarEventId', value ->> 'fingerprint', value ->> 'endTime'
+    `INSERT OR REPLACE INTO calendar_events (item_id, event_id, fingerprint, end_time, owner_id)
+     SELECT value ->> 'itemId', value ->> 'calendarEventId', value ->> 'fingerprint',
+       value ->> 'endTime', value ->> 'ownerId'
      FROM json_each(?)`,
     [JSON.stringify(links)],
   );

@@ -1,4 +1,4 @@
-import { sortBy, union } from "es-toolkit";
+import { sortBy, union, uniq } from "es-toolkit";
 
 import type { SqlReader } from "../interfaces/SqlConnection";
 import {
@@ -10,8 +10,11 @@ import {
   toActivityItem,
   toAssessmentItem,
 } from "../models/calendarItem";
+import { getToday, MAX_DATE } from "../models/dates";
 import { AGENDA_TOPICS, type AgendaQuery, attachTargets, selectAgenda } from "./agenda";
 import { ASSESSMENT_TOPICS, selectSubjectAssessments } from "./assessments";
+import { selectLinkedItemIds } from "./calendarEvents";
+import { selectDependentRecords } from "./dependentRecords";
 import type { ChangeTopic } from "./Notebook";
 import { selectRecordsByIds } from "./selectRecords";
 
@@ -61,6 +64,11 @@ export async function selectActivityItems(
   return (await attachTargets(reader, activities)).map(toActivityItem);
 }
 
+export interface ChangedRecord {
+  id: string;
+  type: string;
+}
+
 /** Storing a record replaces its row, so every write raises the highest rowid. */
 export async function selectLastRowId(reader: SqlReader): Promise<number> {
   const [row] = await reader.query<{ rowId: number | null }>(
@@ -74,10 +82,44 @@ export function selectChangedRecords(
   reader: SqlReader,
   { courseId, rowId, limit }: { courseId: string; rowId: number; limit: number },
 ) {
-  return reader.query<{ id: string; type: string }>(
+  return reader.query<ChangedRecord>(
     `SELECT id, type FROM records
      WHERE rowid > ? AND type IN (SELECT value FROM json_each(?)) AND coalesce(course_id = ?, TRUE)
      LIMIT ?`,
     [rowId, JSON.stringify(CALENDAR_TOPICS), courseId, limit],
   );
+}
+
+/**
+ * Returns the items that depend on `records`, none of which is a course. `itemIds` also names the
+ * linked items that they no longer yield.
+ */
+export async function selectAffectedItems(
+  reader: SqlReader,
+  courseId: string,
+  records: ChangedRecord[],
+): Promise<{ items: CalendarItem[]; itemIds: string[] }> {
+  const listIds = (list: ChangedRecord[], type: string) =>
+    uniq(list.filter((record) => record.type === type).map(({ id }) => id));
+  const [studentIds, groupIds] = [listIds(records, "student"), listIds(records, "group")];
+  const affectedRecords = [
+    ...records,
+    ...(await selectDependentRecords(reader, "student", studentIds)),
+    ...(await selectDependentRecords(reader, "group", groupIds)),
+  ];
+  const activityIds = listIds(affectedRecords, "activity");
+  const subjectRecordIds = listIds(affectedRecords, "subjectRecord");
+  const targetIds = [...studentIds, ...groupIds];
+
+  const upcoming = { courseId, startDate: getToday(), endDate: MAX_DATE };
+  const agenda = targetIds.length > 0 ? await selectAgenda(reader, { ...upcoming, targetIds }) : [];
+  const assessments =
+    subjectRecordIds.length > 0 ? await selectAssessmentItems(reader, upcoming) : [];
+  const items = [
+    ...(await selectActivityItems(reader, activityIds)),
+    ...agenda.filter((item) => !item.isStored).map(toActivityItem),
+    ...assessments.filter(({ subjectRecordId }) => subjectRecordIds.includes(subjectRecordId)),
+  ];
+  const linkedIds = await selectLinkedItemIds(reader, [...targetIds, ...subjectRecordIds]);
+  return { items, itemIds: uniq([...activityIds, ...items.map(({ id }) => id), ...linkedIds]) };
 }

@@ -13,6 +13,8 @@ import { millisecondsInMinute } from "date-fns/constants";
 // Dates are "YYYY-MM-DD", times "HH:mm" and date-times "YYYY-MM-DDTHH:mm". All are wall-clock
 // values without a zone, and they order correctly as strings.
 
+export const MAX_DATE = "9999-12-31";
+
 /** Both ends are included. */
 export interface DateRange {
   startDate: string;

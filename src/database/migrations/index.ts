@@ -3,6 +3,7 @@ import { createCalendarEventTable } from "./002-calendar-events";
 import { createSyncTables } from "./003-sync";
 import { createInboxTables } from "./004-inbox";
 import { createVisibleRecordViews } from "./005-visible-records";
+import { addEventOwners } from "./006-event-owners";
 
 /** Migration N moves a database to `user_version` N. A released migration never changes. */
 export const MIGRATIONS = [
@@ -11,4 +12,5 @@ export const MIGRATIONS = [
   createSyncTables,
   createInboxTables,
   createVisibleRecordViews,
+  addEventOwners,
 ];

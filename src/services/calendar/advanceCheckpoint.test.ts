@@ -4,11 +4,14 @@ import {
   createSyncedDevice,
   recital,
   RECORDS,
+  student,
 } from "../../../test/support/calendarDevice";
+import { buildHarmonyRecord } from "../../../test/support/calendarRecords";
 import { TEST_NOW } from "../../../test/support/clock";
 import { applyTestChanges } from "../../../test/support/createTestNotebook";
+import { buildTestSlot, buildTestStudent } from "../../../test/support/recordBuilders";
 import { toInstant } from "../../models/dates";
-import { updateRecord } from "../../models/recordChange";
+import { deleteRecord, updateRecord } from "../../models/recordChange";
 import { i18n } from "../../translations/i18n";
 import { SystemCalendarService } from "./SystemCalendarService";
 
@@ -75,6 +78,31 @@ describe("on opening the app", () => {
     await i18n.changeLanguage("es");
     await launchApp(device);
     expect(device.account.listEvents()[4]?.title).toBe("Clase · Lucía Ferrer");
+  });
+});
+
+describe("editing one student's records", () => {
+  const classmate = buildTestStudent({ firstName: "Marco", classSlots: [buildTestSlot()] });
+  const harmony = buildHarmonyRecord(student, "2027-01-22");
+  const records = { ...RECORDS, student: [student, classmate], subjectRecord: [harmony] };
+
+  test("reads no other student's classes", async () => {
+    const device = await createSyncedDevice(records);
+    const read = jest.spyOn(device.notebook, "read");
+    await device.edit(updateRecord("student", student.id, { notes: "New bow" }));
+    const results = await Promise.all(read.mock.results.map(({ value }): unknown => value));
+    expect(JSON.stringify(results)).not.toContain(classmate.id);
+  });
+
+  test.each([
+    ["deleting a subject", deleteRecord("subjectRecord", harmony.id), 8],
+    ["removing an assessment", updateRecord("subjectRecord", harmony.id, { assessments: [] }), 8],
+    ["a withdrawal", updateRecord("student", student.id, { withdrawnAt: "2027-01-15" }), 5],
+    ["deleting a student", deleteRecord("student", classmate.id), 6],
+  ])("%s removes the events that it no longer yields", async (_name, change, eventCount) => {
+    const device = await createSyncedDevice(records);
+    await device.edit(change);
+    expect(device.account.events.size).toBe(eventCount);
   });
 });
 

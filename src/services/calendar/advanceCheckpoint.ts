@@ -13,7 +13,7 @@ import {
 } from "./reconcileCalendar";
 
 // Above this, the whole course is as quick to read.
-const MAX_CHANGED_ACTIVITY_COUNT = 200;
+const MAX_CHANGED_RECORD_COUNT = 200;
 
 /** How much of the calendar a pass compares, besides the events of changed records. */
 export type PassScope = "changes" | "upcoming" | "all";
@@ -67,12 +67,15 @@ async function runPartialPass(
   const course = await notebook.read(selectActiveCourse);
   if (!course) return runFullPass(context, { isNotebookCurrent: false });
 
-  const query = { courseId: course.id, rowId: previous.rowId, limit: MAX_CHANGED_ACTIVITY_COUNT };
+  const query = { courseId: course.id, rowId: previous.rowId, limit: MAX_CHANGED_RECORD_COUNT };
   const records = await notebook.read((reader) => selectChangedRecords(reader, query));
-  const hasOnlyFewActivities =
-    records.length < query.limit && records.every(({ type }) => type === "activity");
-  const activityIds = hasOnlyFewActivities ? records.map(({ id }) => id) : undefined;
-  const outcome = await reconcileChangedEvents(context, course, activityIds);
+  const isCourseAffected =
+    records.length === query.limit || records.some(({ type }) => type === "course");
+  const outcome = await reconcileChangedEvents(
+    context,
+    course,
+    isCourseAffected ? undefined : records,
+  );
 
   const hasDeferredChanges =
     previous.hasDeferredChanges ||

@@ -102,7 +102,7 @@ async function writeEvent(
   { calendarSync, calendar }: ReconciliationContext,
   { expected, event }: EventWrite,
 ): Promise<EventLink> {
-  const { itemId, slotId, ...content } = expected;
+  const { itemId, slotId, ownerId, ...content } = expected;
   // An update keeps the marker, and any text that the user wrote beside it.
   const notes = event?.notes ?? formatMarker({ itemId, slotId, createdAt: Date.now() });
   const eventId = await calendarSync.upsert(calendar.id, event?.id ?? null, { ...content, notes });
@@ -110,8 +110,8 @@ async function writeEvent(
 }
 
 function toLink(expected: ExpectedEvent, calendarEventId: string | null): EventLink {
-  const { itemId, endTime } = expected;
-  return { itemId, calendarEventId, fingerprint: getFingerprint(expected), endTime };
+  const { itemId, endTime, ownerId } = expected;
+  return { itemId, calendarEventId, fingerprint: getFingerprint(expected), endTime, ownerId };
 }
 
 function toPendingLink({ expected, event }: EventWrite): EventLink {

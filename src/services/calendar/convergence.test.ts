@@ -225,3 +225,21 @@ test("two devices on one calendar end with exactly the expected events", async (
     { seed: SEED, numRuns: RUN_COUNT },
   );
 });
+
+test("passes over only the changed records keep exactly the expected events", async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.array(editArbitrary, { minLength: 3, maxLength: 10 }), async (edits) => {
+      const account = new FakeCalendarAccount();
+      const device = await Device.install(account, []);
+      for (const edit of edits) {
+        await applyTestChanges(device.notebook, ...edit);
+        await device.runPass(false);
+      }
+
+      const writeCount = device.calendarSync.writeCount;
+      await device.runPass(true);
+      expect(device.calendarSync.writeCount).toBe(writeCount);
+    }),
+    { seed: SEED, numRuns: RUN_COUNT / 4 },
+  );
+});

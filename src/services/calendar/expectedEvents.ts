@@ -17,15 +17,16 @@ import {
 } from "../../models/calendarItem";
 import { splitIntoWeeks } from "../../models/calendarPeriod";
 import type { Course } from "../../models/course";
-import { addDaysToDate, getToday, toInstant } from "../../models/dates";
+import { addDaysToDate, getToday, MAX_DATE, toInstant } from "../../models/dates";
+import { getReferencedId } from "../../models/target";
 import { getItemTitle, getItemTypeLabel } from "../../translations/describeCalendarItem";
 
 const ACTIVITY_PAGE_SIZE = 500;
-const MAX_DATE = "9999-12-31";
 
 export interface ExpectedEvent extends EventContent {
   itemId: string;
   slotId: string | null;
+  ownerId: string;
 }
 
 /**
@@ -38,25 +39,19 @@ export async function readExpectedEvents(
   signal?: AbortSignal,
 ): Promise<ExpectedEvent[]> {
   const events = new Map<string, ExpectedEvent>();
-  const getTypeLabel = memoize(getItemTypeLabel);
   for await (const items of readItemPages(notebook, course)) {
     if (signal?.aborted) break;
-    for (const item of items.filter(isTakingPlace)) {
-      events.set(item.id, toExpectedEvent(item, getTypeLabel(getItemType(item))));
-    }
+    for (const event of toExpectedEvents(items)) events.set(event.itemId, event);
   }
   return [...events.values()];
 }
 
-/** Returns the events of those of `activityIds` that are stored and take place. */
-export async function readActivityEvents(
-  notebook: Notebook,
-  activityIds: string[],
-): Promise<ExpectedEvent[]> {
-  const items = await notebook.read((reader) => selectActivityItems(reader, activityIds));
+/** Returns the events of those of `items` that take place. */
+export function toExpectedEvents(items: CalendarItem[]): ExpectedEvent[] {
+  const getTypeLabel = memoize(getItemTypeLabel);
   return items
     .filter(isTakingPlace)
-    .map((item) => toExpectedEvent(item, getItemTypeLabel(getItemType(item))));
+    .map((item) => toExpectedEvent(item, getTypeLabel(getItemType(item))));
 }
 
 async function* readItemPages(notebook: Notebook, course: Course): AsyncGenerator<CalendarItem[]> {
@@ -75,7 +70,9 @@ async function* readItemPages(notebook: Notebook, course: Course): AsyncGenerato
 }
 
 function toExpectedEvent(item: CalendarItem, typeLabel: string): ExpectedEvent {
-  const identity = { itemId: item.id, title: getItemTitle(item, typeLabel) };
+  const ownerId =
+    item.kind === "assessment" ? item.subjectRecordId : getReferencedId(item.activity);
+  const identity = { itemId: item.id, ownerId, title: getItemTitle(item, typeLabel) };
   if (item.kind === "assessment") {
     const startTime = toInstant(item.date).getTime();
     const endTime = toInstant(addDaysToDate(item.date, 1)).getTime();

@@ -8,13 +8,14 @@ import {
   selectLinksEndingIn,
   selectRetractedIds,
 } from "../../database/calendarEvents";
+import { type ChangedRecord, selectAffectedItems } from "../../database/calendarItems";
 import type { Notebook } from "../../database/Notebook";
 import type { TimeRange } from "../../interfaces/CalendarSync";
 import type { Course } from "../../models/course";
 import { toInstant } from "../../models/dates";
 import { applyEventChanges, type ReconciliationContext } from "./applyEventChanges";
 import { type MarkedEvent, toMarkedEvent } from "./eventMarker";
-import { type ExpectedEvent, readActivityEvents, readExpectedEvents } from "./expectedEvents";
+import { type ExpectedEvent, readExpectedEvents, toExpectedEvents } from "./expectedEvents";
 import {
   type EventChanges,
   type LocalState,
@@ -24,7 +25,7 @@ import {
 } from "./planEventChanges";
 
 // Above this, listing the calendar is cheaper than fetching each changed event.
-const MAX_INDIVIDUAL_LOOKUPS = 50;
+const MAX_INDIVIDUAL_LOOKUPS = 200;
 
 export interface PassOutcome {
   /** Some changes wait until the notebook is known to be current. */
@@ -46,20 +47,22 @@ export async function reconcileAllEvents(
   return { hasDeferredChanges: false };
 }
 
-/** Looks only at changed items. With `activityIds`, no other item has changed. */
+/** Looks only at changed items. With `records`, no other record has changed. */
 export async function reconcileChangedEvents(
   context: ReconciliationContext,
   course: Course,
-  activityIds?: string[],
+  records?: ChangedRecord[],
 ): Promise<PassOutcome> {
   const { notebook, signal } = context;
-  const expectedEvents = activityIds
-    ? await readActivityEvents(notebook, activityIds)
+  const affected =
+    records && (await notebook.read((reader) => selectAffectedItems(reader, course.id, records)));
+  const expectedEvents = affected
+    ? toExpectedEvents(affected.items)
     : await readExpectedEvents(notebook, course, signal);
-  const state = await readLocalState(notebook, expectedEvents, Date.now(), activityIds);
+  const state = await readLocalState(notebook, expectedEvents, Date.now(), affected?.itemIds);
   const changes =
     (await planFromLinks(context, state)) ??
-    (await planFromListing(context, state, course, activityIds));
+    (await planFromListing(context, state, course, affected && new Set(affected.itemIds)));
   return applyWithoutReversals(context, changes, state);
 }
 
@@ -131,7 +134,7 @@ async function planFromListing(
   context: ReconciliationContext,
   state: LocalState,
   course: Course | null,
-  itemIds?: string[],
+  itemIds?: ReadonlySet<string>,
 ): Promise<EventChanges> {
   const { notebook } = context;
   const expectedIds = new Set(listItemIds(state.expectedEvents));
@@ -141,7 +144,7 @@ async function planFromListing(
   );
   const years = listYears([...state.expectedEvents, ...relevantLinks], course);
   const listedEvents = (await listMarkedEvents(context, years.map(getYearRange))).filter(
-    ({ marker }) => itemIds?.includes(marker.itemId) ?? true,
+    ({ marker }) => itemIds?.has(marker.itemId) ?? true,
   );
   const observedEvents = await addUnlistedEvents(context, listedEvents, relevantLinks);
 
