@@ -6,6 +6,8 @@ import type { Page, Push, PushReceipt, RecordModel } from "./types";
 
 // Building the JSON here spares the process from decoding and re-encoding every row, which was
 // most of its work in a pull. UUIDs, integers and base64 need no escaping.
+// The subquery hides the limit from the planner, which then prefers the index's order. Otherwise
+// it sorts every later record for each page of an account whose size it underestimates.
 export const SELECT_PAGE = `
   SELECT max(sequence) AS "lastSequence",
          concat('[', string_agg(concat(
@@ -16,11 +18,12 @@ export const SELECT_PAGE = `
     SELECT id, updated_at, sequence, ciphertext,
            sum(octet_length(ciphertext))
              OVER (ORDER BY sequence ROWS UNBOUNDED PRECEDING) AS page_bytes
-    FROM records WHERE account_id = $1 AND sequence > $2 ORDER BY sequence LIMIT $3
+    FROM records WHERE account_id = $1 AND sequence > $2 ORDER BY sequence LIMIT (SELECT $3::integer)
   ) page
   WHERE page_bytes <= $4`;
 
-// The account's lock excludes other writers, so "incoming" can decide what is stale.
+// The account's lock excludes other writers, so "incoming" can decide what is stale and what
+// is new. New records skip ON CONFLICT, which would look each one up a second time.
 export const WRITE_PUSH = `
   WITH incoming AS (
     SELECT pushed.id, pushed.updated_at, $3::bigint + pushed.position AS sequence,
@@ -33,9 +36,13 @@ export const WRITE_PUSH = `
       SELECT updated_at, octet_length(ciphertext) AS byte_length
       FROM records WHERE account_id = $1 AND id = pushed.id LIMIT 1
     ) stored ON true
-  ), written AS (
+  ), added AS (
     INSERT INTO records (account_id, id, updated_at, sequence, ciphertext)
-    SELECT $1, id, updated_at, sequence, ciphertext FROM incoming WHERE NOT is_stale
+    SELECT $1, id, updated_at, sequence, ciphertext FROM incoming WHERE stored_bytes IS NULL
+  ), replaced AS (
+    INSERT INTO records (account_id, id, updated_at, sequence, ciphertext)
+    SELECT $1, id, updated_at, sequence, ciphertext FROM incoming
+    WHERE stored_bytes IS NOT NULL AND NOT is_stale
     ON CONFLICT (account_id, id) DO UPDATE
     SET updated_at = excluded.updated_at, sequence = excluded.sequence, ciphertext = excluded.ciphertext
   ), totals AS (
