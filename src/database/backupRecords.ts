@@ -1,6 +1,5 @@
 import { isSubset, union } from "es-toolkit";
 
-import type { SqlReader } from "../interfaces/SqlConnection";
 import type { RecordData } from "../models/recordChange";
 import { isLinkingType, LINK_FIELDS } from "../models/recordLinks";
 import type { RecordVersion } from "../models/recordVersion";
@@ -11,30 +10,7 @@ import {
   selectQueueEntries,
   storeQueueEntries,
 } from "./syncQueue";
-import { ROWS_PER_STATEMENT, selectVersions, storeVersions } from "./versions";
-
-/** Tombstones included. */
-export async function countVersions(reader: SqlReader): Promise<number> {
-  const [row] = await reader.query<{ count: number }>("SELECT count(*) AS count FROM records");
-  return row?.count ?? 0;
-}
-
-/**
- * The next batch in id order, with tombstones: they hide deleted occurrences and name deleted
- * pieces in the archive.
- */
-export async function selectVersionsAfter(
-  reader: SqlReader,
-  lastId: string,
-): Promise<RecordVersion[]> {
-  const rows = await reader.query<{ id: string }>(
-    "SELECT id FROM records WHERE id > ? ORDER BY id LIMIT ?",
-    [lastId, ROWS_PER_STATEMENT],
-  );
-  const ids = rows.map(({ id }) => id);
-  const versions = await selectVersions(reader, ids);
-  return ids.flatMap((id) => versions.get(id) ?? []);
-}
+import { selectVersions, storeVersions } from "./versions";
 
 /**
  * Stores and queues those of the validated `versions` that are missing or deleted here, in archived

@@ -53,19 +53,24 @@ export async function countExportRecords(
 }
 
 /** Returns every participation that counts, in the order of the activities. */
-export function selectResultRows(reader: SqlReader, courseId: string): Promise<ResultRow[]> {
-  return reader.query<ResultRow>(
-    `SELECT
-       results.activity_id AS activityId,
-       results.student_id AS studentId,
-       results.attendance,
-       results.grade,
-       records.data ->> 'isExcused' AS isExcused,
-       records.data ->> 'comment' AS comment
-     FROM (SELECT id FROM live_records WHERE type = 'activity' AND course_id = ?) AS held
-     CROSS JOIN results ON results.activity_id = held.id
-     CROSS JOIN records ON records.id = results.participation_id
-     ORDER BY results.start, results.activity_id`,
+export async function selectResultRows(reader: SqlReader, courseId: string): Promise<ResultRow[]> {
+  // One JSON text for each activity, because every cell that leaves SQLite costs a call.
+  const rows = await reader.query<{ resultsJson: string }>(
+    `SELECT (
+       SELECT json_group_array(json_object(
+         'activityId', held.id,
+         'studentId', results.student_id,
+         'attendance', results.attendance,
+         'grade', results.grade,
+         'isExcused', records.data ->> 'isExcused',
+         'comment', records.data ->> 'comment'
+       ))
+       FROM results CROSS JOIN records ON records.id = results.participation_id
+       WHERE results.activity_id = held.id
+     ) AS resultsJson
+     FROM live_records AS held WHERE held.type = 'activity' AND held.course_id = ?
+     ORDER BY held.start`,
     [courseId],
   );
+  return rows.flatMap(({ resultsJson }) => JSON.parse(resultsJson) as ResultRow[]);
 }

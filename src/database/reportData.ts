@@ -1,26 +1,24 @@
-import { compact, keyBy, uniq } from "es-toolkit";
+import { compact, groupBy, keyBy, uniq } from "es-toolkit";
 
 import type { SqlReader } from "../interfaces/SqlConnection";
-import { type DateRange, joinDateTime } from "../models/dates";
-import type {
-  PracticeTotals,
-  ReportData,
-  ReportEntry,
-  ReportRequest,
-  ResultTotals,
-} from "../models/report";
+import type { Assignment } from "../models/assignment";
+import type { DateRange } from "../models/dates";
+import type { PracticeTotals, ReportData, ReportRequest } from "../models/report";
 import { isEnrolledOn } from "../models/student";
-import { getTargetId, type Target } from "../models/target";
+import type { SubjectRecord } from "../models/subjectRecord";
+import { getReferencedId, getTargetId, type Target } from "../models/target";
 import { isTermGradeBlank } from "../models/termGradeList";
 import { selectPieceSummaries } from "./pieces";
-import { RESULT_TOPICS } from "./results";
 import {
-  selectRecord,
-  selectRecords,
-  selectRecordsByIds,
-  selectRecordsWhere,
-} from "./selectRecords";
-import { selectStudentGroups, selectTargets } from "./targets";
+  type ByTargetId,
+  type ReportScope,
+  selectEntries,
+  selectOwnedRecords,
+  selectResultTotals,
+} from "./reportHistory";
+import { RESULT_TOPICS } from "./results";
+import { selectRecord, selectRecordsByIds } from "./selectRecords";
+import { selectTargets } from "./targets";
 
 export const REPORT_TOPICS = [
   ...RESULT_TOPICS,
@@ -36,121 +34,122 @@ export const REPORT_TOPICS = [
 // The whole course also covers activities outside the course's dates.
 const UNBOUNDED_RANGE: DateRange = { startDate: "0000-01-01", endDate: "9999-12-31" };
 
+/** A report's own records, without those that they refer to. */
+type ReportHistory = Omit<
+  ReportData,
+  "subjectRecords" | "groups" | "pieces" | "teachers" | "practice"
+>;
+
 /** Returns null when the target or the term no longer exists. */
 export async function selectReportData(
   reader: SqlReader,
   { targetId, termId }: ReportRequest,
 ): Promise<ReportData | null> {
-  const [target] = await selectTargets(reader, [targetId]);
-  if (!target) return null;
-  const { courseId } = target.kind === "student" ? target.student : target.group;
+  return (await selectReportBatch(reader, [targetId], termId)).get(targetId) ?? null;
+}
+
+/**
+ * Returns the data by target id, with as many queries for many students as for one. `targetIds`
+ * belong to one course. A target that no longer exists is omitted, as all are if the term does not.
+ */
+export async function selectReportBatch(
+  reader: SqlReader,
+  targetIds: string[],
+  termId: string | null,
+): Promise<Map<string, ReportData>> {
+  const targets = await selectTargets(reader, targetIds);
+  const [firstTarget] = targets;
+  if (!firstTarget) return new Map();
+  const { courseId } = firstTarget.kind === "student" ? firstTarget.student : firstTarget.group;
   const course = await selectRecord(reader, "course", courseId);
   const term = termId === null ? null : course?.terms.find(({ id }) => id === termId);
-  if (!course || term === undefined) return null;
-  const range = term ?? UNBOUNDED_RANGE;
+  if (!course || term === undefined) return new Map();
 
-  const targetFilter = target.kind === "student" ? { studentId: targetId } : { groupId: targetId };
-  const totals = await selectResultTotals(reader, target, range);
-  const entries = await selectEntries(reader, target, range);
-  const termGrades = (await selectRecords(reader, "termGrade", targetFilter)).filter(
-    (termGrade) => !isTermGradeBlank(termGrade) && (!term || termGrade.termId === term.id),
+  const histories = await Promise.all(
+    (["student", "group"] as const).map((kind) =>
+      selectHistories(
+        reader,
+        kind,
+        targets.filter((target) => target.kind === kind),
+        { course, term },
+      ),
+    ),
   );
-  const students = await selectStudents(reader, target, range, [...totals, ...termGrades]);
-
-  const memberGroupIds = await selectMemberGroupIds(reader, target);
-  const assignments = [
-    ...(await selectRecords(reader, "assignment", targetFilter)),
-    ...(await selectOwnedRecords(reader, "assignment", "group_id", memberGroupIds)),
-  ].filter(({ startedAt }) => startedAt <= range.endDate);
-  const groupIds = [...totals, ...termGrades, ...assignments].map(({ groupId }) => groupId);
-  const pieceIds = [
-    ...assignments.map(({ pieceId }) => pieceId),
-    ...entries.flatMap(({ activity }) => activity.pieceIds),
-  ];
-
-  const studentIds = students.map(({ id }) => id);
-  const subjectRecords = await selectOwnedRecords(
-    reader,
-    "subjectRecord",
-    "student_id",
-    studentIds,
-  );
-  const teacherIds = subjectRecords.map(({ teacherContactId }) => teacherContactId);
-
-  return {
-    course,
-    term,
-    target,
-    students,
-    totals,
-    entries,
-    termGrades,
-    assignments,
-    subjectRecords,
-    groups: await selectRecordsByIds(reader, "group", uniq(compact(groupIds))),
-    pieces: await selectPieceSummaries(reader, uniq(pieceIds)),
-    teachers: await selectRecordsByIds(reader, "contact", uniq(compact(teacherIds))),
-    practice: await selectPracticeTotals(reader, studentIds, range),
-  };
+  const reports = await addReferencedRecords(reader, histories.flat(), term ?? UNBOUNDED_RANGE);
+  return new Map(reports.map((report) => [getTargetId(report.target), report]));
 }
 
-/** A condition on the `results` view or on activities. */
-function buildTargetClause(target: Target, { startDate, endDate }: DateRange) {
-  return {
-    clause: `${target.kind === "student" ? "student_id" : "group_id"} = ? AND start BETWEEN ? AND ?`,
-    parameters: [
-      getTargetId(target),
-      joinDateTime(startDate, "00:00"),
-      joinDateTime(endDate, "23:59"),
-    ],
-  };
-}
-
-function selectResultTotals(reader: SqlReader, target: Target, range: DateRange) {
-  const { clause, parameters } = buildTargetClause(target, range);
-  return reader.query<ResultTotals>(
-    `SELECT
-       student_id AS studentId,
-       group_id AS groupId,
-       sum(attendance = 'present') AS presentCount,
-       sum(attendance = 'late') AS lateCount,
-       sum(attendance = 'absent') AS absentCount,
-       sum(attendance = 'absent'
-         AND (SELECT data ->> 'isExcused' FROM records WHERE id = participation_id)) AS excusedCount,
-       count(grade) AS gradeCount,
-       total(grade) AS gradeSum
-     FROM results WHERE ${clause} GROUP BY student_id, group_id`,
-    parameters,
-  );
-}
-
-async function selectEntries(
+async function selectHistories(
   reader: SqlReader,
-  target: Target,
-  range: DateRange,
-): Promise<ReportEntry[]> {
-  const { clause, parameters } = buildTargetClause(target, range);
-  if (target.kind === "group") {
-    const completedClause = `${clause} AND status = 'completed' ORDER BY start`;
-    const activities = await selectRecordsWhere(reader, "activity", completedClause, parameters);
-    return activities.map((activity) => ({ activity, participation: null }));
-  }
+  kind: Target["kind"],
+  targets: Target[],
+  { course, term }: Pick<ReportData, "course" | "term">,
+): Promise<ReportHistory[]> {
+  if (targets.length === 0) return [];
+  const range = term ?? UNBOUNDED_RANGE;
+  const scope = { kind, targetIds: targets.map(getTargetId), range };
+  const [totalsById, entriesById, assignmentsById, allTermGrades] = await Promise.all([
+    selectResultTotals(reader, scope),
+    selectEntries(reader, scope),
+    selectAssignments(reader, scope, course.id),
+    selectOwnedRecords(reader, "termGrade", scope),
+  ]);
+  const termGradesById = groupBy(
+    allTermGrades.filter(
+      (grade) => !isTermGradeBlank(grade) && (!term || grade.termId === term.id),
+    ),
+    (grade) => grade[`${kind}Id`] ?? "",
+  );
 
-  const rows = await reader.query<{ activityId: string; participationId: string }>(
-    `SELECT activity_id AS activityId, participation_id AS participationId
-     FROM results WHERE ${clause} ORDER BY start`,
-    parameters,
+  return Promise.all(
+    targets.map(async (target) => {
+      const targetId = getTargetId(target);
+      const totals = totalsById[targetId] ?? [];
+      const termGrades = termGradesById[targetId] ?? [];
+      return {
+        course,
+        term,
+        target,
+        totals,
+        termGrades,
+        entries: entriesById[targetId] ?? [],
+        assignments: (assignmentsById[targetId] ?? []).filter(
+          ({ startedAt }) => startedAt <= range.endDate,
+        ),
+        students: await selectStudents(reader, target, range, [...totals, ...termGrades]),
+      };
+    }),
   );
-  const activityIds = rows.map(({ activityId }) => activityId);
-  const participationIds = rows.map(({ participationId }) => participationId);
-  const participationsByActivityId = keyBy(
-    await selectRecordsByIds(reader, "participation", participationIds),
-    ({ activityId }) => activityId,
+}
+
+/** A student's own assignments are followed by those of their groups. */
+async function selectAssignments(
+  reader: SqlReader,
+  scope: ReportScope,
+  courseId: string,
+): Promise<ByTargetId<Assignment>> {
+  const assignmentsById = groupBy(
+    await selectOwnedRecords(reader, "assignment", scope),
+    getReferencedId,
   );
-  return (await selectRecordsByIds(reader, "activity", activityIds)).map((activity) => ({
-    activity,
-    participation: participationsByActivityId[activity.id] ?? null,
-  }));
+  if (scope.kind === "group") return assignmentsById;
+
+  const memberships = await reader.query<{ studentId: string; groupId: string }>(
+    `SELECT member.value AS studentId, record.id AS groupId
+     FROM live_records AS record CROSS JOIN json_each(record.data, '$.studentIds') AS member
+     WHERE record.type = 'group' AND record.course_id = ?
+       AND member.value IN (SELECT value FROM json_each(?))`,
+    [courseId, JSON.stringify(scope.targetIds)],
+  );
+  const targetIds = memberships.map(({ groupId }) => groupId);
+  const assignmentsByGroupId = groupBy(
+    await selectOwnedRecords(reader, "assignment", { kind: "group", targetIds }),
+    getReferencedId,
+  );
+  for (const { studentId, groupId } of memberships) {
+    (assignmentsById[studentId] ??= []).push(...(assignmentsByGroupId[groupId] ?? []));
+  }
+  return assignmentsById;
 }
 
 async function selectStudents(
@@ -167,21 +166,53 @@ async function selectStudents(
   );
 }
 
-/** The groups that a student is a member of; none for a group. */
-async function selectMemberGroupIds(reader: SqlReader, target: Target): Promise<string[]> {
-  if (target.kind === "group") return [];
-  const groups = await selectStudentGroups(reader, target.student.courseId, target.student.id);
-  return groups.map(({ id }) => id);
+const listStudentIds = ({ students }: ReportHistory) => students.map(({ id }) => id);
+
+const listGroupIds = ({ totals, termGrades, assignments }: ReportHistory) =>
+  compact([...totals, ...termGrades, ...assignments].map(({ groupId }) => groupId));
+
+const listTeacherIds = (subjectRecords: SubjectRecord[]) =>
+  compact(subjectRecords.map(({ teacherContactId }) => teacherContactId));
+
+const listPieceIds = ({ assignments, entries }: ReportHistory) => [
+  ...assignments.map(({ pieceId }) => pieceId),
+  ...entries.flatMap(({ activity }) => activity.pieceIds),
+];
+
+/** Returns a function that finds those of `items` that have one of `ids`, in the order of `ids`. */
+function createLookup<Item extends { id: string }>(items: Item[]) {
+  const itemsById = keyBy(items, ({ id }) => id);
+  return (ids: string[]) => uniq(ids).flatMap((id) => itemsById[id] ?? []);
 }
 
-function selectOwnedRecords<Type extends "assignment" | "subjectRecord">(
+async function addReferencedRecords(
   reader: SqlReader,
-  type: Type,
-  ownerColumn: "student_id" | "group_id",
-  ownerIds: string[],
-) {
-  const clause = `${ownerColumn} IN (SELECT value FROM json_each(?))`;
-  return selectRecordsWhere(reader, type, clause, [JSON.stringify(ownerIds)]);
+  histories: ReportHistory[],
+  range: DateRange,
+): Promise<ReportData[]> {
+  const studentIds = uniq(histories.flatMap(listStudentIds));
+  const [findGroups, findPieces, allSubjectRecords, allPractice] = await Promise.all([
+    selectRecordsByIds(reader, "group", uniq(histories.flatMap(listGroupIds))).then(createLookup),
+    selectPieceSummaries(reader, uniq(histories.flatMap(listPieceIds))).then(createLookup),
+    selectOwnedRecords(reader, "subjectRecord", { kind: "student", targetIds: studentIds }),
+    selectPracticeTotals(reader, studentIds, range),
+  ]);
+  const findTeachers = createLookup(
+    await selectRecordsByIds(reader, "contact", uniq(listTeacherIds(allSubjectRecords))),
+  );
+
+  return histories.map((history) => {
+    const reportedIds = new Set(listStudentIds(history));
+    const subjectRecords = allSubjectRecords.filter(({ studentId }) => reportedIds.has(studentId));
+    return {
+      ...history,
+      subjectRecords,
+      groups: findGroups(listGroupIds(history)),
+      pieces: findPieces(listPieceIds(history)),
+      teachers: findTeachers(listTeacherIds(subjectRecords)),
+      practice: allPractice.filter(({ studentId }) => reportedIds.has(studentId)),
+    };
+  });
 }
 
 function selectPracticeTotals(reader: SqlReader, studentIds: string[], range: DateRange) {

@@ -59,7 +59,11 @@ export function ReportExportBar({ request }: { request: Omit<ReportExport, "form
           <AppText variant="label" isTabular>
             {label}
           </AppText>
-          <ProgressBar label={label} progress={count > 1 ? completedCount / count : undefined} />
+          <ProgressBar
+            label={label}
+            progress={count > 1 ? completedCount / count : undefined}
+            isAnimated={count === 1}
+          />
         </View>
         <TextButton label={t("common.cancel")} onPress={cancelExport} />
       </View>

@@ -1,8 +1,11 @@
+import { chunk } from "es-toolkit";
+
 import type { Notebook } from "../../database/Notebook";
-import { selectReportData } from "../../database/reportData";
+import { selectReportBatch } from "../../database/reportData";
 import type { PaperSize } from "../../interfaces/Printer";
 import type { Services } from "../../interfaces/Services";
 import type { SharedFile } from "../../interfaces/Sharing";
+import type { ReportData } from "../../models/report";
 import { i18n } from "../../translations/i18n";
 import { shareCsvFiles } from "../csv/writeCsv";
 import { buildReport } from "./buildReport";
@@ -25,11 +28,28 @@ export interface ReportExport extends ReportOptions {
 
 type ExportServices = Pick<Services, "appInfo" | "files" | "printer" | "sharing">;
 
+/** Screens update between two reads. */
+const REPORTS_PER_READ = 30;
+
 // From the Unicode CLDR measurement data.
 const LETTER_REGIONS = "BZ CA CL CO CR GT MX NI PA PH PR SV US VE".split(" ");
 
 function getPaperSize(regionCode: string | null): PaperSize {
   return LETTER_REGIONS.includes(regionCode ?? "") ? "Letter" : "A4";
+}
+
+async function* readReportData(
+  notebook: Notebook,
+  { targetIds, termId }: ReportExport,
+): AsyncGenerator<ReportData> {
+  for (const batchIds of chunk(targetIds, REPORTS_PER_READ)) {
+    const batch = await notebook.read((reader) => selectReportBatch(reader, batchIds, termId));
+    for (const targetId of batchIds) {
+      const data = batch.get(targetId);
+      if (!data) throw new Error(`No report data for targetId=${targetId}, termId=${termId}.`);
+      yield data;
+    }
+  }
 }
 
 /**
@@ -41,7 +61,7 @@ export async function exportReports(
   services: ExportServices,
   request: ReportExport,
 ): Promise<void> {
-  const { format, targetIds, termId, formatter, signal, onProgress } = request;
+  const { format, formatter, signal, onProgress } = request;
   const { printer, sharing, appInfo } = services;
   const { language } = formatter;
   const t = i18n.getFixedT(language);
@@ -49,9 +69,7 @@ export async function exportReports(
   const reports: ReportDocument[] = [];
   const pdfFiles: SharedFile[] = [];
 
-  for (const targetId of targetIds) {
-    const data = await notebook.read((reader) => selectReportData(reader, { targetId, termId }));
-    if (!data) throw new Error(`No report data for targetId=${targetId}, termId=${termId}.`);
+  for await (const data of readReportData(notebook, request)) {
     const report = buildReport(data, request);
     reports.push(report);
     if (format === "pdf" && printer.createPdf) {

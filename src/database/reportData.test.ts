@@ -1,0 +1,19 @@
+import { generateNotebook } from "../../dev/notebooks/generateNotebook";
+import { TEST_WALL_CLOCK } from "../../test/support/clock";
+import { createTestNotebook } from "../../test/support/createTestNotebook";
+import { selectReportBatch, selectReportData } from "./reportData";
+
+test("a batch gives each student and group the data that they get alone", async () => {
+  const records = generateNotebook("demo", TEST_WALL_CLOCK);
+  const notebook = await createTestNotebook(records);
+  const targetIds = [...records.student, ...records.group].map(({ id }) => id);
+
+  const batch = await notebook.read((reader) => selectReportBatch(reader, targetIds, null));
+
+  expect([...batch.keys()]).toEqual(targetIds);
+  for (const targetId of targetIds) {
+    expect(batch.get(targetId)).toEqual(
+      await notebook.read((reader) => selectReportData(reader, { targetId, termId: null })),
+    );
+  }
+});
