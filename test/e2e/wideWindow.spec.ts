@@ -56,6 +56,16 @@ test("the search text survives another tab and a phone-sized window", async ({ a
   await expect(getSearchBox(app)).toHaveValue("Mar");
 });
 
+test("the sidebar shows a tab that is already mounted", async ({ app }) => {
+  await app.open({ records, path: "more" });
+  await app.openTab("home");
+  await expect(getHeading(app, "Today")).toBeVisible();
+
+  await app.openTab("more");
+
+  await expect(getHeading(app, "More")).toBeVisible();
+});
+
 test("a link to Settings highlights More in the sidebar", async ({ app }) => {
   await app.open({ records, path: "settings" });
 
