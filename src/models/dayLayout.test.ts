@@ -44,6 +44,19 @@ test("items past the last lane are counted by hour", () => {
   ).toEqual(["16h lane 1/2", "16h lane 2/2 +2", "17h lane 2/2 +1"]);
 });
 
+test("items counted in the last minutes of an hour join the next hour's count", () => {
+  expect(
+    layOutHours(
+      [
+        [16.75, 19],
+        [16.75, 18],
+        [17, 18],
+      ],
+      2,
+    ),
+  ).toEqual(["16.75h lane 1/2", "16.75h lane 2/2 +2"]);
+});
+
 test("a single lane merges overlapping items into one block", () => {
   expect(
     layOutHours(

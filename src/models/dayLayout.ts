@@ -1,6 +1,8 @@
 import { groupBy, sortBy } from "es-toolkit";
 
 export const MINUTES_PER_HOUR = 60;
+/** A shorter block has no room for a name or a touch. */
+export const MIN_BLOCK_MINUTES = 20;
 
 /** Minutes since midnight. `endMinute` is not included. */
 export interface TimeSpan {
@@ -38,13 +40,16 @@ export function layOutDay<Item extends TimeSpan>(
         return { items: [item], isOverflow: false, startMinute, endMinute, laneIndex, laneCount };
       }),
     );
+    // A cluster that starts late in an hour shares its first block with the next hour.
+    const firstHour = Math.floor((cluster.startMinute + MIN_BLOCK_MINUTES) / MINUTES_PER_HOUR);
     const overflowByHour = groupBy(cluster.lanes.slice(shownLaneCount).flat(), (item) =>
-      Math.floor(item.startMinute / MINUTES_PER_HOUR),
+      Math.max(firstHour, Math.floor(item.startMinute / MINUTES_PER_HOUR)),
     );
     const overflowBlocks = Object.entries(overflowByHour).map(([hour, hourItems]) => ({
       items: hourItems,
       isOverflow: true,
-      startMinute: Math.max(Number(hour) * MINUTES_PER_HOUR, cluster.startMinute),
+      startMinute:
+        Number(hour) === firstHour ? cluster.startMinute : Number(hour) * MINUTES_PER_HOUR,
       endMinute: Math.min((Number(hour) + 1) * MINUTES_PER_HOUR, cluster.endMinute),
       laneIndex: laneCount - 1,
       laneCount,

@@ -9,13 +9,11 @@ import {
   getWeekday,
   listDates,
 } from "../../models/dates";
-import type { TimeSpan } from "../../models/dayLayout";
+import { MIN_BLOCK_MINUTES, type TimeSpan } from "../../models/dayLayout";
 import { listPeriodMarks, type PeriodMark } from "../../models/periodMarks";
 import { MINUTES_PER_DAY } from "./calendarStyles";
 
 const SATURDAY = 6;
-// A shorter activity is drawn this long, so that its name fits.
-const MIN_TILE_MINUTES = 20;
 
 export interface TimedItem extends TimeSpan {
   item: ActivityItem;
@@ -59,10 +57,10 @@ function toTimedItem(item: ActivityItem): TimedItem {
   const { start, durationMin } = item.activity;
   const startMinute = Math.min(
     getMinuteOfDay(getTimePart(start)),
-    MINUTES_PER_DAY - MIN_TILE_MINUTES,
+    MINUTES_PER_DAY - MIN_BLOCK_MINUTES,
   );
   const endMinute = Math.min(
-    startMinute + Math.max(durationMin, MIN_TILE_MINUTES),
+    startMinute + Math.max(durationMin, MIN_BLOCK_MINUTES),
     MINUTES_PER_DAY,
   );
   return { item, startMinute, endMinute };
