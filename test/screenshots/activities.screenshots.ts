@@ -1,3 +1,5 @@
+import { expect } from "@playwright/test";
+
 import type { Activity } from "../../src/models/activity";
 import { getDatePart } from "../../src/models/dates";
 import type { AppDriver } from "../e2e/support/AppDriver";
@@ -30,8 +32,15 @@ test("Home", async ({ app, capture }) => {
   await capture("home");
   await app.press(app.t("activities.complete"));
   await capture("home-completed");
-  await scrollToText(app, app.t("home.nextDays"));
+  await expect(async () => {
+    await app.page.mouse.move(300, 300);
+    await app.page.mouse.wheel(0, 2000);
+    await expect(app.page.getByText(app.t("home.nextDays"))).toBeVisible({ timeout: 1000 });
+  }).toPass();
   await capture("home-end");
+  await app.page.mouse.move(300, 300);
+  await app.page.mouse.wheel(0, -10_000);
+  await app.waitForText(app.t("activities.lastTasks"));
   await app.press("Lucía Ferrer");
   await app.waitForText(app.t("activities.evaluation"));
   await capture("individual-class");

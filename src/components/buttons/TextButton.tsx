@@ -26,7 +26,7 @@ export function TextButton({
       disabled={isDisabled}
       onPress={() => onPress()}
       className={clsx(
-        "min-h-11 min-w-11 shrink items-center justify-center active:opacity-60",
+        "min-h-11 min-w-11 shrink items-center justify-center py-1.5 active:opacity-60",
         isDisabled && "opacity-40",
       )}
     >

@@ -26,6 +26,8 @@ export interface ListRowProps {
   "aria-label"?: string;
 }
 
+// Above this, a long German word is wider than the space between the icon and a control.
+const MAX_FONT_SCALE = 1.75;
 const ROW_CLASS_NAME = "min-h-[53px] flex-row items-center gap-3 px-3.5 py-2.5";
 // With large text, trailing content and actions wrap to a second line below these widths.
 const MIN_TEXT_WIDTH_CLASS_NAME = "min-w-[160px]";
@@ -51,11 +53,15 @@ export function ListRow({
   const textClassName = clsx("flex-1", isTextLarge && MIN_TEXT_WIDTH_CLASS_NAME);
   const text = (
     <View className={clsx("gap-px", value ? "shrink grow" : textClassName)}>
-      <AppText variant="rowTitle" color={titleColor}>
+      <AppText variant="rowTitle" color={titleColor} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {title}
       </AppText>
       {subtitle ? (
-        <AppText variant="caption" numberOfLines={isTextLarge ? 6 : 3}>
+        <AppText
+          variant="caption"
+          numberOfLines={isTextLarge ? 6 : 3}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {subtitle}
         </AppText>
       ) : null}
