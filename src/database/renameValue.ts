@@ -42,12 +42,13 @@ export async function selectFieldValues(
   { courseId, field }: FieldScope,
 ): Promise<UsedValue[]> {
   const locations = FIELD_LOCATIONS[field];
-  const selections = locations.map(
-    (location) =>
-      `SELECT record.id, item.value ->> '${field}' AS text
-       FROM live_records AS record, ${getItemsSql(location)} AS item
-       WHERE record.type = ? AND record.course_id IS ?`,
-  );
+  const selections = locations.map(({ listField }) => {
+    const { source, item } = listField
+      ? { source: `CROSS JOIN json_each(data, '$.${listField}') AS item`, item: "item.value" }
+      : { source: "", item: "data" };
+    return `SELECT record.id, ${item} ->> '${field}' AS text FROM live_records AS record ${source}
+      WHERE record.type = ? AND record.course_id IS ?`;
+  });
   return reader.query<UsedValue>(
     `SELECT text AS value, count(DISTINCT id) AS count FROM (${selections.join(" UNION ALL ")})
      WHERE text <> '' GROUP BY text`,
@@ -63,12 +64,14 @@ export async function renameValue(
   const renameItem = (item: RecordData) => (item[field] === from ? { ...item, [field]: to } : item);
   const changes: RecordChange[] = [];
 
-  for (const location of FIELD_LOCATIONS[field]) {
-    const { type, listField } = location;
+  for (const { type, listField } of FIELD_LOCATIONS[field]) {
+    const condition = listField
+      ? `? IN (SELECT value ->> '${field}' FROM json_each(data, '$.${listField}'))`
+      : `? = data ->> '${field}'`;
     const records: (RecordData & { id: string })[] = await selectRecordsWhere(
       transaction,
       type,
-      `course_id IS ? AND ? IN (SELECT value ->> '${field}' FROM ${getItemsSql(location)})`,
+      `course_id IS ? AND ${condition}`,
       [type === "piece" ? null : courseId, from],
     );
     for (const record of records) {
@@ -80,9 +83,4 @@ export async function renameValue(
   }
   await writeChanges(transaction, changes);
   return changes.length;
-}
-
-/** A table whose `value` column holds each JSON object that has the field. */
-function getItemsSql({ listField }: FieldLocation): string {
-  return listField ? `json_each(data, '$.${listField}')` : "json_each(json_array(json(data)))";
 }
