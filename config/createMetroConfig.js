@@ -1,3 +1,4 @@
+const { availableParallelism } = require("node:os");
 const path = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
@@ -10,6 +11,8 @@ module.exports = function createMetroConfig(projectRoot) {
   // expo-sqlite runs as WebAssembly in the browser.
   config.resolver.assetExts.push("wasm");
   config.watchFolders = [REPOSITORY_ROOT];
+  // The default leaves a core free, which is half of a small CI machine.
+  config.maxWorkers = availableParallelism();
   // Babel inlines this variable, so a cached module could carry an earlier build's address.
   config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? "";
   // A module is evaluated on first use instead of at launch.

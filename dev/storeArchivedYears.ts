@@ -1,4 +1,4 @@
-import { subYears } from "date-fns";
+import { subYears } from "date-fns/subYears";
 import { omit } from "es-toolkit";
 
 import { archiveCourse } from "../src/database/archiveCourse";

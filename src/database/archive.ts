@@ -1,4 +1,4 @@
-import { endOfMonth } from "date-fns";
+import { endOfMonth } from "date-fns/endOfMonth";
 import { keyBy, orderBy } from "es-toolkit";
 
 import type { SqlReader } from "../interfaces/SqlConnection";

@@ -1,13 +1,11 @@
-import {
-  addDays,
-  differenceInYears,
-  eachDayOfInterval,
-  getISODay,
-  getISOWeek,
-  getISOWeekYear,
-  lightFormat,
-  parseISO,
-} from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { differenceInYears } from "date-fns/differenceInYears";
+import { eachDayOfInterval } from "date-fns/eachDayOfInterval";
+import { getISODay } from "date-fns/getISODay";
+import { getISOWeek } from "date-fns/getISOWeek";
+import { getISOWeekYear } from "date-fns/getISOWeekYear";
+import { lightFormat } from "date-fns/lightFormat";
+import { parseISO } from "date-fns/parseISO";
 import { millisecondsInMinute } from "date-fns/constants";
 
 // Dates are "YYYY-MM-DD", times "HH:mm" and date-times "YYYY-MM-DDTHH:mm". All are wall-clock

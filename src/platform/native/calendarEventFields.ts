@@ -1,4 +1,5 @@
-import { addDays, startOfDay } from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { startOfDay } from "date-fns/startOfDay";
 import type { Event } from "expo-calendar/legacy";
 import { getCalendars } from "expo-localization";
 import { Platform } from "react-native";

@@ -1,4 +1,4 @@
-import { addDays } from "date-fns";
+import { addDays } from "date-fns/addDays";
 // The legacy API, because on iOS the object API looks events up by a different id than it returns.
 import * as Calendar from "expo-calendar/legacy";
 import { Platform } from "react-native";

@@ -1,4 +1,4 @@
-import { isExists } from "date-fns";
+import { isExists } from "date-fns/isExists";
 
 import { addDaysToDate } from "../../../models/dates";
 import { normalizeSearchText } from "../../../models/search";
