@@ -8,6 +8,7 @@ test("views", async ({ app, capture }) => {
   await app.findControl("Lucía Ferrer");
   await capture("week");
   await app.press(app.t("calendar.views.month"), "radio");
+  await app.findControl(app.t("common.activityStatus.completed"));
   await capture("month");
   await app.press(app.t("calendar.views.agenda"), "radio");
   await capture("agenda");

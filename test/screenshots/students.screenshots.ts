@@ -36,7 +36,7 @@ test("list", async ({ app, capture }) => {
 
 test("detail", async ({ app, capture }) => {
   await app.open({ notebook: "demo", path: `students/${lucia.id}` });
-  await app.waitForText(app.t("students.nextClass"));
+  await app.waitForText(app.t("repertoire.statuses.learning"));
   await capture("overview");
   await app.press(app.t("common.schedule"), "tab");
   await capture("schedule");
