@@ -15,14 +15,18 @@ import { exportCalendarFile } from "./exportCalendarFile";
 const slot = buildTestSlot({ room: "Room 12" });
 const student = buildTestStudent({ classSlots: [slot] });
 
-/** Returns the events of the exported file as ical.js parses them. */
-async function exportEvents(records: TestRecords) {
+async function exportTexts(records: TestRecords) {
   const notebook = await createTestNotebook({ course: [SHORT_COURSE], ...records });
   const files = new FakeFileStore();
   const sharing = new FakeSharing(files);
   await exportCalendarFile(notebook, { files, sharing }, SHORT_COURSE);
-  return sharing.sharedFiles.flatMap(({ bytes }) =>
-    ICAL.Component.fromString(new TextDecoder().decode(bytes))
+  return sharing.sharedFiles.map(({ bytes }) => new TextDecoder().decode(bytes));
+}
+
+/** Returns the events of the exported file as ical.js parses them. */
+async function exportEvents(records: TestRecords) {
+  return (await exportTexts(records)).flatMap((text) =>
+    ICAL.Component.fromString(text)
       .getAllSubcomponents("vevent")
       .map((component) => new ICAL.Event(component)),
   );
@@ -78,4 +82,15 @@ test("separators and line breaks in a title or room stay text", async () => {
   expect(events.map((event) => [event.summary, event.location])).toEqual([
     [`Class · ${text} · Lucía Ferrer`, text],
   ]);
+});
+
+test("no line is longer than 75 bytes", async () => {
+  const fields = { studentId: student.id, title: "a".repeat(100), room: "é".repeat(40) };
+  const [text = ""] = await exportTexts({
+    student: [student],
+    activity: [buildTestActivity(fields)],
+  });
+  expect(
+    Math.max(...text.split("\r\n").map((line) => Buffer.byteLength(line))),
+  ).toBeLessThanOrEqual(75);
 });

@@ -1,5 +1,6 @@
 import { millisecondsInMinute } from "date-fns/constants";
-import ical, { ICalEventTransparency } from "ical-generator";
+import { memoize } from "es-toolkit";
+import ical, { foldLines, ICalEventTransparency } from "ical-generator";
 
 import type { Notebook } from "../../database/Notebook";
 import type { Services } from "../../interfaces/Services";
@@ -8,6 +9,9 @@ import { toDateString } from "../../models/dates";
 import { type ExpectedEvent, readExpectedEvents } from "./expectedEvents";
 
 const FILE_PATH = "temporary/calendar.ics";
+const CALENDAR_END = "END:VCALENDAR";
+/** ASCII, and within the 74 bytes after which the library folds a line. */
+const SHORT_LINE = /^[ -~]{0,74}$/;
 
 /** Shares the course's events as an iCalendar file. Resolves to their number; 0 shares nothing. */
 export async function exportCalendarFile(
@@ -27,6 +31,7 @@ export async function exportCalendarFile(
 
 function formatCalendar(name: string, events: ExpectedEvent[]): string {
   const calendar = ical({ name, prodId: { company: "Ledgerline", product: "Ledgerline" } });
+  const header = calendar.toString().slice(0, -CALENDAR_END.length);
   // Calendar apps replace an imported event only when its sequence number has grown.
   const sequence = Math.floor(Date.now() / millisecondsInMinute);
   for (const { itemId, title, location, startTime, endTime, isAllDay } of events) {
@@ -43,5 +48,14 @@ function formatCalendar(name: string, events: ExpectedEvent[]): string {
       transparency: isAllDay ? ICalEventTransparency.TRANSPARENT : ICalEventTransparency.OPAQUE,
     });
   }
-  return `${calendar.toString()}\r\n`;
+  return `${header}${foldLongLines(calendar.events().join(""))}${CALENDAR_END}\r\n`;
+}
+
+/** The calendar's own `toString` folds every line, with a new TextEncoder for each character. */
+function foldLongLines(text: string): string {
+  const foldLine = memoize(foldLines);
+  return text
+    .split("\r\n")
+    .map((line) => (SHORT_LINE.test(line) ? line : foldLine(line)))
+    .join("\r\n");
 }
