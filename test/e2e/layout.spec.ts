@@ -9,6 +9,15 @@ test("a link to a student's last sub-tab shows its chip", async ({ app, page }) 
   await expect(page.getByRole("tab", { name: "Contacts" })).toBeInViewport({ ratio: 1 });
 });
 
+test("a selected day's number changes colour to stay readable", async ({ app }) => {
+  await app.open({ records: {}, path: "calendar", deviceSettings: { calendarView: "month" } });
+  const day = await app.findControl("Tuesday 12 January", "radio");
+
+  await day.click();
+
+  await expect(day.getByText("12")).toHaveCSS("color", "rgb(255, 255, 255)");
+});
+
 test("a toast follows the bottom edge from the tab bar to a screen without one", async ({
   app,
   page,

@@ -1,5 +1,5 @@
 import { clsx } from "clsx";
-import { Text, type TextProps, type TextStyle } from "react-native";
+import { StyleSheet, Text, type TextProps, type TextStyle } from "react-native";
 
 const VARIANTS = {
   screenTitle: { size: "text-[32px] leading-[38px]", weight: "display" },
@@ -78,7 +78,8 @@ export function AppText({
         COLOR_CLASS_NAMES[textColor],
         className,
       )}
-      style={isTabular ? [TABULAR_STYLE, style] : style}
+      // Not an array: NativeWind appends the classes to it, and a memoized one would keep them all.
+      style={isTabular ? StyleSheet.flatten([TABULAR_STYLE, style]) : style}
       {...textProps}
     />
   );
