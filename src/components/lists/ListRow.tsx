@@ -82,6 +82,7 @@ export function ListRow({
           {text}
           <AppText
             color="textMuted"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             className={isValueBesideText ? "max-w-[50%] shrink-0 text-right" : undefined}
           >
             {value}

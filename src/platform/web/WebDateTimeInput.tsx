@@ -29,7 +29,7 @@ export function WebDateTimeInput({
         onChange={(event) => onChange(event.target.value || null)}
         className={clsx(
           "min-h-11 min-w-0 border-0 bg-transparent p-0 text-[16px] text-text",
-          leading ? "font-semibold" : "w-full font-regular",
+          leading ? "max-w-fit grow basis-[200px] font-semibold" : "w-full font-regular",
         )}
       />
     </div>

@@ -66,19 +66,19 @@ export function CalendarScreen() {
       {...describePeriod(view, date, course, today, formatter)}
       isScrollable={false}
       action={
-        // Three buttons leave a small phone little room for the month's name.
-        <View className={clsx("flex-row items-center", isOnToday ? "gap-2" : "gap-1")}>
+        // Beside Today the buttons lose their circles and gaps, to leave room for the month's name.
+        <View className={clsx("flex-row items-center", isOnToday && "gap-2")}>
           {!isOnToday && (
             <IconButton
               icon="today"
-              variant="surface"
               label={t("common.today")}
               onPress={() => setSelectedDate(null)}
             />
           )}
           <IconButton
             icon={filter ? "filter-list-off" : "filter-list"}
-            variant={filter ? "tonal" : "surface"}
+            variant={isOnToday ? "surface" : "plain"}
+            color={filter ? "action" : "text"}
             label={filter ? t("calendar.clearFilter") : t("calendar.filter")}
             onPress={() => setFilter(filter ? null : NO_FILTER)}
           />
