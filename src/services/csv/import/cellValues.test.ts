@@ -7,11 +7,33 @@ function previewFile(content: string) {
 test.each([
   "Student;Surname\nAna María;Sanz Gil",
   "Full name;Surname\nAna María Sanz Gil;Sanz Gil",
+  "Full name;Surname\nAna María Sanz;Sanz Gil",
+  "Full name;Surname\nAna María Sánz Gil;Sanz Gil",
   "Full name;First name\nAna María Sanz Gil;Ana María",
+  "Full name;First name\nAna Sanz Gil;Ana María",
   "Full name;First name\nSanz Gil, Ana María;Ana María",
-])("no part of the name is lost in %j", (content) => {
+])("no part of the name is lost or repeated in %j", (content) => {
   expect(previewFile(content).students).toMatchObject([
     { firstName: "Ana María", lastName: "Sanz Gil" },
+  ]);
+});
+
+test.each(["Student;First name\nGil;Ana", "Student;Surname\nAna;Gil"])(
+  "a one-word full name supplies the missing part in %j",
+  (content) => {
+    expect(previewFile(content).students).toMatchObject([{ firstName: "Ana", lastName: "Gil" }]);
+  },
+);
+
+test("a first name that equals the surname is imported", () => {
+  expect(previewFile("Student;Surname\nMartín;Martín").students).toMatchObject([
+    { firstName: "Martín", lastName: "Martín" },
+  ]);
+});
+
+test("a guardian's surname is not repeated when its column has a second one", () => {
+  expect(previewFile("Name;Mother;Mother's surname\nAna;Eva Gil;Gil Paz").students).toMatchObject([
+    { guardians: [{ name: "Eva Gil Paz" }] },
   ]);
 });
 

@@ -1,19 +1,23 @@
+import { MAX_TEXT_LENGTH } from "../../../models/fields";
+import { normalizeSearchText } from "../../../models/search";
 import type { StudentName } from "../../../models/studentName";
 import { InvalidRowError } from "./importErrors";
 import type { ImportSettings } from "./importSettings";
 import type { RowReader } from "./RowReader";
 import { splitFullName } from "./splitFullName";
 
-/** Returns `fullName` without the words of `namePart`, or null if it does not contain them. */
-function removeNamePart(fullName: string, namePart: string): string | null {
-  const listWords = (name: string) => name.split(/[\s,]+/).filter(Boolean);
-  const words = listWords(fullName);
-  for (const partWord of listWords(namePart)) {
-    const index = words.findIndex((word) => word.toLowerCase() === partWord.toLowerCase());
-    if (index < 0) return null;
-    words.splice(index, 1);
+function listWords(name: string): string[] {
+  return name.split(/[\s,]+/).filter(Boolean);
+}
+
+/** The words of `name` less one occurrence of each word of `otherName`, ignoring case and accents. */
+function subtractWords(name: string, otherName: string): string[] {
+  const words = listWords(name);
+  for (const otherWord of listWords(normalizeSearchText(otherName))) {
+    const index = words.findIndex((word) => normalizeSearchText(word) === otherWord);
+    if (index >= 0) words.splice(index, 1);
   }
-  return words.join(" ");
+  return words;
 }
 
 /** A full name beside a first-name or last-name column supplies the other part. */
@@ -27,10 +31,16 @@ export function readStudentName(
   const splitName = () => splitFullName(fullName, nameOrder, language);
 
   let name = { firstName, lastName };
-  if (fullName && !firstName && !lastName) name = splitName();
-  else if (fullName && !firstName) name.firstName = removeNamePart(fullName, lastName) ?? fullName;
-  else if (fullName && !lastName)
-    name.lastName = removeNamePart(fullName, firstName) ?? splitName().lastName;
+  if (fullName && !firstName && !lastName) {
+    name = splitName();
+  } else if (fullName && !firstName) {
+    name.firstName = subtractWords(fullName, lastName).join(" ") || fullName;
+  } else if (fullName && !lastName) {
+    const words = subtractWords(fullName, firstName);
+    // Beside a nickname, the full name has a first name of its own.
+    const hasOtherFirstName = words.length > 1 && words.length === listWords(fullName).length;
+    name.lastName = hasOtherFirstName ? splitName().lastName : words.join(" ");
+  }
 
   if (!name.firstName) throw new InvalidRowError("missingName");
   return name;
@@ -41,6 +51,7 @@ export function readFullName(row: RowReader, suffix: "" | `/${number}` = ""): st
   const fullName = row.readName(`fullName${suffix}`);
   if (!fullName) return row.readName(`firstName${suffix}`, `lastName${suffix}`);
   // Beside a last-name column, a heading such as "Mother" can hold only the first name.
-  const hasLastName = removeNamePart(fullName, row.readName(`lastName${suffix}`)) !== null;
-  return hasLastName ? fullName : row.readName(`fullName${suffix}`, `lastName${suffix}`);
+  const name = [fullName, ...subtractWords(row.readName(`lastName${suffix}`), fullName)].join(" ");
+  if (name.length > MAX_TEXT_LENGTH) throw new InvalidRowError("textTooLong");
+  return name;
 }
