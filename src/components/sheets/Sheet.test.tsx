@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen, waitFor, within } from "@testing-librar
 import { Modal, RefreshControl } from "react-native";
 
 import "../../translations/i18n";
+import { Button } from "../buttons/Button";
 import { hideToast, showToast } from "../feedback/showToast";
 import { ToastHost } from "../feedback/ToastHost";
 import { RefreshControlContext } from "../layout/refreshControlContext";
@@ -38,6 +39,20 @@ test("a dismissed sheet closes after its exit animation", async () => {
 
   expect(onClose).not.toHaveBeenCalled();
   await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
+});
+
+test("a dismissed sheet ignores taps while it slides out", () => {
+  const onPress = jest.fn();
+  render(
+    <Sheet title="Delete this student?" onClose={jest.fn()}>
+      <Button label="Delete" onPress={onPress} />
+    </Sheet>,
+  );
+
+  fireEvent.press(screen.getByRole("button", { name: "Close" }));
+  fireEvent.press(screen.getByRole("button", { name: "Delete" }));
+
+  expect(onPress).not.toHaveBeenCalled();
 });
 
 test("a toast shows above an open sheet", () => {

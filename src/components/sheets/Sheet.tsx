@@ -61,7 +61,11 @@ export function Sheet({ title, onClose, children, footer, hasList = false }: She
       onRequestClose={dismiss}
     >
       <ThemeScope>
-        <View collapsable={false} style={[styles.container, isCovered && styles.hidden]}>
+        <View
+          collapsable={false}
+          pointerEvents={isExiting ? "none" : "auto"}
+          style={[styles.container, isCovered && styles.hidden]}
+        >
           <KeyboardAvoidingView
             behavior="padding"
             keyboardVerticalOffset={-bottomInset}
