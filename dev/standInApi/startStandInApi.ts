@@ -73,8 +73,7 @@ export async function startStandInApi(): Promise<StandInApi> {
     mailer: { sendSignInCode: async (message) => void sentMessages.push(message) },
     rateLimiter: {
       consume: async () => {},
-      tryConsume: async () => true,
-      hasCapacity: async () => true,
+      checkCapacity: async () => {},
       reset: async () => {},
     },
     authSecret: randomUUID(),

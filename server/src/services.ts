@@ -15,10 +15,8 @@ export interface Mailer {
 export interface RateLimiter {
   /** Counts one request. Rejects with a `rate_limited` ApiError past the limit. */
   consume(name: RateLimitName, key: string): Promise<void>;
-  /** Counts one request, and returns whether it is within the limit. */
-  tryConsume(name: RateLimitName, key: string): Promise<boolean>;
-  /** Returns whether another request would be within the limit, without counting one. */
-  hasCapacity(name: RateLimitName, key: string): Promise<boolean>;
+  /** Rejects as `consume` would, without counting a request. */
+  checkCapacity(name: RateLimitName, key: string): Promise<void>;
   reset(name: RateLimitName, key: string): Promise<void>;
 }
 

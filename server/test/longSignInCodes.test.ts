@@ -1,3 +1,4 @@
+import type { Response } from "supertest";
 import { beforeEach, expect, test, vi } from "vitest";
 import { DEV_RATE_LIMITS } from "../dev/rateLimits";
 import { ApiError } from "../src/ApiError";
@@ -28,9 +29,14 @@ function sendConcurrently<Result>(count: number, send: () => PromiseLike<Result>
 const exhaustCodeRequests = () => sendConcurrently(5, () => requestCode(server, email));
 const exhaustGuesses = () => sendConcurrently(20, () => verifyCode(server, email, "000000"));
 
+function expectLongCodeRequired(response: Response) {
+  expectError(response, "rate_limited");
+  expect(response.body).toMatchObject({ requiresLongCode: true });
+}
+
 async function requestLongCode(): Promise<string> {
   await exhaustGuesses();
-  expectError(await requestCode(server, email), "long_code_required");
+  expectLongCodeRequired(await requestCode(server, email));
   return server.getSignInCode(email);
 }
 
@@ -49,12 +55,17 @@ test.each([
   "an email whose %s are exhausted signs in with an 18-digit code",
   async (_name, exhaustLimit) => {
     await exhaustLimit();
-    expectError(await requestCode(server, email), "long_code_required");
+    expectLongCodeRequired(await requestCode(server, email));
 
     expect(server.getSignInCode(email)).toMatch(/^\d{18}$/);
     await verifyCode(server, email, server.getSignInCode(email)).expect(200);
   },
 );
+
+test("a 6-digit attempt past the limit on guesses is told that a long code is required", async () => {
+  await exhaustGuesses();
+  expectLongCodeRequired(await verifyCode(server, email, "000000"));
+});
 
 test("wrong guesses and further requests leave a long code valid", async () => {
   const code = await requestLongCode();

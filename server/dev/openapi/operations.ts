@@ -41,7 +41,7 @@ export const OPERATIONS: Record<string, Operation> = {
     summary: "Email a sign-in code, whether or not the account exists",
     body: auth.codeRequestSchema,
     status: 204,
-    errors: ["rate_limited", "long_code_required", "mail_unavailable"],
+    errors: ["rate_limited", "mail_unavailable"],
   },
   verifySignInCode: {
     method: "post",

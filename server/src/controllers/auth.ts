@@ -1,10 +1,6 @@
 import type { RequestHandler } from "express";
 import { ApiError } from "../ApiError";
-import {
-  LONG_SIGN_IN_CODE_DIGITS,
-  SIGN_IN_CODE_DIGITS,
-  SIGN_IN_CODE_TTL_SECONDS,
-} from "../config/limits";
+import { LONG_SIGN_IN_CODE_DIGITS, SIGN_IN_CODE_DIGITS } from "../config/limits";
 import {
   computeHmac,
   generateSessionToken,
@@ -32,6 +28,15 @@ function hashCredentials(authSecret: string, email: string, code: string) {
   return [computeHmac(authSecret, email), computeHmac(authSecret, `${email}:${code}`)] as const;
 }
 
+function isRateLimitError(error: unknown): error is ApiError {
+  return error instanceof ApiError && error.code === "rate_limited";
+}
+
+/** Keeps the code and Retry-After, on which a client that knows only 6-digit codes relies. */
+function createLongCodeError({ code, message, retryAfterSeconds }: ApiError): ApiError {
+  return new ApiError(code, message, { retryAfterSeconds, requiresLongCode: true });
+}
+
 /** Sends nothing if the mailbox already holds a long code with its full TTL left. */
 async function sendLongCode({ models, mailer, authSecret }: Services, recipient: CodeRequest) {
   const code = generateSignInCode(LONG_SIGN_IN_CODE_DIGITS);
@@ -54,16 +59,13 @@ export function requestSignInCode(services: Services): RequestHandler {
   return async (request, response) => {
     const { email, language } = validateInput(codeRequestSchema, request.body);
     await rateLimiter.consume("signInRequestsPerAddress", getClientAddress(request));
-    const isWithinLimits =
-      (await rateLimiter.hasCapacity("guessesPerEmail", email)) &&
-      (await rateLimiter.tryConsume("codeRequestsPerEmail", email));
-    if (!isWithinLimits) {
+    try {
+      await rateLimiter.checkCapacity("guessesPerEmail", email);
+      await rateLimiter.consume("codeRequestsPerEmail", email);
+    } catch (error) {
+      if (!isRateLimitError(error)) throw error;
       await sendLongCode(services, { email, language });
-      throw new ApiError(
-        "long_code_required",
-        `The email is past its limits; verify the ${LONG_SIGN_IN_CODE_DIGITS}-digit code sent to it`,
-        { retryAfterSeconds: SIGN_IN_CODE_TTL_SECONDS },
-      );
+      throw createLongCodeError(error);
     }
 
     const code = generateSignInCode(SIGN_IN_CODE_DIGITS);
@@ -82,7 +84,9 @@ async function attemptCode(
   if (code.length === LONG_SIGN_IN_CODE_DIGITS) {
     return (await models.longSignInCodes.deleteCode(...hashes)) ? "accepted" : "mismatch";
   }
-  if (!(await rateLimiter.tryConsume("guessesPerEmail", email))) return "exhausted";
+  await rateLimiter.consume("guessesPerEmail", email).catch((error: unknown) => {
+    throw isRateLimitError(error) ? createLongCodeError(error) : error;
+  });
   return models.signInCodes.attemptCode(...hashes);
 }
 

@@ -22,7 +22,7 @@ export const rejectUnknownRoute: RequestHandler = () => {
 
 export function handleErrors(reportError: (error: unknown) => void): ErrorRequestHandler {
   return (error: unknown, request, response, _next) => {
-    const { code, message, retryAfterSeconds } = convertToApiError(error);
+    const { code, message, retryAfterSeconds, requiresLongCode } = convertToApiError(error);
     const status = ERROR_STATUSES[code];
     if (status >= 500) reportError(error);
     if (response.headersSent || response.destroyed) {
@@ -34,6 +34,6 @@ export function handleErrors(reportError: (error: unknown) => void): ErrorReques
     }
     // Discards an unread body: many clients read the response only after sending all of it.
     request.resume();
-    response.status(status).json({ code, message });
+    response.status(status).json({ code, message, requiresLongCode });
   };
 }

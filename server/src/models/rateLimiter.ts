@@ -37,36 +37,27 @@ export function createPostgresRateLimiter(
   // Keeps emails and client addresses out of the table.
   const hashKey = (key: string) => computeHmac(authSecret, normalizeKey(key)).toString("base64");
 
-  /** Returns the milliseconds until the limit resets if it is exceeded, and otherwise null. */
-  async function countRequest(name: RateLimitName, key: string): Promise<number | null> {
-    try {
-      await limiters[name].consume(hashKey(key));
-      return null;
-    } catch (rejection) {
-      if (!(rejection instanceof RateLimiterRes)) throw rejection;
-      return rejection.msBeforeNext;
-    }
+  function createLimitError(name: RateLimitName, { msBeforeNext }: RateLimiterRes): ApiError {
+    const { maxRequests, windowSeconds } = limits[name];
+    return new ApiError(
+      "rate_limited",
+      `Exceeded ${name}: at most ${maxRequests} requests in ${windowSeconds} seconds`,
+      { retryAfterSeconds: Math.max(1, Math.ceil(msBeforeNext / 1000)) },
+    );
   }
 
   return {
     async consume(name, key) {
-      const retryAfterMs = await countRequest(name, key);
-      if (retryAfterMs === null) return;
-      const { maxRequests, windowSeconds } = limits[name];
-      throw new ApiError(
-        "rate_limited",
-        `Exceeded ${name}: at most ${maxRequests} requests in ${windowSeconds} seconds`,
-        { retryAfterSeconds: Math.max(1, Math.ceil(retryAfterMs / 1000)) },
-      );
+      try {
+        await limiters[name].consume(hashKey(key));
+      } catch (rejection) {
+        throw rejection instanceof RateLimiterRes ? createLimitError(name, rejection) : rejection;
+      }
     },
 
-    async tryConsume(name, key) {
-      return (await countRequest(name, key)) === null;
-    },
-
-    async hasCapacity(name, key) {
+    async checkCapacity(name, key) {
       const counter = await limiters[name].get(hashKey(key));
-      return counter === null || counter.remainingPoints > 0;
+      if (counter && counter.remainingPoints <= 0) throw createLimitError(name, counter);
     },
 
     async reset(name, key) {

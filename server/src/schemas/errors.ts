@@ -20,7 +20,6 @@ export const ERROR_STATUSES = {
   media_too_large: 413,
   quota_exceeded: 413,
   rate_limited: 429,
-  long_code_required: 429,
   internal_error: 500,
   database_unavailable: 503,
   mail_unavailable: 503,
@@ -33,5 +32,15 @@ const errorCodeSchema = z
   .meta({ id: "ErrorCode" });
 
 export const errorSchema = z
-  .object({ code: errorCodeSchema, message: z.string() })
+  .object({
+    code: errorCodeSchema,
+    message: z.string(),
+    requiresLongCode: z
+      .literal(true)
+      .optional()
+      .meta({
+        description:
+          "With rate_limited: the email is past its limits and signs in with an 18-digit code",
+      }),
+  })
   .meta({ id: "ApiError" });

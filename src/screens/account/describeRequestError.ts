@@ -8,6 +8,7 @@ export function describeRequestError(error: unknown): string {
   if (!(error instanceof ApiError)) return describeSaveError(error);
   if (error.status === null) return i18n.t("account.errors.unreachable");
   if (error.status === 401) return i18n.t("account.errors.sessionEnded");
+  if (error.requiresLongCode) return i18n.t("account.errors.tooManyAttempts");
   if (error.status === 429) {
     const count = Math.max(1, Math.ceil((error.retryAfterMs ?? 0) / millisecondsInMinute));
     return i18n.t("account.errors.rateLimited", { count });

@@ -2,7 +2,7 @@ import type { Notebook } from "../../database/Notebook";
 import { storeLinkedAccount } from "../../database/sync/linkedAccount";
 import type { Services } from "../../interfaces/Services";
 import type { Language } from "../../models/deviceSettings";
-import { hasErrorCode } from "../api/ApiError";
+import { ApiError, hasErrorCode } from "../api/ApiError";
 import { type ApiClient, type ApiSchemas, createApiClient } from "../api/createApiClient";
 import { deriveKeyVerifier, type RecoveryKey } from "../crypto/recoveryKey";
 import type { RecoveryKeyStore } from "../crypto/RecoveryKeyStore";
@@ -39,7 +39,7 @@ export class SignIn {
       await this.createClient().requestSignInCode({ email, language });
       return "short";
     } catch (error) {
-      if (hasErrorCode(error, "long_code_required")) return "long";
+      if (error instanceof ApiError && error.requiresLongCode) return "long";
       throw error;
     }
   }

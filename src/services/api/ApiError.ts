@@ -4,13 +4,15 @@ import type { components } from "./generated/schema";
 
 export type ApiErrorCode = components["schemas"]["ErrorCode"];
 
-const errorBodySchema = z.object({ code: z.string() });
+const errorBodySchema = z.object({ code: z.string(), requiresLongCode: z.boolean().optional() });
 
 /** A request that the server refused, or that got no response. */
 export class ApiError extends Error {
   override name = "ApiError";
   /** Null when the response came from a proxy or did not arrive. */
   readonly code: ApiErrorCode | null;
+  /** The email is past its sign-in limits, which do not apply to a long code. */
+  readonly requiresLongCode: boolean;
 
   constructor(
     /** Null after a network failure or a timeout. */
@@ -18,9 +20,10 @@ export class ApiError extends Error {
     body?: unknown,
     readonly retryAfterMs: number | null = null,
   ) {
-    const code = errorBodySchema.safeParse(body).data?.code ?? null;
+    const { code = null, requiresLongCode = false } = errorBodySchema.safeParse(body).data ?? {};
     super(`API request failed (status=${status}, code=${code})`);
     this.code = code as ApiErrorCode | null;
+    this.requiresLongCode = requiresLongCode;
   }
 }
 

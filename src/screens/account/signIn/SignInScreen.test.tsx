@@ -67,7 +67,7 @@ test("an email that is past its limits is asked for the long code, which can be 
   fireEvent.changeText(await screen.findByLabelText("Email"), TEST_EMAIL);
   getApi().setInterceptor((request, response, next) => {
     if (request.path !== "/auth/code") return next();
-    response.status(429).json({ code: "long_code_required", message: "" });
+    response.status(429).json({ code: "rate_limited", message: "", requiresLongCode: true });
   });
   await app.press("Send code");
   await screen.findByText(/Enter the latest 18-digit code/);
