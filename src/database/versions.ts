@@ -37,7 +37,10 @@ export async function selectVersions(
   return new Map(rows.map((row) => [row.id, parseVersionRow(row)]));
 }
 
-/** Stores versions as given. Only `writeChanges`, sync and a restore call this. */
+/**
+ * Stores versions as given. Only `writeChanges`, sync and a restore call this. It replaces rows
+ * instead of updating them, because the system calendar finds changed records by their new rowid.
+ */
 export async function storeVersions(
   transaction: Transaction,
   versions: RecordVersion[],
