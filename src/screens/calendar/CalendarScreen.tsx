@@ -29,8 +29,8 @@ import { MonthView } from "./MonthView";
 import { SystemCalendarCard } from "./SystemCalendarCard";
 import { WeekView } from "./WeekView";
 
-// With very large text the card would leave no room for the calendar. Settings has it too.
-const MIN_HEIGHT_FOR_SYNC_CARD = 450;
+// Below these heights the card would leave no room for the calendar. Settings has it too.
+const MIN_HEIGHT_FOR_SYNC_CARD = { month: 700, week: 450, agenda: 450 };
 
 export function CalendarScreen() {
   const { t } = useTranslation();
@@ -131,7 +131,7 @@ export function CalendarScreen() {
           )}
         </SwipeArea>
       </View>
-      {height / fontScale >= MIN_HEIGHT_FOR_SYNC_CARD && (
+      {height / fontScale >= MIN_HEIGHT_FOR_SYNC_CARD[view] && (
         <View className="px-4 pb-3">
           <SystemCalendarCard />
         </View>

@@ -73,12 +73,12 @@ export function CurrentActivityCard({ entry, now, onCompleted }: CurrentActivity
           <View className="flex-1">
             <AppText variant="name">{getTargetName(target)}</AppText>
             {subtitle ? (
-              <AppText variant="caption" numberOfLines={2}>
+              <AppText variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.5}>
                 {subtitle}
               </AppText>
             ) : null}
             {pieces ? (
-              <AppText variant="caption" numberOfLines={2}>
+              <AppText variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.5}>
                 {pieces}
               </AppText>
             ) : null}
