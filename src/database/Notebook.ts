@@ -61,12 +61,14 @@ export class Notebook {
       try {
         const operationResult = await operation(transaction);
         await connection.execute("COMMIT");
-        this.cache.invalidateTopics(topics);
         return operationResult;
       } catch (error) {
         // After a full disk SQLite has already rolled back, and ROLLBACK's error would hide the cause.
         await connection.execute("ROLLBACK").catch(() => undefined);
         throw error;
+      } finally {
+        // Also after a rollback: a failed read's other queries may have run inside this transaction.
+        this.cache.invalidateTopics(topics);
       }
     });
 

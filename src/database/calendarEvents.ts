@@ -112,6 +112,11 @@ export function deleteEventLinks(transaction: Transaction, itemIds: string[]): P
   );
 }
 
+/** For a change of calendar: every link's event is then searched for, or created. */
+export function clearEventIds(transaction: Transaction): Promise<void> {
+  return transaction.run("UPDATE calendar_events SET event_id = NULL, fingerprint = NULL");
+}
+
 /** Returns those of `itemIds` that are deleted or cancelled activities. */
 export async function selectRetractedIds(
   reader: SqlReader,

@@ -21,7 +21,8 @@ import { CalendarSyncProblem } from "./CalendarSyncProblem";
 function describeStatus(status: SystemCalendarStatus, formatter: Formatter): string | undefined {
   switch (status.phase) {
     case "checking":
-      return i18n.t("systemCalendar.checking");
+    case "waitingForSync":
+      return i18n.t(`systemCalendar.${status.phase}`);
     case "writing":
     case "removing":
       return i18n.t(`systemCalendar.${status.phase}`, {

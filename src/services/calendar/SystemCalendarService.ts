@@ -1,5 +1,6 @@
 import {
   type CalendarState,
+  clearEventIds,
   countLinkedEvents,
   selectCalendarState,
   updateCalendarState,
@@ -23,7 +24,7 @@ const CHANGE_DELAY_MS = 1000;
 const FOREGROUND_DELAY_MS = 2000;
 
 export type SystemCalendarStatus =
-  | { phase: "off" | "checking" | "failed" }
+  | { phase: "off" | "checking" | "waitingForSync" | "failed" }
   | { phase: "denied"; wasRevoked: boolean }
   | ({ phase: "writing" | "removing" } & Progress)
   | { phase: "needsCalendar"; calendars: SystemCalendar[] }
@@ -105,7 +106,7 @@ export class SystemCalendarService {
   }
 
   async chooseCalendar(calendar: SystemCalendar): Promise<void> {
-    await this.notebook.write((transaction) => updateCalendarState(transaction, { calendar }));
+    await this.storeCalendar(calendar);
     this.status.setValue({ phase: "checking" });
     void this.syncNow();
   }
@@ -114,6 +115,13 @@ export class SystemCalendarService {
     return this.notebook.write(async (transaction) => {
       await updateDeviceSettings(transaction, { calendarSync: isEnabled });
       await updateCalendarState(transaction, state);
+    });
+  }
+
+  private storeCalendar(calendar: SystemCalendar): Promise<void> {
+    return this.notebook.write(async (transaction) => {
+      await updateCalendarState(transaction, { calendar });
+      await clearEventIds(transaction);
     });
   }
 
@@ -154,16 +162,16 @@ export class SystemCalendarService {
       findCalendar(calendars, state.calendar) ??
       (await this.calendarSync.createCalendar(OWN_CALENDAR_TITLE));
     if (!calendar) return { phase: "needsCalendar", calendars };
-    if (calendar.id !== state.calendar?.id) {
-      await this.notebook.write((transaction) => updateCalendarState(transaction, { calendar }));
-    }
+    if (calendar.id !== state.calendar?.id) await this.storeCalendar(calendar);
 
-    await advanceCheckpoint(this.createContext(calendar, "writing", signal), {
+    const context = this.createContext(calendar, "writing", signal);
+    const { hasDeferredChanges } = await advanceCheckpoint(context, {
       checkpoint: state.checkpoint,
       scope: this.pendingScope,
       syncNotebook: this.syncNotebook,
     });
     if (!signal.aborted) this.pendingScope = "changes";
+    if (hasDeferredChanges && calendar.isVisible) return { phase: "waitingForSync" };
     const eventCount = await this.notebook.read(countLinkedEvents);
     const phase = calendar.isVisible ? "upToDate" : "hidden";
     return { phase, calendar, eventCount, updatedAt: toDateTimeString(new Date()) };

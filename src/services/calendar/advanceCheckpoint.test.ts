@@ -138,6 +138,21 @@ describe("a device that is behind", () => {
     expect(phone.listStarts()).toEqual(ALL_STARTS);
   });
 
+  test("refills a deleted calendar while it cannot sync", async () => {
+    const device = await createSyncedDevice();
+    device.account.deleteCalendar(device.account.listEvents()[0]!.calendarId);
+    await launchApp(device, failSync);
+    expect(device.listStarts()).toEqual(ALL_STARTS);
+  });
+
+  test("says that a missing event waits for the next sync", async () => {
+    const device = await createSyncedDevice();
+    device.account.events.delete(device.account.listEvents()[4]!.id);
+    const service = await launchApp(device, failSync);
+    await service.syncNow();
+    expect(service.status.getValue().phase).toBe("waitingForSync");
+  });
+
   test("restores an event that the user deleted once it can sync", async () => {
     const device = await createSyncedDevice();
     device.account.events.delete(device.account.listEvents()[4]!.id);

@@ -8,6 +8,7 @@ import { i18n } from "../../translations/i18n";
 import type { ReconciliationContext } from "./applyEventChanges";
 import {
   hasUpcomingMismatch,
+  type PassOutcome,
   reconcileAllEvents,
   reconcileChangedEvents,
 } from "./reconcileCalendar";
@@ -29,17 +30,17 @@ interface PassRequest {
 export async function advanceCheckpoint(
   context: ReconciliationContext,
   { checkpoint, scope, syncNotebook }: PassRequest,
-): Promise<void> {
+): Promise<PassOutcome> {
   const isCheckpointUsable =
     scope !== "all" &&
     checkpoint?.environment === describeEnvironment(context) &&
     (scope === "changes" || Math.abs(Date.now() - checkpoint.comparedAt) < millisecondsInWeek);
-  const { hasDeferredChanges } = isCheckpointUsable
+  const outcome = isCheckpointUsable
     ? await runPartialPass(context, checkpoint, scope)
     : await runFullPass(context, { isNotebookCurrent: false });
 
-  if (context.signal.aborted || !hasDeferredChanges) return;
-  if (await syncNotebook()) await runFullPass(context, { isNotebookCurrent: true });
+  if (context.signal.aborted || !outcome.hasDeferredChanges) return outcome;
+  return (await syncNotebook()) ? runFullPass(context, { isNotebookCurrent: true }) : outcome;
 }
 
 async function runFullPass(
