@@ -18,7 +18,7 @@ export function SystemCalendarScreen() {
   return (
     <DetailScreen isNarrow title={t("systemCalendar.title")}>
       <SystemCalendarCard />
-      {status?.phase === "upToDate" && (
+      {(status?.phase === "upToDate" || status?.phase === "waitingForSync") && (
         <CardList>
           <ListRow
             leading={<IconTile icon="calendar-month" tone="action" />}

@@ -24,12 +24,12 @@ const CHANGE_DELAY_MS = 1000;
 const FOREGROUND_DELAY_MS = 2000;
 
 export type SystemCalendarStatus =
-  | { phase: "off" | "checking" | "waitingForSync" | "failed" }
+  | { phase: "off" | "checking" | "failed" }
   | { phase: "denied"; wasRevoked: boolean }
   | ({ phase: "writing" | "removing" } & Progress)
   | { phase: "needsCalendar"; calendars: SystemCalendar[] }
   | {
-      phase: "upToDate" | "hidden";
+      phase: "upToDate" | "waitingForSync" | "hidden";
       calendar: SystemCalendar;
       eventCount: number;
       updatedAt: string;
@@ -171,9 +171,9 @@ export class SystemCalendarService {
       syncNotebook: this.syncNotebook,
     });
     if (!signal.aborted) this.pendingScope = "changes";
-    if (hasDeferredChanges && calendar.isVisible) return { phase: "waitingForSync" };
     const eventCount = await this.notebook.read(countLinkedEvents);
-    const phase = calendar.isVisible ? "upToDate" : "hidden";
+    const visiblePhase = hasDeferredChanges ? "waitingForSync" : "upToDate";
+    const phase = calendar.isVisible ? visiblePhase : "hidden";
     return { phase, calendar, eventCount, updatedAt: toDateTimeString(new Date()) };
   }
 
