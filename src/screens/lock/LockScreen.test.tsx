@@ -99,9 +99,11 @@ test("an open sheet is hidden while the app switcher shows the app", async () =>
   const changeAppState = (appState: AppStateStatus) =>
     act(async () => listenerSpy.mock.calls.forEach(([, listener]) => listener(appState)));
   const app = await renderLockedApp({ biometric: true });
-  await openProtection(app);
-  await app.press(/^Lock/);
-  const option = await screen.findByText("After 5 minutes");
+  // A sheet of a tab: on Android a pushed screen fades in natively, so in Jest it stays transparent.
+  await app.openTab("Calendar");
+  await app.press("Filter");
+  await app.press("Type");
+  const option = await screen.findByText("Recital");
 
   await changeAppState("inactive");
   expect(option).not.toBeVisible();

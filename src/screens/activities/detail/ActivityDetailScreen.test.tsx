@@ -61,7 +61,7 @@ test("a grade outside the scale is explained and blocks the next student", async
 test("tasks are shared as just typed", async () => {
   const app = await openRehearsal();
 
-  fireEvent.changeText(screen.getByLabelText("Tasks for next class"), "Bars 43–50");
+  fireEvent.changeText(await screen.findByLabelText("Tasks for next class"), "Bars 43–50");
   await app.press("Share tasks");
 
   expect(app.services.sharing.sharedTexts).toEqual([
@@ -72,7 +72,7 @@ test("tasks are shared as just typed", async () => {
 test("notes typed just before leaving are kept", async () => {
   const app = await openRehearsal();
 
-  fireEvent.changeText(screen.getByLabelText("Content"), "Dumky, 2nd movement");
+  fireEvent.changeText(await screen.findByLabelText("Content"), "Dumky, 2nd movement");
   await app.restart();
 
   expect(await screen.findByText("Dumky, 2nd movement")).toBeOnTheScreen();
@@ -101,7 +101,7 @@ test("the recording opens from the activity", async () => {
 test("typing over a note that synced meanwhile lists only that note in Replaced edits", async () => {
   const id = createId();
   const notebook = (await openRehearsal({ id })).getNotebook();
-  const field = screen.getByLabelText("Content");
+  const field = await screen.findByLabelText("Content");
   async function typeAndWaitForSave(text: string) {
     fireEvent.changeText(field, text);
     const readActivity = () => notebook.read((reader) => loadRecord(reader, "activity", id));

@@ -62,7 +62,7 @@ test("Copy last class fills in the plan", async () => {
 test("an invalid duration and link each say what to enter", async () => {
   const app = await openEditorForLucia();
   fireEvent.changeText(screen.getByLabelText("Duration"), "601");
-  fireEvent.changeText(screen.getByLabelText("Recording link"), "ftp://example.org");
+  fireEvent.changeText(await screen.findByLabelText("Recording link"), "ftp://example.org");
 
   await app.press("Save");
 
