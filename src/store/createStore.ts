@@ -1,11 +1,13 @@
 import { configureStore } from "@reduxjs/toolkit";
 
 import type { Notebook } from "../database/Notebook";
+import { getToday } from "../models/dates";
+import { activityApi } from "./activityApi";
 import { courseApi } from "./courseApi";
 import { notebookApi, type StoreDependencies } from "./notebookApi";
 import { settingsApi } from "./settingsApi";
 
-/** Resolves once the settings and the active course are loaded, so the first render has them. */
+/** Resolves once the first render's data is loaded: settings, course and today's activities. */
 export async function createStore(notebook: Notebook) {
   const dependencies: StoreDependencies = { notebook };
   const store = configureStore({
@@ -20,10 +22,18 @@ export async function createStore(notebook: Notebook) {
   });
 
   notebook.subscribe((topics) => store.dispatch(notebookApi.util.invalidateTags([...topics])));
-  await Promise.all([
+  const [, , course] = await Promise.all([
     store.dispatch(settingsApi.endpoints.getDeviceSettings.initiate()).unwrap(),
     store.dispatch(settingsApi.endpoints.getTeacherSettings.initiate()).unwrap(),
     store.dispatch(courseApi.endpoints.getActiveCourse.initiate()).unwrap(),
   ]);
+  if (course) {
+    const today = getToday();
+    const query = { courseId: course.id, startDate: today, endDate: today };
+    // Home shows a failure of this query itself.
+    await store.dispatch(
+      activityApi.endpoints.getActivityEntries.initiate(query, { subscribe: false }),
+    );
+  }
   return store;
 }
