@@ -35,12 +35,9 @@ export const errorSchema = z
   .object({
     code: errorCodeSchema,
     message: z.string(),
-    requiresLongCode: z
-      .literal(true)
-      .optional()
-      .meta({
-        description:
-          "With rate_limited: the email is past its limits and signs in with an 18-digit code",
-      }),
+    requiresLongCode: z.literal(true).optional().meta({
+      description:
+        "With rate_limited: the email is past its limits and signs in with an 18-digit code",
+    }),
   })
   .meta({ id: "ApiError" });
