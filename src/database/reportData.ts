@@ -2,7 +2,7 @@ import { compact, groupBy, keyBy, uniq } from "es-toolkit";
 
 import type { SqlReader } from "../interfaces/SqlConnection";
 import type { Assignment } from "../models/assignment";
-import type { DateRange } from "../models/dates";
+import { type DateRange, MAX_DATE } from "../models/dates";
 import type { PracticeTotals, ReportData, ReportRequest } from "../models/report";
 import { isEnrolledOn } from "../models/student";
 import type { SubjectRecord } from "../models/subjectRecord";
@@ -32,7 +32,7 @@ export const REPORT_TOPICS = [
 ] as const;
 
 // The whole course also covers activities outside the course's dates.
-const UNBOUNDED_RANGE: DateRange = { startDate: "0000-01-01", endDate: "9999-12-31" };
+const UNBOUNDED_RANGE: DateRange = { startDate: "0000-01-01", endDate: MAX_DATE };
 
 /** A report's own records, without those that they refer to. */
 type ReportHistory = Omit<

@@ -7,7 +7,12 @@ import type { Group } from "../models/group";
 import { createRecord, updateRecord } from "../models/recordChange";
 import type { ResultSummary } from "../models/results";
 import { isEnrolledOn, isTaughtIndividually, type Student } from "../models/student";
-import { buildTermGrade, type TermGrade, type TermGradeFields } from "../models/termGrade";
+import {
+  buildTermGrade,
+  buildTermGradeFields,
+  type TermGrade,
+  type TermGradeFields,
+} from "../models/termGrade";
 import { isTermGradeBlank, type TermGradeEntry } from "../models/termGradeList";
 import type { Transaction } from "./Notebook";
 import { RESULT_SUMMARY_COLUMNS } from "./results";
@@ -71,14 +76,9 @@ export async function selectTermGradeEntries(
     const storedGrade = termGradesByStudentId[student.id];
     const hasHistory = summary !== null || (storedGrade && !isTermGradeBlank(storedGrade));
     if (!hasHistory && !(isTaught(student) && isEnrolledOn(student, term.startDate))) return [];
-    const termGrade = storedGrade ?? {
-      courseId,
-      studentId: student.id,
-      termId: term.id,
-      groupId,
-      grade: null,
-      comment: "",
-    };
+    const termGrade =
+      storedGrade ??
+      buildTermGradeFields({ courseId, studentId: student.id, termId: term.id, groupId });
     return [{ student, summary, termGrade }];
   });
 }

@@ -18,9 +18,13 @@ export type TermGrade = z.infer<typeof termGradeSchema>;
 /** Deriving an id costs a SHA-1, so a list of blank term grades has none. */
 export type TermGradeFields = Omit<TermGrade, "id">;
 
-export function buildTermGrade(
-  fields: Pick<TermGrade, "courseId" | "studentId" | "termId" | "groupId">,
-): TermGrade {
-  const id = deriveId("termGrade", fields.studentId, fields.termId, fields.groupId ?? "");
-  return { ...fields, id, grade: null, comment: "" };
+type TermGradeKey = Pick<TermGrade, "courseId" | "studentId" | "termId" | "groupId">;
+
+export function buildTermGradeFields(key: TermGradeKey): TermGradeFields {
+  return { ...key, grade: null, comment: "" };
+}
+
+export function buildTermGrade(key: TermGradeKey): TermGrade {
+  const id = deriveId("termGrade", key.studentId, key.termId, key.groupId ?? "");
+  return { ...buildTermGradeFields(key), id };
 }

@@ -110,7 +110,7 @@ function createFormatter(language: Language, regionCode: string | null) {
 
   /** Accepts `HH:mm` or a date-time. */
   function formatTime(time: string): string {
-    return printTime(joinDateTime(REFERENCE_MONDAY, time.includes("T") ? getTimePart(time) : time));
+    return printTime(joinDateTime(REFERENCE_MONDAY, getTimePart(toDateTime(time))));
   }
 
   function formatTimeRange(start: string, durationMin: number): string {

@@ -2,6 +2,7 @@ import { range } from "es-toolkit";
 
 import type { AppDriver } from "./support/AppDriver";
 import { chooseCsvFile } from "./support/chooseCsvFile";
+import { selectEveryoneForNextCourse } from "./support/courseChangeSteps";
 import { addMondayClass } from "./support/rosterSteps";
 import { expect, test } from "./support/serverFixtures";
 import { resumeAt } from "./support/shiftClock";
@@ -189,13 +190,7 @@ async function sendTermReports(app: AppDriver) {
 
 async function changeCourse(app: AppDriver) {
   await app.press("Course change");
-  await app.press("Continue");
-  await app.press("Select all");
-  await app.press("Continue");
-  await app.press("Move everyone up", "switch");
-  await app.press("Continue");
-  await app.press("Select all");
-  await app.press("Continue");
+  await selectEveryoneForNextCourse(app);
   await app.press("Start 2027–28");
   await app.press("Archive and start");
   await app.waitForText("Welcome to 2027–28");
