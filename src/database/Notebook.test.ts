@@ -75,6 +75,18 @@ describe("a cached result", () => {
     expect(result).toEqual({ count: 1 });
   });
 
+  test("serves a transaction that has changed only other topics", async () => {
+    const notebook = await createTestNotebook();
+    const firstResult = await notebook.read(countStudents);
+
+    const result = await notebook.write((transaction) => {
+      transaction.markChanged("activity");
+      return countStudents(transaction);
+    });
+
+    expect(result).toBe(firstResult);
+  });
+
   test("is not kept when its select fails", async () => {
     const notebook = await createTestNotebook();
     const selectWithError = (reader: SqlReader) =>

@@ -52,7 +52,10 @@ export class Notebook {
       run: (sql, parameters) => connection.run(sql, parameters),
       execute: (sql) => connection.execute(sql),
       // A transaction must see its own changes, and may yet roll them back.
-      cacheResult: (_key, _topics, select) => select(),
+      cacheResult: (key, resultTopics, select) =>
+        resultTopics.some((topic) => topics.has(topic as ChangeTopic))
+          ? select()
+          : this.cache.getResult(key, resultTopics, select),
       markChanged: (topic) => topics.add(topic),
     };
 

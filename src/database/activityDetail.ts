@@ -16,6 +16,7 @@ import {
   selectRecordsByIds,
   selectRecordsWhere,
 } from "./selectRecords";
+import { selectGroupStudents } from "./targets";
 
 export const ACTIVITY_DETAIL_TOPICS = [...AGENDA_TOPICS, "participation", "rubric"] as const;
 
@@ -54,8 +55,7 @@ export async function selectActivityDetail(
 /** Returns the activity's student, or the group's members who are enrolled on its date. */
 export async function selectMembers(reader: SqlReader, activity: Activity): Promise<Student[]> {
   if (activity.studentId) return selectRecordsByIds(reader, "student", [activity.studentId]);
-  const group = await selectRecord(reader, "group", getReferencedId(activity));
-  const students = await selectRecordsByIds(reader, "student", group?.studentIds ?? []);
+  const students = await selectGroupStudents(reader, getReferencedId(activity));
   return students.filter((student) => isEnrolledOn(student, getDatePart(activity.start)));
 }
 

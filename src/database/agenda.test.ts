@@ -8,6 +8,7 @@ import {
 } from "../../test/support/recordBuilders";
 import { createId } from "../models/ids";
 import { createRecord, deleteRecord } from "../models/recordChange";
+import { deleteActivity } from "./activityWrites";
 import { selectAgenda, selectAgendaItem } from "./agenda";
 import type { Notebook } from "./Notebook";
 
@@ -74,6 +75,15 @@ test("targetIds limits the agenda to those students", async () => {
   );
 
   expect(await readStarts([otherStudent.id])).toEqual([activity.start]);
+});
+
+test("a deleted occurrence is not found", async () => {
+  const activity = (await readActivities())[0]!;
+  await notebook.write((transaction) => deleteActivity(transaction, { activity, isStored: false }));
+
+  const query = { courseId: COURSE.id, activityId: activity.id, date: TODAY };
+
+  expect(await notebook.read((reader) => selectAgendaItem(reader, query))).toBeNull();
 });
 
 test("an occurrence is found by its id and date", async () => {

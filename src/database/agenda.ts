@@ -6,6 +6,7 @@ import { type DateRange, getDatePart, joinDateTime } from "../models/dates";
 import { type AgendaItem, listOccurrences, listWeekdays } from "../models/occurrences";
 import { isEnrolledOn } from "../models/student";
 import { getReferencedId, getTargetId, type Target } from "../models/target";
+import { selectCourse } from "./cachedCourses";
 import { selectRecord, selectRecordsWhere } from "./selectRecords";
 import { selectTargets, selectTimetableTargets } from "./targets";
 
@@ -29,7 +30,7 @@ export interface AgendaItemQuery {
 /** Returns the stored activities, cancelled ones included, and the free occurrences, by start. */
 export async function selectAgenda(reader: SqlReader, query: AgendaQuery): Promise<AgendaItem[]> {
   const [course, targets, activities] = await Promise.all([
-    selectRecord(reader, "course", query.courseId),
+    selectCourse(reader, query.courseId),
     query.targetIds
       ? selectTargets(reader, query.targetIds)
       : selectTimetableTargets(reader, query.courseId, listWeekdays(query)),
@@ -49,13 +50,26 @@ export async function selectAgenda(reader: SqlReader, query: AgendaQuery): Promi
 
 export async function selectAgendaItem(
   reader: SqlReader,
-  { courseId, activityId, date }: AgendaItemQuery,
+  query: AgendaItemQuery,
 ): Promise<AgendaItem | null> {
-  const activity = await selectRecord(reader, "activity", activityId);
-  const items = activity
+  const activity = await selectRecord(reader, "activity", query.activityId);
+  const [item] = activity
     ? await attachTargets(reader, [activity])
-    : await selectAgenda(reader, { courseId, startDate: date, endDate: date });
-  return items.find((item) => item.activity.id === activityId) ?? null;
+    : await omitReplacedOccurrences(reader, await selectMatchingOccurrences(reader, query));
+  return item ?? null;
+}
+
+async function selectMatchingOccurrences(
+  reader: SqlReader,
+  { courseId, activityId, date }: AgendaItemQuery,
+): Promise<AgendaItem[]> {
+  const range = { startDate: date, endDate: date };
+  const [course, targets] = await Promise.all([
+    selectCourse(reader, courseId),
+    selectTimetableTargets(reader, courseId, listWeekdays(range)),
+  ]);
+  if (!course) return [];
+  return listOccurrences(course, targets, range).filter((item) => item.activity.id === activityId);
 }
 
 /** Skips an activity whose student or group is missing: synced records arrive in any order. */
@@ -108,6 +122,7 @@ export async function omitReplacedOccurrences(
   reader: SqlReader,
   occurrences: AgendaItem[],
 ): Promise<AgendaItem[]> {
+  if (occurrences.length === 0) return [];
   const rows = await reader.query<{ id: string }>(
     "SELECT id FROM records WHERE id IN (SELECT value FROM json_each(?))",
     [JSON.stringify(occurrences.map((item) => item.activity.id))],

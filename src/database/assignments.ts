@@ -36,12 +36,14 @@ export async function selectRepertoire(
   reader: SqlReader,
   { courseId, studentId, groupId }: CourseTarget,
 ): Promise<RepertoireEntry[]> {
-  const filter = studentId ? { studentId } : { groupId: groupId ?? "" };
-  const assignments = await selectRecords(reader, "assignment", filter);
-  const groups = studentId ? await selectStudentGroups(reader, courseId, studentId) : [];
-  for (const group of groups) {
-    assignments.push(...(await selectRecords(reader, "assignment", { groupId: group.id })));
-  }
+  const [ownAssignments, groups] = await Promise.all([
+    selectRecords(reader, "assignment", studentId ? { studentId } : { groupId: groupId ?? "" }),
+    studentId ? selectStudentGroups(reader, courseId, studentId) : [],
+  ]);
+  const groupAssignments = await Promise.all(
+    groups.map((group) => selectRecords(reader, "assignment", { groupId: group.id })),
+  );
+  const assignments = [...ownAssignments, ...groupAssignments.flat()];
 
   const pieceIds = assignments.map(({ pieceId }) => pieceId);
   const piecesById = keyBy(await selectPieceSummaries(reader, pieceIds), ({ id }) => id);

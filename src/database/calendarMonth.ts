@@ -6,8 +6,8 @@ import { getDatePart, joinDateTime, listDates } from "../models/dates";
 import { listOccurrences } from "../models/occurrences";
 import { getTargetSlots } from "../models/target";
 import { omitReplacedOccurrences } from "./agenda";
+import { selectCourse } from "./cachedCourses";
 import { type CalendarQuery, selectAssessmentItems } from "./calendarItems";
-import { selectRecord } from "./selectRecords";
 import { selectTargets, selectTimetableTargets } from "./targets";
 
 interface DatedType {
@@ -69,7 +69,7 @@ async function selectClassDates(
   query: CalendarQuery,
   knownDates: string[],
 ): Promise<string[]> {
-  const course = await selectRecord(reader, "course", query.courseId);
+  const course = await selectCourse(reader, query.courseId);
   if (!course) return [];
   const targets = query.targetIds
     ? await selectTargets(reader, query.targetIds)

@@ -2,7 +2,19 @@ import type { SqlReader } from "../interfaces/SqlConnection";
 import type { Group } from "../models/group";
 import type { Student } from "../models/student";
 import type { Target } from "../models/target";
-import { selectRecordsByIds, selectRecordsWhere } from "./selectRecords";
+import { selectRecordsWhere } from "./selectRecords";
+
+/** The columns of a `TargetRow`, for a student or group named `target`. */
+const TARGET_COLUMNS = `target.data, iif(target.type = 'group', (
+  SELECT count(*) FROM json_each(target.data, '$.studentIds') AS member
+  CROSS JOIN enrolled_student_ids AS student ON student.id = member.value
+), NULL) AS memberCount`;
+
+interface TargetRow {
+  data: string;
+  /** The number of enrolled members. Null for a student. */
+  memberCount: number | null;
+}
 
 /** Returns the students and groups that have a slot on one of `weekdays`. */
 export function selectTimetableTargets(
@@ -10,20 +22,21 @@ export function selectTimetableTargets(
   courseId: string,
   weekdays = [1, 2, 3, 4, 5, 6, 7],
 ): Promise<Target[]> {
-  const clause = `course_id = ? AND EXISTS (
-    SELECT 1 FROM json_each(data, ?) AS slot
-    WHERE slot.value ->> 'weekday' IN (SELECT value FROM json_each(?))
-  )`;
   const weekdayList = JSON.stringify([...weekdays].sort());
   return reader.cacheResult(
     `timetable/${courseId}/${weekdayList}`,
     ["student", "group"],
     async () => {
-      const [students, groups] = await Promise.all([
-        selectRecordsWhere(reader, "student", clause, [courseId, "$.classSlots", weekdayList]),
-        selectRecordsWhere(reader, "group", clause, [courseId, "$.slots", weekdayList]),
-      ]);
-      return buildTargets(reader, students, groups);
+      const rows = await reader.query<TargetRow>(
+        `SELECT ${TARGET_COLUMNS} FROM live_records AS target
+         WHERE target.type IN ('student', 'group') AND course_id = ? AND EXISTS (
+           SELECT 1 FROM json_each(data, iif(target.type = 'group', '$.slots', '$.classSlots')) AS slot
+           WHERE slot.value ->> 'weekday' IN (SELECT value FROM json_each(?))
+         )
+         ORDER BY target.type DESC`,
+        [courseId, weekdayList],
+      );
+      return rows.map(parseTargetRow);
     },
   );
 }
@@ -41,40 +54,32 @@ export function selectStudentGroups(
   );
 }
 
-/** `ids` may mix student and group ids. Missing and deleted records are skipped. */
+/** Returns the students among `ids`, then the groups. Missing and deleted records are skipped. */
 export async function selectTargets(reader: SqlReader, ids: string[]): Promise<Target[]> {
-  const [students, groups] = await Promise.all([
-    selectRecordsByIds(reader, "student", ids),
-    selectRecordsByIds(reader, "group", ids),
-  ]);
-  return buildTargets(reader, students, groups);
-}
-
-async function buildTargets(
-  reader: SqlReader,
-  students: Student[],
-  groups: Group[],
-): Promise<Target[]> {
-  const memberCounts = await countMembers(reader, groups);
-  return [
-    ...students.map((student): Target => ({ kind: "student", student })),
-    ...groups.map((group, index): Target => ({
-      kind: "group",
-      group,
-      memberCount: memberCounts.get(index) ?? 0,
-    })),
-  ];
-}
-
-/** Returns the number of enrolled members by index in `groups`. */
-async function countMembers(reader: SqlReader, groups: Group[]): Promise<Map<number, number>> {
-  if (groups.length === 0) return new Map();
-  const rows = await reader.query<{ groupIndex: number; memberCount: number }>(
-    `SELECT members.key AS groupIndex, count(*) AS memberCount FROM json_each(?) AS members
-     CROSS JOIN json_each(members.value) AS member
-     CROSS JOIN enrolled_student_ids AS student ON student.id = member.value
-     GROUP BY members.key`,
-    [JSON.stringify(groups.map((group) => group.studentIds))],
+  if (ids.length === 0) return [];
+  const rows = await reader.query<TargetRow>(
+    `SELECT ${TARGET_COLUMNS} FROM json_each(?) AS requested
+     CROSS JOIN live_records AS target ON target.id = requested.value
+     WHERE target.type IN ('student', 'group') ORDER BY target.type DESC, requested.key`,
+    [JSON.stringify(ids)],
   );
-  return new Map(rows.map(({ groupIndex, memberCount }) => [groupIndex, memberCount]));
+  return rows.map(parseTargetRow);
+}
+
+/** Includes withdrawn students. */
+export async function selectGroupStudents(reader: SqlReader, groupId: string): Promise<Student[]> {
+  const rows = await reader.query<{ data: string }>(
+    `SELECT student.data FROM live_records AS target
+     CROSS JOIN json_each(target.data, '$.studentIds') AS member
+     CROSS JOIN live_records AS student ON student.id = member.value
+     WHERE target.id = ? AND student.type = 'student' ORDER BY member.key`,
+    [groupId],
+  );
+  return rows.map((row) => JSON.parse(row.data) as Student);
+}
+
+function parseTargetRow({ data, memberCount }: TargetRow): Target {
+  return memberCount === null
+    ? { kind: "student", student: JSON.parse(data) as Student }
+    : { kind: "group", group: JSON.parse(data) as Group, memberCount };
 }

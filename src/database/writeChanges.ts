@@ -7,8 +7,8 @@ import type { Course } from "../models/course";
 import { findGradeOutsideScale } from "../models/gradeScale";
 import { rebaseChange } from "../models/sync/rebaseChange";
 import type { Conflict } from "../models/sync/replacedEdit";
+import { selectCourses } from "./cachedCourses";
 import type { Transaction } from "./Notebook";
-import { selectRecords } from "./selectRecords";
 import { storeConflicts } from "./sync/replacedEdits";
 import { type QueueEntry, selectQueueEntries, storeQueueEntries } from "./syncQueue";
 import { selectVersions, storeVersions } from "./versions";
@@ -25,7 +25,7 @@ export async function writeChanges(
   const [versions, queueEntries, courses] = await Promise.all([
     selectVersions(transaction, ids),
     selectQueueEntries(transaction, ids),
-    selectRecords(transaction, "course"),
+    selectCourses(transaction),
   ]);
   const changedVersions = new Map<string, RecordVersion>();
   const changedEntries = new Map<string, QueueEntry>();

@@ -3,8 +3,8 @@ export type SqlValue = string | number | null;
 export interface SqlReader {
   query<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
   /**
-   * Shares the result of `select` between reads until one of `topics` changes. For a costly scan
-   * that several queries repeat. `key` names the select and its arguments.
+   * Shares the result of `select` until one of `topics` changes. For a select that many
+   * queries repeat. `key` names the select and its arguments.
    */
   cacheResult<Result>(
     key: string,

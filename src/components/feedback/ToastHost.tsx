@@ -1,11 +1,18 @@
 import { useEffect } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
+import Toast, {
+  type ToastAnimationConfig,
+  type ToastConfig,
+  type ToastConfigParams,
+} from "react-native-toast-message";
 
 import { restoreToast, type ToastActions } from "./showToast";
 import { ToastMessage } from "./ToastMessage";
 
 const EDGE_GAP = 12;
+// Except on iOS the library animates in JavaScript, and each frame delays the write that the toast
+// announces. ToastMessage animates on the UI thread instead.
+const NO_ANIMATION: ToastAnimationConfig = { type: "timing", duration: 0 };
 
 const TOAST_CONFIG: ToastConfig = {
   // A hidden toast stays mounted off screen, where its action could still take focus.
@@ -22,6 +29,7 @@ export function ToastHost({ position = "bottom" }: { position?: "top" | "bottom"
   return (
     <Toast
       config={TOAST_CONFIG}
+      animationConfig={NO_ANIMATION}
       position={position}
       topOffset={insets.top + EDGE_GAP}
       bottomOffset={insets.bottom + EDGE_GAP}

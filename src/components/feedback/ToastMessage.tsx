@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { FLOATING_SHADOW } from "../../theme/colors";
+import { TransitionView } from "../motion/TransitionView";
 import { AppText } from "../text/AppText";
 import type { ToastActions } from "./showToast";
 import { ToastButton } from "./ToastButton";
@@ -24,24 +25,26 @@ export function ToastMessage({ message, action, followUp, isAtBottom }: ToastMes
       pointerEvents="box-none"
       style={{ paddingBottom: isAtBottom ? clearance : 0 }}
     >
-      <View className="rounded-button bg-text" style={FLOATING_SHADOW}>
-        <View className={clsx("min-h-12", isTextLarge ? "items-start" : "flex-row items-center")}>
-          <AppText
-            role="status"
-            color="surface"
-            weight="medium"
-            className={clsx("px-4 py-3", !isTextLarge && "flex-1")}
-          >
-            {message}
-          </AppText>
-          {action && <ToastButton {...action} />}
-        </View>
-        {followUp && (
-          <View className="border-t border-text-muted">
-            <ToastButton {...followUp} />
+      <TransitionView effect="fade">
+        <View className="rounded-button bg-text" style={FLOATING_SHADOW}>
+          <View className={clsx("min-h-12", isTextLarge ? "items-start" : "flex-row items-center")}>
+            <AppText
+              role="status"
+              color="surface"
+              weight="medium"
+              className={clsx("px-4 py-3", !isTextLarge && "flex-1")}
+            >
+              {message}
+            </AppText>
+            {action && <ToastButton {...action} />}
           </View>
-        )}
-      </View>
+          {followUp && (
+            <View className="border-t border-text-muted">
+              <ToastButton {...followUp} />
+            </View>
+          )}
+        </View>
+      </TransitionView>
     </View>
   );
 }
