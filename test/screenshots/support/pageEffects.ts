@@ -48,9 +48,7 @@ export async function scaleText(page: Page, fontScale: number): Promise<void> {
     }
 
     function scaleNewText() {
-      // Phones have their own date pickers, and a browser enlarges its own only by zooming the page.
-      const selector =
-        ":is([dir=auto], [dir=auto] span, input, textarea):not([data-scaled], [type^=date], [type=time])";
+      const selector = ":is([dir=auto], [dir=auto] span, input, textarea):not([data-scaled])";
       const textStyles = [...document.querySelectorAll<HTMLElement>(selector)].map((element) => {
         const { fontSize, lineHeight } = getComputedStyle(element);
         return { element, fontSize, lineHeight, scale: getScale(element) };
