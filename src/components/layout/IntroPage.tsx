@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { AddressText } from "../text/AddressText";
 import { AppText } from "../text/AppText";
 import { HeaderBar } from "./HeaderBar";
 import { Screen } from "./Screen";
@@ -38,9 +39,9 @@ export function IntroPage({
           <AppText role="heading" variant={titleVariant} className="mt-3 text-center">
             {title}
           </AppText>
-          <AppText color="textMuted" className="text-center">
+          <AddressText color="textMuted" className="text-center">
             {message}
-          </AppText>
+          </AddressText>
         </View>
         {children}
       </ScrollContent>

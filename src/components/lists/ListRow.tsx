@@ -4,6 +4,7 @@ import { Pressable, View } from "react-native";
 
 import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { Icon } from "../icons/Icon";
+import { addAddressBreaks } from "../text/addAddressBreaks";
 import { AppText, type TextColor } from "../text/AppText";
 
 export interface ListRowProps {
@@ -54,7 +55,7 @@ export function ListRow({
   const text = (
     <View className={clsx("gap-px", value ? "shrink grow" : textClassName)}>
       <AppText variant="rowTitle" color={titleColor} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {title}
+        {isTextLarge ? addAddressBreaks(title) : title}
       </AppText>
       {subtitle ? (
         <AppText
@@ -62,7 +63,7 @@ export function ListRow({
           numberOfLines={isTextLarge ? 6 : 3}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
-          {subtitle}
+          {isTextLarge ? addAddressBreaks(subtitle) : subtitle}
         </AppText>
       ) : null}
     </View>

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button } from "../buttons/Button";
-import { AppText } from "../text/AppText";
+import { AddressText } from "../text/AddressText";
 
 export interface ConfirmationProps {
   /** Names what will go. */
@@ -27,9 +27,9 @@ export function Confirmation({
   return (
     <View className="gap-2">
       {message ? (
-        <AppText color="textMuted" className="px-1 pb-3">
+        <AddressText color="textMuted" className="px-1 pb-3">
           {message}
-        </AppText>
+        </AddressText>
       ) : null}
       {alternative && (
         <Button

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { Button } from "../../../components/buttons/Button";
 import { IconTile } from "../../../components/icons/IconTile";
 import { Card } from "../../../components/lists/Card";
+import { AddressText } from "../../../components/text/AddressText";
 import { AppText } from "../../../components/text/AppText";
 import { useIsOnline } from "../../../hooks/useIsOnline";
 import { useLinkedAccount, useSyncServices, useSyncState } from "../../../hooks/useSync";
@@ -36,9 +37,9 @@ export function SyncStatusCard() {
         <AppText role="heading" variant="name" className="mt-2 text-center">
           {summary ?? t("sync.signedOutTitle")}
         </AppText>
-        <AppText variant="subtitle" className="text-center">
+        <AddressText variant="subtitle" className="text-center">
           {summary ? account?.email : signedOutMessage}
-        </AppText>
+        </AddressText>
       </View>
       {download && <DownloadProgressBar download={download} />}
       {summary ? (
