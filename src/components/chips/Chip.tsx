@@ -1,8 +1,10 @@
 import { clsx } from "clsx";
-import { Pressable, View, type ViewProps } from "react-native";
+import { use } from "react";
+import { Pressable, View } from "react-native";
 
 import { Icon, type IconName } from "../icons/Icon";
 import { AppText } from "../text/AppText";
+import { SelectedChipRefContext } from "./chipRowContext";
 
 interface ChipProps {
   label: string;
@@ -14,7 +16,6 @@ interface ChipProps {
   /** Uses a background that stays visible on a card. */
   isOnSurface?: boolean;
   "aria-label"?: string;
-  onLayout?: ViewProps["onLayout"];
 }
 
 export function Chip({
@@ -25,18 +26,18 @@ export function Chip({
   role = "button",
   isOnSurface = false,
   "aria-label": accessibleName = label,
-  onLayout,
 }: ChipProps) {
+  const selectedChipRef = use(SelectedChipRefContext);
   const color = isSelected ? "surface" : "text";
   const unselectedClassName = isOnSurface ? "bg-background" : "bg-surface";
   return (
     <Pressable
+      ref={isSelected ? selectedChipRef : null}
       role={role}
       aria-label={accessibleName}
       aria-checked={role === "radio" || role === "checkbox" ? isSelected : undefined}
       aria-selected={role === "tab" ? isSelected : undefined}
       onPress={() => onPress()}
-      onLayout={onLayout}
       className="min-h-11 min-w-11 justify-center active:opacity-70"
     >
       <View

@@ -1,6 +1,3 @@
-import { useState } from "react";
-import type { LayoutChangeEvent } from "react-native";
-
 import type { Option } from "../inputs/option";
 import { Chip } from "./Chip";
 import { ChipRow } from "./ChipRow";
@@ -22,19 +19,8 @@ export function ChipGroup<Value>({
   onChange,
   role = "radio",
 }: ChipGroupProps<Value>) {
-  const [initialValue] = useState(value);
-  const [revealedX, setRevealedX] = useState(0);
-
-  function revealChip({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    setRevealedX(layout.x + layout.width);
-  }
-
   return (
-    <ChipRow
-      role={role === "tab" ? "tablist" : "radiogroup"}
-      aria-label={label}
-      revealedX={revealedX}
-    >
+    <ChipRow role={role === "tab" ? "tablist" : "radiogroup"} aria-label={label}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}
@@ -42,7 +28,6 @@ export function ChipGroup<Value>({
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          onLayout={option.value === initialValue ? revealChip : undefined}
         />
       ))}
     </ChipRow>

@@ -1,33 +1,36 @@
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 
 import { useWindowLayout } from "../../hooks/useWindowLayout";
+import { SelectedChipRefContext } from "./chipRowContext";
 
 interface ChipRowProps {
   children: ReactNode;
   role?: "tablist" | "radiogroup";
   "aria-label"?: string;
-  /** The x coordinate of a chip's right edge that has to be in view when the row appears. */
-  revealedX?: number;
 }
 
-/** Leaves part of the next chip in view, to show that the row goes on. */
-const NEXT_CHIP_CLEARANCE = 40;
-
 /** Scrolls sideways and extends through the screen's 16-point padding to the edge. */
-export function ChipRow({ children, revealedX = 0, ...groupProps }: ChipRowProps) {
+export function ChipRow({ children, ...groupProps }: ChipRowProps) {
   const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const scrollXRef = useRef(0);
   const [width, setWidth] = useState(0);
+  const [selectedChip, setSelectedChip] = useState<View | null>(null);
+  const isMotionReduced = useReducedMotion();
+  const { isWide } = useWindowLayout();
 
   useEffect(() => {
-    if (width === 0 || revealedX <= width) return;
-    scrollViewRef.current?.scrollTo({
-      x: revealedX + NEXT_CHIP_CLEARANCE - width,
-      animated: false,
+    if (width === 0 || !contentRef.current) return;
+    selectedChip?.measureLayout(contentRef.current, (chipX, _chipY, chipWidth) => {
+      const scrollX = scrollXRef.current;
+      if (chipX >= scrollX && chipX + chipWidth <= scrollX + width) return;
+      // Centring keeps the neighbours in view; a chip wider than the row shows its start.
+      const x = Math.max(0, chipX - Math.max(0, width - chipWidth) / 2);
+      scrollViewRef.current?.scrollTo({ x, animated: !isMotionReduced });
     });
-  }, [revealedX, width]);
-
-  const { isWide } = useWindowLayout();
+  }, [selectedChip, width, isMotionReduced]);
 
   // A mouse wheel does not scroll sideways, and sub-tabs are few enough to wrap.
   if (isWide && groupProps.role === "tablist") {
@@ -45,9 +48,13 @@ export function ChipRow({ children, revealedX = 0, ...groupProps }: ChipRowProps
         showsHorizontalScrollIndicator={isWide}
         keyboardShouldPersistTaps="handled"
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onScroll={({ nativeEvent }) => {
+          scrollXRef.current = nativeEvent.contentOffset.x;
+        }}
+        scrollEventThrottle={16}
       >
-        <View className="flex-row gap-2 px-4" {...groupProps}>
-          {children}
+        <View ref={contentRef} className="flex-row gap-2 px-4" {...groupProps}>
+          <SelectedChipRefContext value={setSelectedChip}>{children}</SelectedChipRefContext>
         </View>
       </ScrollView>
     </View>

@@ -29,8 +29,7 @@ export const PieceFilterChips = memo(function PieceFilterChips({
     (attribute) => filters[attribute] !== undefined,
   );
   return (
-    // The key returns the row to its start, where a new filter appears.
-    <ChipRow key={setAttributes.join()}>
+    <ChipRow>
       {setAttributes.map((attribute) => {
         const name = describeAttributeValue(t, attribute, filters[attribute] ?? "");
         return (
