@@ -9,6 +9,28 @@ test("a link to a student's last sub-tab shows its chip", async ({ app, page }) 
   await expect(page.getByRole("tab", { name: "Contacts" })).toBeInViewport({ ratio: 1 });
 });
 
+test("a half-visible chip scrolls into view when it is selected", async ({ app, page }) => {
+  await app.open({ notebook: "demo", path: `students/${student.id}` });
+  const chip = page.getByRole("tablist").getByRole("tab", { name: "Repertoire" });
+  await expect(chip).toBeInViewport();
+  await expect(chip).not.toBeInViewport({ ratio: 1 });
+
+  // Unlike `click`, this does not scroll the chip into view first.
+  await chip.dispatchEvent("click");
+
+  await expect(chip).toBeInViewport({ ratio: 1 });
+});
+
+test("the time moves under the date in an input that is too narrow for both", async ({ app }) => {
+  await app.open({ records: {} });
+  await app.press("Add");
+  const input = app.page.getByLabel("Start", { exact: true });
+
+  await input.evaluate((element) => (element.style.font = "32px/40px sans-serif"));
+
+  expect((await input.boundingBox())!.height).toBeGreaterThanOrEqual(2 * 40);
+});
+
 test("a selected day's number changes colour to stay readable", async ({ app }) => {
   await app.open({ records: {}, path: "calendar", deviceSettings: { calendarView: "month" } });
   const day = await app.findControl("Tuesday 12 January", "radio");

@@ -1,5 +1,6 @@
 import "./clipOverflow.css";
 import "./focusRing.css";
+import "./wrapDateTimeInput.css";
 
 import { App } from "../../App";
 import type { Services } from "../../interfaces/Services";
