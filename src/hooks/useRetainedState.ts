@@ -5,8 +5,8 @@ import { useCourse } from "./useCourse";
 import { useRequiredContext } from "./useRequiredContext";
 
 /**
- * State of a tab's list that survives a remount: on a wide window the list unmounts with each change
- * of tab, and a resize moves it between the tab and the list pane. `name` must be unique in the app.
+ * State of a list that survives a remount: on a wide window the list unmounts with each change
+ * of tab, and a resize moves it between its route and the list pane. `name` must be unique in the app.
  */
 export function useRetainedState<Value>(name: string, initialValue: Value) {
   const retainedValues = useRequiredContext(RetainedStateContext, "WindowLayout");

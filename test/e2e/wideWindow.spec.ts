@@ -56,6 +56,18 @@ test("the search text survives another tab and a phone-sized window", async ({ a
   await expect(getSearchBox(app)).toHaveValue("Mar");
 });
 
+test("resizing keeps the search text of Contacts", async ({ app }) => {
+  const contact = { ...DEMO.contact[0]!, studentIds: [] };
+  const searchBox = app.page.getByPlaceholder(app.t("contacts.searchPlaceholder"));
+  await app.open({ records: { contact: [contact] }, path: "contacts" });
+  await searchBox.fill("Mar");
+
+  await app.page.setViewportSize(PHONE);
+  await expect(app.page.getByRole("navigation")).toBeHidden();
+
+  await expect(searchBox).toHaveValue("Mar");
+});
+
 test("the sidebar shows a tab that is already mounted", async ({ app }) => {
   await app.open({ records, path: "more" });
   await app.openTab("home");

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AddButton } from "../../components/buttons/AddButton";
@@ -9,6 +8,7 @@ import { SectionedCardList } from "../../components/lists/SectionedCardList";
 import { EmptyState } from "../../components/states/EmptyState";
 import { NoResultsState } from "../../components/states/NoResultsState";
 import { QueryContent } from "../../components/states/QueryContent";
+import { useRetainedState } from "../../hooks/useRetainedState";
 import { type Contact, CONTACT_ROLES } from "../../models/contact";
 import { createSearchMatcher, normalizeSearchText } from "../../models/search";
 import { useRoster } from "../students/useRoster";
@@ -20,7 +20,7 @@ export function ContactsScreen() {
   const navigation = useNavigation();
   const query = useSortedContacts();
   const courseStudentIds = new Set(useRoster().roster.students.map((student) => student.id));
-  const [searchText, setSearchText] = useState("");
+  const [searchText, setSearchText] = useRetainedState("contactSearchText", "");
   const addContact = () => navigation.navigate("ContactForm");
   const hasContacts = query.contacts.length > 0;
 
