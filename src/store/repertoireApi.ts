@@ -75,3 +75,14 @@ export const {
   useMarkPiecesPerformedMutation,
   useStoreScorePageMutation,
 } = repertoireApi;
+
+/** One piece. It is known on the first render if a list has already loaded the library. */
+export function usePiece(pieceId: string) {
+  const query = useGetPieceQuery(pieceId);
+  const { listedPiece } = repertoireApi.endpoints.getPieces.useQueryState(undefined, {
+    selectFromResult: ({ currentData }) => ({
+      listedPiece: currentData?.find(({ id }) => id === pieceId),
+    }),
+  });
+  return { ...query, data: listedPiece ?? query.data };
+}

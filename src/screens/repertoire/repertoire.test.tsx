@@ -108,6 +108,17 @@ describe("on a student's page", () => {
     expect(await screen.findByText("Monti · since January")).toBeOnTheScreen();
   });
 
+  test("opening a piece reads no other piece from the database", async () => {
+    const app = await openStudent();
+    const readSpy = jest.spyOn(app.getNotebook(), "read");
+
+    await app.press(/^Humoresque/);
+
+    await screen.findByRole("heading", { name: "Humoresque" });
+    const results = await Promise.all(readSpy.mock.results.map(({ value }) => value as unknown));
+    expect(JSON.stringify(results)).not.toContain(swan.title);
+  });
+
   test("a piece moves from learning to ready", async () => {
     const app = await openStudent();
 
