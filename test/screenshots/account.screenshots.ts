@@ -100,6 +100,29 @@ test("new device", async ({ app, capture, server, page }) => {
   await capture("interrupted download");
 });
 
+test("system calendar without a connection", async ({ app, capture, server, page }) => {
+  const { t } = app;
+  const records = { student: [buildTestStudent({ classSlots: [buildTestSlot()] })] };
+  await createRemoteDevice(server, records);
+  await app.open({ records, apiUrl: server.url, deviceSettings: { calendarSync: true } });
+  await app.press(t("account.signInToSync"));
+  await enterEmailAndCode(app, server);
+  await enterRecoveryKey(app);
+  await app.openTab("more");
+  await app.press(t("settings.title"));
+  await app.press(t("systemCalendar.title"));
+  await app.findControl(t("systemCalendar.updateNow"));
+  await app.setOffline(true);
+  // Another device may have removed the event, so only a sync can decide whether to restore it.
+  await page.evaluate(() => {
+    const { account } = window.standIns.calendarSync;
+    account.events.delete(account.listEvents().at(-1)!.id);
+  });
+  await app.press(t("systemCalendar.updateNow"));
+  await app.waitForText(t("systemCalendar.waitingForSync"));
+  await capture("calendar waits for a sync");
+});
+
 test("conflicts", async ({ app, capture, server }) => {
   const { t } = app;
   const student = buildTestStudent({ instrument: "Violin", classSlots: [buildTestSlot()] });

@@ -83,5 +83,6 @@ test("reminders", async ({ app, capture }) => {
     standIns: { notifier: { permissionState: "denied" } },
   });
   await app.press(app.t("reminders.enable"), "switch");
+  await app.waitForText(app.t("reminders.blocked"));
   await capture("reminders blocked");
 });
