@@ -31,6 +31,6 @@ test("the screens of a teaching day", async ({ app, capture }) => {
   await app.press(t("settings.title"));
   await capture("settings");
   await app.goTo("term-grades");
-  await app.waitForText("Lucía Ferrer");
+  await app.waitForText("Sofía Álvarez");
   await capture("term grades");
 });

@@ -6,12 +6,12 @@ const FIRST_TERM_NAME = DEMO.course[0]!.terms[0]!.name;
 test("term grades", async ({ app, capture }) => {
   await app.open({ notebook: "demo", path: "term-grades" });
   await app.press(FIRST_TERM_NAME, "radio");
-  await app.waitForText("Lucía Ferrer");
+  await app.waitForText("Sofía Álvarez");
   await capture("term grades");
   await app.press("String Quartet", "radio");
   await app.waitForText(app.t("reports.termGrades.fillBlanks"));
   await capture("term grades of a group");
-  await app.press("Lucía Ferrer");
+  await app.press("Marco Conti");
   await capture("final grade");
 });
 
