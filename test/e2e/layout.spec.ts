@@ -1,7 +1,9 @@
+import { buildTestStudent } from "../support/recordBuilders";
 import { DEMO } from "./support/demoNotebook";
 import { expect, test } from "./support/fixtures";
 
 const student = DEMO.student[0]!;
+const records = { student: [buildTestStudent()] };
 
 test("a link to a student's last sub-tab shows its chip", async ({ app, page }) => {
   await app.open({ notebook: "demo", path: `students/${student.id}?tab=contacts` });
@@ -10,8 +12,9 @@ test("a link to a student's last sub-tab shows its chip", async ({ app, page }) 
 });
 
 test("a half-visible chip scrolls into view when it is selected", async ({ app, page }) => {
-  await app.open({ notebook: "demo", path: `students/${student.id}` });
-  const chip = page.getByRole("tablist").getByRole("tab", { name: "Repertoire" });
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.open({ records, path: `students/${records.student[0]!.id}` });
+  const chip = page.getByRole("tab", { name: "Repertoire" });
   await expect(chip).toBeInViewport();
   await expect(chip).not.toBeInViewport({ ratio: 1 });
 
@@ -22,8 +25,7 @@ test("a half-visible chip scrolls into view when it is selected", async ({ app, 
 });
 
 test("the time moves under the date in an input that is too narrow for both", async ({ app }) => {
-  await app.open({ records: {} });
-  await app.press("Add");
+  await app.open({ records, path: "activities/edit" });
   const input = app.page.getByLabel("Start", { exact: true });
 
   await input.evaluate((element) => (element.style.font = "32px/40px sans-serif"));
