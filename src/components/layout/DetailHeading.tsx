@@ -11,6 +11,11 @@ interface DetailHeadingProps {
   badges?: ReactNode;
 }
 
+/** Keeps a number on the line of its word in details such as "Grade 3 · 15 years". */
+function bindNumbers(details: string): string {
+  return details.replace(/ (\d+)(?= ·|$)/g, "\u00a0$1").replace(/(^|· )(\d+) /g, "$1$2\u00a0");
+}
+
 export function DetailHeading({ title, subtitle, leading, badges }: DetailHeadingProps) {
   return (
     <View className="flex-row items-center gap-3 px-1 pb-0.5">
@@ -20,7 +25,7 @@ export function DetailHeading({ title, subtitle, leading, badges }: DetailHeadin
         <AppText role="heading" variant="title">
           {title}
         </AppText>
-        {subtitle ? <AppText variant="subtitle">{subtitle}</AppText> : null}
+        {subtitle ? <AppText variant="subtitle">{bindNumbers(subtitle)}</AppText> : null}
       </View>
     </View>
   );

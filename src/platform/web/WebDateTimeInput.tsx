@@ -28,7 +28,8 @@ export function WebDateTimeInput({
         value={value ?? ""}
         onChange={(event) => onChange(event.target.value || null)}
         className={clsx(
-          "min-h-11 min-w-0 border-0 bg-transparent p-0 text-[16px] text-text",
+          // The browser highlights the focused part; a ring would cross the label above the input.
+          "min-h-11 min-w-0 border-0 bg-transparent px-0 py-2.5 text-[16px] text-text outline-none",
           leading ? "max-w-fit grow basis-[200px] font-semibold" : "w-full font-regular",
         )}
       />

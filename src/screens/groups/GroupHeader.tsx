@@ -15,8 +15,7 @@ export function GroupHeader({ group }: { group: Group }) {
   const resultStats = useResultStats(useGetGroupSummaryQuery(group.id).data);
   const pieceStat = usePieceStat({ studentId: null, groupId: group.id });
   const members = useSortedStudents(group.studentIds).filter(({ withdrawnAt }) => !withdrawnAt);
-  // A no-break space keeps the number on the line of its noun.
-  const memberCount = t("common.studentCount", { count: members.length }).replace(" ", "\u00a0");
+  const memberCount = t("common.studentCount", { count: members.length });
   return (
     <>
       <DetailHeading

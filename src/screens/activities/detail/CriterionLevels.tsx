@@ -5,6 +5,7 @@ import { Pressable, View } from "react-native";
 import { AppText } from "../../../components/text/AppText";
 import { useCourse } from "../../../hooks/useCourse";
 import { useFormatter } from "../../../hooks/useFormatter";
+import { useIsTextLarge } from "../../../hooks/useIsTextLarge";
 import type { Criterion } from "../../../models/rubric";
 
 interface CriterionLevelsProps {
@@ -18,6 +19,7 @@ export function CriterionLevels({ criterion, points, onChange }: CriterionLevels
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const { archived } = useCourse();
+  const isTextLarge = useIsTextLarge();
   return (
     <View className="gap-2 px-3.5 py-3">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
@@ -43,7 +45,8 @@ export function CriterionLevels({ criterion, points, onChange }: CriterionLevels
               disabled={archived}
               onPress={() => onChange(isSelected ? null : level.points)}
               className={clsx(
-                "min-h-[52px] min-w-[20%] max-w-full grow items-center justify-center rounded-control px-1.5 py-1.5 active:opacity-70",
+                "min-h-[52px] max-w-full grow items-center justify-center rounded-control px-1.5 py-1.5 active:opacity-70",
+                isTextLarge ? "min-w-[40%]" : "min-w-[20%]",
                 isSelected ? "bg-text" : "bg-background",
               )}
             >
