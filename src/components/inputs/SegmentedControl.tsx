@@ -14,6 +14,9 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
 }
 
+// With more segments, an equal share of a small phone is narrower than a long word.
+const MAX_EQUAL_SEGMENT_COUNT = 3;
+
 export function SegmentedControl<Value>({
   label,
   options,
@@ -21,6 +24,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const isTextLarge = useIsTextLarge();
+  const hasEqualWidths = !isTextLarge && options.length <= MAX_EQUAL_SEGMENT_COUNT;
   return (
     <View role="radiogroup" aria-label={label} className="-my-[3px] flex-row px-[3px]">
       {/* The track is 38 points high; the touch targets above it are 44. */}
@@ -36,7 +40,7 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             className={clsx(
               "min-h-11 py-1.5 active:opacity-70",
-              isTextLarge ? "shrink grow" : "flex-1",
+              hasEqualWidths ? "flex-1" : "shrink grow",
             )}
           >
             <View
