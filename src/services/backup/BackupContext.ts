@@ -10,12 +10,3 @@ export interface BackupContext {
   /** `fraction` runs from 0 to 1. */
   onProgress?: (fraction: number) => void;
 }
-
-/** Maps the progress of the phase `phaseIndex` to its equal share of the whole operation. */
-export function createPhaseReporter(
-  { onProgress }: BackupContext,
-  phaseIndex: number,
-  phaseCount: number,
-) {
-  return (fraction: number) => onProgress?.((phaseIndex + fraction) / phaseCount);
-}

@@ -31,7 +31,7 @@ import { buildContact } from "../../models/contact";
 import { createId } from "../../models/ids";
 import { buildPiece } from "../../models/piece";
 import { deleteRecord, updateRecord } from "../../models/recordChange";
-import { CHUNK_BYTE_COUNT } from "../crypto/fileEncryption";
+import { CHUNK_BYTE_COUNT } from "../crypto/encryptedFile";
 import { createRecoveryKey, deriveEncryptionKey } from "../crypto/recoveryKey";
 import { getScorePath } from "../media/scoreFiles";
 import { createBackup } from "./createBackup";
@@ -205,6 +205,16 @@ describe("a refused restore changes nothing", () => {
     const device = await openDevice();
     await expect(restoreDevice(device, bytes)).rejects.toMatchObject({ problem });
     await expectUnchanged(device);
+  });
+
+  test("a changed byte in a score that the device already has", async () => {
+    const device = await openDevice(RECORDS);
+    const bytes = await backUpDevice(device);
+    await device.write(deleteRecord("student", student.id));
+    await expect(restoreDevice(device, flipBits(bytes, bytes.length - 40))).rejects.toMatchObject({
+      problem: "damaged",
+    });
+    expect(await device.getRecord("student", student.id)).toBeNull();
   });
 
   test("a wrong key", async () => {

@@ -1,29 +1,28 @@
-import { concatBytes } from "@noble/hashes/utils.js";
 import { z } from "zod";
 
-import type { FilePath, FileStore } from "../../interfaces/FileStore";
+import type { FilePath, FileStore, StoredFile } from "../../interfaces/FileStore";
 import { idSchema } from "../../models/fields";
 import type { RecordVersion } from "../../models/recordVersion";
 import { isValidVersion } from "../../models/sync/mergeVersions";
-import { CHUNK_BYTE_COUNT } from "../crypto/fileEncryption";
+import { CHUNK_BYTE_COUNT } from "../crypto/encryptedFile";
+import type { EncryptedFileReader } from "../crypto/EncryptedFileReader";
+import type { EncryptedFileWriter } from "../crypto/EncryptedFileWriter";
 import { BackupError } from "./BackupError";
 import { UUID_BYTE_COUNT } from "./backupHeader";
 
 /** A frame is its kind (1 byte), its payload's length (4 bytes, big-endian) and the payload. */
 const FRAME_HEADER_BYTE_COUNT = 5;
 
-export const FrameKind = { records: 1, score: 2 } as const;
+const FrameKind = { records: 1, score: 2 } as const;
 
-export interface FileRange {
-  path: FilePath;
-  offset: number;
-  byteCount: number;
+export interface ScoreFrame {
+  kind: "score";
+  mediaId: string;
+  /** Appends the PDF to `path`. Valid until the next frame is requested. */
+  appendTo: (files: FileStore, path: FilePath) => Promise<void>;
 }
 
-export interface Frame {
-  kind: number;
-  payload: FileRange;
-}
+type Frame = { kind: "records"; versions: RecordVersion[] } | ScoreFrame;
 
 const versionsSchema = z.array(
   z
@@ -37,72 +36,54 @@ const versionsSchema = z.array(
     .refine(isValidVersion),
 );
 
-export function appendRecordsFrame(files: FileStore, path: FilePath, versionsJson: string) {
+export async function appendRecordsFrame(writer: EncryptedFileWriter, versionsJson: string) {
   const payload = new TextEncoder().encode(versionsJson);
-  return files.append(
-    path,
-    concatBytes(buildFrameHeader(FrameKind.records, payload.length), payload),
-  );
+  await writer.append(buildFrameHeader(FrameKind.records, payload.length));
+  await writer.append(payload);
 }
 
 export async function appendScoreFrame(
+  writer: EncryptedFileWriter,
   files: FileStore,
-  path: FilePath,
   mediaId: string,
-  score: FileRange,
+  { path, byteCount }: StoredFile,
 ): Promise<void> {
-  const header = buildFrameHeader(FrameKind.score, UUID_BYTE_COUNT + score.byteCount);
-  await files.append(path, concatBytes(header, new TextEncoder().encode(mediaId)));
-  await appendRange(files, path, score);
-}
-
-export async function listFrames(files: FileStore, path: FilePath): Promise<Frame[]> {
-  const fileByteCount = (await files.getByteCount(path)) ?? 0;
-  const frames: Frame[] = [];
-  let offset = 0;
-  while (offset + FRAME_HEADER_BYTE_COUNT <= fileByteCount) {
-    const header = await files.read(path, offset, FRAME_HEADER_BYTE_COUNT);
-    const view = new DataView(header.buffer, header.byteOffset);
-    const byteCount = view.getUint32(1);
-    offset += FRAME_HEADER_BYTE_COUNT;
-    frames.push({ kind: view.getUint8(0), payload: { path, offset, byteCount } });
-    offset += byteCount;
+  await writer.append(buildFrameHeader(FrameKind.score, UUID_BYTE_COUNT + byteCount));
+  await writer.append(new TextEncoder().encode(mediaId));
+  for (let offset = 0; offset < byteCount; offset += CHUNK_BYTE_COUNT) {
+    await writer.append(await files.read(path, offset, CHUNK_BYTE_COUNT));
   }
-  if (offset !== fileByteCount) throw new BackupError("damaged");
-  return frames;
 }
 
-export async function readRecordsFrame(
-  files: FileStore,
-  { payload }: Frame,
-): Promise<RecordVersion[]> {
-  const text = await readText(files, payload);
+export async function* readFrames(reader: EncryptedFileReader): AsyncGenerator<Frame, void> {
+  while (!reader.isAtEnd) {
+    const header = await reader.read(FRAME_HEADER_BYTE_COUNT);
+    const view = new DataView(header.buffer, header.byteOffset);
+    const [kind, byteCount] = [view.getUint8(0), view.getUint32(1)];
+    const endOffset = reader.offset + byteCount;
+    const readPart = () => reader.readPart(endOffset - reader.offset);
+
+    if (kind === FrameKind.records) {
+      yield { kind: "records", versions: parseVersions(await reader.read(byteCount)) };
+    } else if (kind === FrameKind.score) {
+      yield {
+        kind: "score",
+        mediaId: new TextDecoder().decode(await reader.read(UUID_BYTE_COUNT)),
+        async appendTo(files, path) {
+          while (reader.offset < endOffset) await files.append(path, await readPart());
+        },
+      };
+    }
+    // Authenticates a skipped payload too, so that a restore reports damage anywhere in the file.
+    while (reader.offset < endOffset) await readPart();
+  }
+}
+
+function parseVersions(payload: Uint8Array): RecordVersion[] {
   try {
-    return versionsSchema.parse(JSON.parse(text));
+    return versionsSchema.parse(JSON.parse(new TextDecoder().decode(payload)));
   } catch (cause) {
     throw new BackupError("damaged", { cause });
-  }
-}
-
-export async function readScoreFrame(files: FileStore, { payload }: Frame) {
-  const mediaId = await readText(files, { ...payload, byteCount: UUID_BYTE_COUNT });
-  const score: FileRange = {
-    path: payload.path,
-    offset: payload.offset + UUID_BYTE_COUNT,
-    byteCount: payload.byteCount - UUID_BYTE_COUNT,
-  };
-  return { mediaId, score };
-}
-
-/** Holds one chunk in memory at a time. */
-export async function appendRange(
-  files: FileStore,
-  destination: FilePath,
-  { path, offset, byteCount }: FileRange,
-): Promise<void> {
-  for (let copiedCount = 0; copiedCount < byteCount; copiedCount += CHUNK_BYTE_COUNT) {
-    const length = Math.min(CHUNK_BYTE_COUNT, byteCount - copiedCount);
-    await files.append(destination, await files.read(path, offset + copiedCount, length));
   }
 }
 
@@ -111,8 +92,4 @@ function buildFrameHeader(kind: number, byteCount: number): Uint8Array {
   view.setUint8(0, kind);
   view.setUint32(1, byteCount);
   return new Uint8Array(view.buffer);
-}
-
-async function readText(files: FileStore, { path, offset, byteCount }: FileRange) {
-  return new TextDecoder().decode(await files.read(path, offset, byteCount));
 }

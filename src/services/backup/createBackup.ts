@@ -4,14 +4,16 @@ import { selectVersionBatch } from "../../database/versionBatches";
 import type { FilePath, StoredFile } from "../../interfaces/FileStore";
 import type { SqlReader } from "../../interfaces/SqlConnection";
 import { createId } from "../../models/ids";
-import { encryptFile } from "../crypto/fileEncryption";
+import { EncryptedFileWriter } from "../crypto/EncryptedFileWriter";
 import type { MediaService } from "../media/MediaService";
 import { getScorePath } from "../media/scoreFiles";
-import { type BackupContext, createPhaseReporter } from "./BackupContext";
+import type { BackupContext } from "./BackupContext";
 import { appendRecordsFrame, appendScoreFrame } from "./backupFrames";
 import { buildHeader } from "./backupHeader";
+import { runConcurrently } from "./runConcurrently";
 
-const PHASE_COUNT = 3;
+/** Of the reported progress; the scores take the rest. */
+const RECORDS_SHARE = 0.5;
 
 export interface CreatedBackup extends StoredFile {
   scoreCount: number;
@@ -28,46 +30,42 @@ export async function createBackup(
 ): Promise<CreatedBackup> {
   const { notebook, files, cipher } = context;
   const fileId = createId();
-  const plaintextPath: FilePath = `temporary/${createId()}`;
   const path: FilePath = `temporary/${createId()}`;
 
   try {
-    await files.write(plaintextPath, new Uint8Array());
+    const header = await buildHeader(cipher, fileId);
+    const writer = await EncryptedFileWriter.create({ files, cipher, path, fileId, header });
     // One read, so that no sync changes the notebook between two batches.
     const mediaIds = await notebook.read(async (reader) => {
-      await appendRecords(context, reader, plaintextPath);
+      await appendRecords(context, reader, writer);
       return [...(await selectReferencedMediaIds(reader))];
     });
-    const scoreCount = await appendScores(context, media, mediaIds, plaintextPath);
-    await encryptFile({
-      files,
-      cipher,
-      fileId,
-      source: plaintextPath,
-      destination: path,
-      header: await buildHeader(cipher, fileId),
-      onProgress: createPhaseReporter(context, 2, PHASE_COUNT),
-    });
+    const scoreCount = await appendScores(context, media, mediaIds, writer);
+    await writer.close();
     const byteCount = (await files.getByteCount(path)) ?? 0;
     return { path, byteCount, scoreCount, missingScoreCount: mediaIds.length - scoreCount };
-  } finally {
-    await files.delete(plaintextPath);
+  } catch (error) {
+    await files.delete(path);
+    throw error;
   }
 }
 
-async function appendRecords(context: BackupContext, reader: SqlReader, path: FilePath) {
-  const reportProgress = createPhaseReporter(context, 0, PHASE_COUNT);
+async function appendRecords(
+  context: BackupContext,
+  reader: SqlReader,
+  writer: EncryptedFileWriter,
+) {
   const totalCount = await countRows(reader, "records");
   let writtenCount = 0;
   let batch = await selectVersionBatch(reader, 0);
   while (batch) {
     const { versionsJson, versionCount, lastRowId } = batch;
-    [batch] = await Promise.all([
+    [batch] = await runConcurrently(
       selectVersionBatch(reader, lastRowId),
-      appendRecordsFrame(context.files, path, versionsJson),
-    ]);
+      appendRecordsFrame(writer, versionsJson),
+    );
     writtenCount += versionCount;
-    reportProgress(writtenCount / totalCount);
+    context.onProgress?.((RECORDS_SHARE * writtenCount) / totalCount);
   }
 }
 
@@ -76,10 +74,9 @@ async function appendScores(
   context: BackupContext,
   media: ScoreSource,
   mediaIds: string[],
-  path: FilePath,
+  writer: EncryptedFileWriter,
 ): Promise<number> {
-  const { files } = context;
-  const reportProgress = createPhaseReporter(context, 1, PHASE_COUNT);
+  const { files, onProgress } = context;
   let scoreCount = 0;
   let isServerReachable = true;
   for (const [index, mediaId] of mediaIds.entries()) {
@@ -88,10 +85,10 @@ async function appendScores(
     const scorePath = getScorePath(mediaId);
     const byteCount = await files.getByteCount(scorePath);
     if (byteCount !== null) {
-      await appendScoreFrame(files, path, mediaId, { path: scorePath, offset: 0, byteCount });
+      await appendScoreFrame(writer, files, mediaId, { path: scorePath, byteCount });
       scoreCount++;
     }
-    reportProgress((index + 1) / mediaIds.length);
+    onProgress?.(RECORDS_SHARE + ((1 - RECORDS_SHARE) * (index + 1)) / mediaIds.length);
   }
   return scoreCount;
 }

@@ -4,22 +4,14 @@ import { selectReferencedMediaIds } from "../../database/sync/media";
 import type { FilePath, FileStore } from "../../interfaces/FileStore";
 import { createId } from "../../models/ids";
 import { DecryptionError, UnsupportedFormatError } from "../crypto/ciphertextFormat";
-import { decryptFile } from "../crypto/fileEncryption";
+import type { EncryptedFile } from "../crypto/encryptedFile";
+import { EncryptedFileReader } from "../crypto/EncryptedFileReader";
 import { getScorePath } from "../media/scoreFiles";
-import { type BackupContext, createPhaseReporter } from "./BackupContext";
+import type { BackupContext } from "./BackupContext";
 import { BackupError } from "./BackupError";
-import {
-  appendRange,
-  type FileRange,
-  type Frame,
-  FrameKind,
-  listFrames,
-  readRecordsFrame,
-  readScoreFrame,
-} from "./backupFrames";
+import { readFrames, type ScoreFrame } from "./backupFrames";
 import { decryptFileId, readHeader } from "./backupHeader";
-
-const PHASE_COUNT = 3;
+import { runConcurrently } from "./runConcurrently";
 
 export interface RestoreResult {
   recordCount: number;
@@ -28,89 +20,84 @@ export interface RestoreResult {
 
 /** Adds the missing and deleted records and their scores. A rejection has changed nothing. */
 export async function restoreBackup(
-  context: BackupContext,
+  { notebook, files, cipher, onProgress }: BackupContext,
   path: FilePath,
 ): Promise<RestoreResult> {
-  const { files } = context;
-  const plaintextPath: FilePath = `temporary/${createId()}`;
-  try {
-    await decryptBackup(context, path, plaintextPath);
-    return await restoreFrames(context, await listFrames(files, plaintextPath));
-  } finally {
-    await files.delete(plaintextPath);
-  }
-}
-
-async function decryptBackup(context: BackupContext, source: FilePath, destination: FilePath) {
-  const { files, cipher } = context;
-  const header = await readHeader(files, source);
+  const header = await readHeader(files, path);
   const fileId = await decryptFileId(cipher, header);
   if (fileId === null) throw new BackupError("wrongKey");
-  const onProgress = createPhaseReporter(context, 0, PHASE_COUNT);
+  const file = { files, cipher, path, fileId, header };
+  const addedPaths: FilePath[] = [];
+
   try {
-    await decryptFile({ files, cipher, fileId, source, destination, header, onProgress });
+    const recordCount = await notebook.write((transaction) =>
+      restoreFrames(transaction, file, addedPaths, onProgress),
+    );
+    return { recordCount, scoreCount: addedPaths.length };
   } catch (cause) {
+    for (const addedPath of addedPaths) await files.delete(addedPath);
     // The header's version fixes the body's, so an unknown one is damage too.
     const isDamaged = cause instanceof DecryptionError || cause instanceof UnsupportedFormatError;
     throw isDamaged ? new BackupError("damaged", { cause }) : cause;
   }
 }
 
-async function restoreFrames(context: BackupContext, frames: Frame[]): Promise<RestoreResult> {
-  const { notebook, files } = context;
-  const recordFrames = frames.filter(({ kind }) => kind === FrameKind.records);
-  const scoreFrames = frames.filter(({ kind }) => kind === FrameKind.score);
-  const reportScoreProgress = createPhaseReporter(context, 2, PHASE_COUNT);
-  const addedPaths: FilePath[] = [];
-
-  try {
-    return await notebook.write(async (transaction) => {
-      const recordCount = await restoreRecords(context, transaction, recordFrames);
-      const referencedIds = await selectReferencedMediaIds(transaction);
-      for (const [index, frame] of scoreFrames.entries()) {
-        const { mediaId, score } = await readScoreFrame(files, frame);
-        const scorePath = getScorePath(mediaId);
-        if (referencedIds.has(mediaId) && (await files.getByteCount(scorePath)) === null) {
-          await extractScore(files, score, scorePath);
-          addedPaths.push(scorePath);
-        }
-        reportScoreProgress((index + 1) / scoreFrames.length);
-      }
-      return { recordCount, scoreCount: addedPaths.length };
-    });
-  } catch (error) {
-    for (const path of addedPaths) await files.delete(path);
-    throw error;
-  }
-}
-
-/** Returns the number of restored records. */
-async function restoreRecords(context: BackupContext, transaction: Transaction, frames: Frame[]) {
-  const { files } = context;
-  const reportProgress = createPhaseReporter(context, 1, PHASE_COUNT);
+/** Returns the number of restored records, and appends each stored score to `addedPaths`. */
+async function restoreFrames(
+  transaction: Transaction,
+  file: EncryptedFile,
+  addedPaths: FilePath[],
+  onProgress: BackupContext["onProgress"],
+): Promise<number> {
+  const reader = await EncryptedFileReader.open(file);
+  const frames = readFrames(reader);
   const undeletedIds = new Set<string>();
+  let referencedIds: Set<string> | undefined;
   let recordCount = 0;
-  for (const [index, frame] of frames.entries()) {
-    const result = await restoreVersions(transaction, await readRecordsFrame(files, frame));
-    recordCount += result.recordCount;
-    result.undeletedIds.forEach((id) => undeletedIds.add(id));
-    reportProgress((index + 1) / frames.length);
-  }
-  // A second pass, because a group's frame can precede its member's.
-  if (undeletedIds.size > 0) {
-    for (const frame of frames) {
-      await restoreLinks(transaction, await readRecordsFrame(files, frame), undeletedIds);
+
+  let { value: frame } = await frames.next();
+  while (frame) {
+    if (frame.kind === "records") {
+      // The next frame is decrypted and validated while SQLite stores this one.
+      const storing = restoreVersions(transaction, frame.versions);
+      const [result, next] = await runConcurrently(storing, frames.next());
+      recordCount += result.recordCount;
+      result.undeletedIds.forEach((id) => undeletedIds.add(id));
+      frame = next.value;
+    } else {
+      referencedIds ??= await selectReferencedMediaIds(transaction);
+      const scorePath = getScorePath(frame.mediaId);
+      if (referencedIds.has(frame.mediaId) && (await file.files.getByteCount(scorePath)) === null) {
+        await extractScore(file.files, frame, scorePath);
+        addedPaths.push(scorePath);
+      }
+      frame = (await frames.next()).value;
     }
+    onProgress?.(reader.progress);
   }
+
+  if (undeletedIds.size > 0) await restoreFileLinks(transaction, file, undeletedIds);
   return recordCount;
 }
 
+/** A second pass, because a group's frame can precede its member's. */
+async function restoreFileLinks(
+  transaction: Transaction,
+  file: EncryptedFile,
+  undeletedIds: ReadonlySet<string>,
+): Promise<void> {
+  for await (const frame of readFrames(await EncryptedFileReader.open(file))) {
+    if (frame.kind !== "records") return;
+    await restoreLinks(transaction, frame.versions, undeletedIds);
+  }
+}
+
 /** Goes through a temporary file, so that an interruption leaves no partial score. */
-async function extractScore(files: FileStore, score: FileRange, destination: FilePath) {
+async function extractScore(files: FileStore, score: ScoreFrame, destination: FilePath) {
   const temporaryPath: FilePath = `temporary/${createId()}`;
   try {
     await files.write(temporaryPath, new Uint8Array());
-    await appendRange(files, temporaryPath, score);
+    await score.appendTo(files, temporaryPath);
     await files.move(temporaryPath, destination);
   } finally {
     await files.delete(temporaryPath);
