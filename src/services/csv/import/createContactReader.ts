@@ -1,7 +1,7 @@
 import { uniq } from "es-toolkit";
 
+import type { StudentIdentity } from "../../../database/studentIdentities";
 import { buildContact, type Contact } from "../../../models/contact";
-import type { Student } from "../../../models/student";
 import { getFullName } from "../../../models/studentName";
 import { buildTextKey } from "./importedRecord";
 import { InvalidRowError } from "./importErrors";
@@ -10,7 +10,7 @@ import { readFullName } from "./readPersonName";
 import type { RowReader } from "./RowReader";
 
 /** A contact is linked to each named student who is the only one of that name in `students`. */
-export function createContactReader(students: Student[]): (row: RowReader) => Contact {
+export function createContactReader(students: StudentIdentity[]): (row: RowReader) => Contact {
   const studentIdsByName = new Map<string, string | null>();
   for (const student of students) {
     const nameKey = buildTextKey(getFullName(student));

@@ -1,10 +1,10 @@
 import { isEqual } from "es-toolkit";
 
-import type { Student } from "../../../models/student";
+import type { StudentIdentity } from "../../../database/studentIdentities";
 import { createContactReader } from "./createContactReader";
 import { createStudentReader } from "./createStudentReader";
 import { hasExtraCells } from "./findHeader";
-import { getDuplicateKey, type ImportedRecord } from "./importedRecord";
+import { type ExistingRecord, getDuplicateKey, type ImportedRecord } from "./importedRecord";
 import { InvalidRowError, type InvalidRowReason } from "./importErrors";
 import type { ImportSettings } from "./importSettings";
 import type { CsvRow } from "./parseRows";
@@ -25,14 +25,14 @@ export type RowResult = ConvertedRow | SkippedRow;
 
 export interface ExistingRecordIndex {
   idsByDuplicateKey: Map<string, string>;
-  students: Student[];
+  students: StudentIdentity[];
 }
 
 const TOTAL_LABEL =
   /^(sub|grand )?(total|totals|totale|totaux|summe|gesamt|insgesamt|anzahl)([^:]{0,20}:[\s\d]*|[\s:]+\d.*)?$/i;
 const COMMENT_OR_PAGE_NUMBER = /^(# |(page|página|seite|pagina) \d)/i;
 
-export function indexExistingRecords(records: ImportedRecord[]): ExistingRecordIndex {
+export function indexExistingRecords(records: ExistingRecord[]): ExistingRecordIndex {
   return {
     idsByDuplicateKey: new Map(records.map((item) => [getDuplicateKey(item), item.record.id])),
     students: records.flatMap(({ type, record }) => (type === "student" ? record : [])),
@@ -57,7 +57,7 @@ function isAnnotation({ cells }: CsvRow, headers: string[]): boolean {
 function createRecordReader(
   headers: string[],
   settings: ImportSettings,
-  students: Student[],
+  students: StudentIdentity[],
 ): (row: RowReader) => ImportedRecord {
   switch (settings.entity) {
     case "students": {

@@ -2,6 +2,7 @@ import { chunk } from "es-toolkit";
 
 import type { Transaction } from "../../../database/Notebook";
 import { selectRecords } from "../../../database/selectRecords";
+import { selectStudentIdentities } from "../../../database/studentIdentities";
 import { updateStudentLinks } from "../../../database/studentLinks";
 import { writeChanges } from "../../../database/writeChanges";
 import type { SqlReader } from "../../../interfaces/SqlConnection";
@@ -12,7 +13,7 @@ import {
   isSkippedRow,
   type SkippedRow,
 } from "./createRowConverter";
-import type { ImportedRecord } from "./importedRecord";
+import type { ExistingRecord } from "./importedRecord";
 import type { ImportSettings } from "./importSettings";
 import type { CsvTable } from "./readTable";
 
@@ -22,17 +23,17 @@ export interface ImportResult {
 }
 
 // The interface repaints between two batches, while SQLite stores the first.
-const ROWS_PER_BATCH = 500;
+const ROWS_PER_BATCH = 1_000;
 
 /** Returns the records that a row can duplicate or, for a contact, name as its students. */
 export async function selectExistingRecords(
   reader: SqlReader,
   { entity, courseId }: Pick<ImportSettings, "entity" | "courseId">,
-): Promise<ImportedRecord[]> {
+): Promise<ExistingRecord[]> {
   if (entity === "pieces") {
     return (await selectRecords(reader, "piece")).map((record) => ({ type: "piece", record }));
   }
-  const students = await selectRecords(reader, "student", { courseId });
+  const students = await selectStudentIdentities(reader, courseId);
   const contacts = entity === "contacts" ? await selectRecords(reader, "contact") : [];
   return [
     ...students.map((record) => ({ type: "student" as const, record })),

@@ -1,3 +1,4 @@
+import type { StudentIdentity } from "../../../database/studentIdentities";
 import type { Contact } from "../../../models/contact";
 import type { Piece } from "../../../models/piece";
 import type { Student } from "../../../models/student";
@@ -8,13 +9,16 @@ export type ImportedRecord =
   | { type: "piece"; record: Piece }
   | { type: "contact"; record: Contact };
 
+/** A record of the notebook, which a row can duplicate. */
+export type ExistingRecord = ImportedRecord | { type: "student"; record: StudentIdentity };
+
 /** Ignores case and spacing. Accents count: "Pena" and "Peña" are different names. */
 export function buildTextKey(...parts: string[]): string {
   return parts.join("|").normalize("NFC").toLowerCase().replace(/\s+/g, " ").trim();
 }
 
 /** Two records with the same key are duplicates. */
-export function getDuplicateKey({ type, record }: ImportedRecord): string {
+export function getDuplicateKey({ type, record }: ExistingRecord): string {
   switch (type) {
     case "student":
       return buildTextKey(getFullName(record), record.birthDate ?? "");

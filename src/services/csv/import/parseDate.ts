@@ -67,11 +67,9 @@ export function parseDate(
   const [, first, second, yearText] = YEAR_LAST_DATE.exec(text) ?? [];
   if (yearText) {
     const year = expandYear(yearText, today);
-    const dayFirstDate = buildDate(year, Number(second), Number(first));
-    const monthFirstDate = buildDate(year, Number(first), Number(second));
-    return dateOrder === "DMY"
-      ? (dayFirstDate ?? monthFirstDate)
-      : (monthFirstDate ?? dayFirstDate);
+    const [day, month] =
+      dateOrder === "DMY" ? [Number(first), Number(second)] : [Number(second), Number(first)];
+    return buildDate(year, month, day) ?? buildDate(year, day, month);
   }
   const [, serialNumber] = SERIAL_DATE.exec(text) ?? [];
   if (serialNumber) return addDaysToDate(SERIAL_DATE_EPOCH, Number(serialNumber));
