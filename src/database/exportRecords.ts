@@ -1,4 +1,5 @@
 import type { SqlReader } from "../interfaces/SqlConnection";
+import type { Activity } from "../models/activity";
 import type { Attendance } from "../models/participation";
 
 export const EXPORT_TOPICS = [
@@ -22,14 +23,19 @@ export const EXPORT_ENTITIES = [
 ] as const;
 export type ExportEntity = (typeof EXPORT_ENTITIES)[number];
 
-export interface ResultRow {
-  activityId: string;
-  studentId: string;
-  attendance: Attendance;
-  /** 1 or 0. */
-  isExcused: number;
-  grade: number | null;
-  comment: string;
+export type ActivityHeading = Pick<Activity, "start" | "type" | "title" | "groupId">;
+
+/** A tuple, because field names would double the size of an export's query result. */
+type ResultRow = [
+  studentId: string,
+  attendance: Attendance,
+  isExcused: 0 | 1,
+  grade: number | null,
+  comment: string,
+];
+
+interface ActivityResults extends ActivityHeading {
+  results: ResultRow[];
 }
 
 /** `results` counts the completed activities. */
@@ -52,25 +58,29 @@ export async function countExportRecords(
   return counts ?? null;
 }
 
-/** Returns every participation that counts, in the order of the activities. */
-export async function selectResultRows(reader: SqlReader, courseId: string): Promise<ResultRow[]> {
-  // One JSON text for each activity, because every cell that leaves SQLite costs a call.
-  const rows = await reader.query<{ resultsJson: string }>(
-    `SELECT (
-       SELECT json_group_array(json_object(
-         'activityId', held.id,
-         'studentId', results.student_id,
-         'attendance', results.attendance,
-         'grade', results.grade,
-         'isExcused', records.data ->> 'isExcused',
-         'comment', records.data ->> 'comment'
+/** Returns the activities by start, each with the participations that count. */
+export async function selectActivityResults(
+  reader: SqlReader,
+  courseId: string,
+): Promise<ActivityResults[]> {
+  // One JSON text, because every cell that leaves SQLite costs a call.
+  const [row] = await reader.query<{ activitiesJson: string }>(
+    `SELECT json_group_array(json_object(
+       'start', held.start,
+       'type', held.data ->> 'type',
+       'title', held.data ->> 'title',
+       'groupId', held.group_id,
+       'results', json((
+         SELECT json_group_array(json_array(
+           results.student_id, results.attendance, records.data ->> 'isExcused', results.grade,
+           records.data ->> 'comment'
+         ))
+         FROM results CROSS JOIN records ON records.id = results.participation_id
+         WHERE results.activity_id = held.id
        ))
-       FROM results CROSS JOIN records ON records.id = results.participation_id
-       WHERE results.activity_id = held.id
-     ) AS resultsJson
-     FROM live_records AS held WHERE held.type = 'activity' AND held.course_id = ?
-     ORDER BY held.start`,
+     ) ORDER BY held.start) AS activitiesJson
+     FROM live_records AS held WHERE held.type = 'activity' AND held.course_id = ?`,
     [courseId],
   );
-  return rows.flatMap(({ resultsJson }) => JSON.parse(resultsJson) as ResultRow[]);
+  return JSON.parse(row?.activitiesJson ?? "[]") as ActivityResults[];
 }

@@ -3,7 +3,7 @@ import { storeTestRecords } from "../../test/support/createTestNotebook";
 import { COURSE, TODAY } from "../../test/support/recordBuilders";
 import { ANA, AUTUMN, TRIO, WORKED_NOTEBOOK } from "../../test/support/workedNotebook";
 import type { SqlReader } from "../interfaces/SqlConnection";
-import { selectResultRows } from "./exportRecords";
+import { selectActivityResults } from "./exportRecords";
 import { selectGroupSummary } from "./groups";
 import { openNotebook } from "./openNotebook";
 import { selectActivitiesWithPiece } from "./pieces";
@@ -37,7 +37,7 @@ async function explainQueries(operation: Operation): Promise<string> {
 }
 
 test.each<[string, Operation]>([
-  ["the export of results", (reader) => selectResultRows(reader, courseId)],
+  ["the export of results", (reader) => selectActivityResults(reader, courseId)],
   ["a student's report", (reader) => selectReportData(reader, { targetId: ANA.id, termId: null })],
   ["a group's report", (reader) => selectReportData(reader, { targetId: TRIO.id, termId: null })],
   ["a group's summary", (reader) => selectGroupSummary(reader, TRIO.id)],

@@ -1,11 +1,10 @@
-// "#" starts an error value such as #N/A.
-const FORMULA_START = /^\s*[=+\-@#＝＋－＠]/;
+// Both skip leading apostrophes. "#" starts an error value such as #N/A.
+const FORMULA_START = /^'*\s*[=+\-@#＝＋－＠]/;
 // A spreadsheet would drop the leading zero, round the digits or read "3/4" as a date.
-const NUMBER_LIKE_TEXT = /^(0\d+|\d{12,}|\d{1,2}[/-]\d{1,2})$/;
+const NUMBER_LIKE_TEXT = /^'*(0\d+|\d{12,}|\d{1,2}[/-]\d{1,2})$/;
 
 function needsEscaping(text: string): boolean {
-  const unprefixedText = text.replace(/^'+/, "");
-  return FORMULA_START.test(unprefixedText) || NUMBER_LIKE_TEXT.test(unprefixedText);
+  return FORMULA_START.test(text) || NUMBER_LIKE_TEXT.test(text);
 }
 
 /** Prefixes an apostrophe to `text` that a spreadsheet would evaluate or convert. */

@@ -1,6 +1,6 @@
 import { groupBy, memoize, sortBy } from "es-toolkit";
 
-import { selectResultRows } from "../../../database/exportRecords";
+import { type ActivityHeading, selectActivityResults } from "../../../database/exportRecords";
 import { selectRecords } from "../../../database/selectRecords";
 import { ACTIVITY_TYPES, type Activity } from "../../../models/activity";
 import { getTextComparator } from "../../../models/collation";
@@ -38,7 +38,7 @@ async function selectActivityColumns({ reader, courseId, t }: ExportContext) {
   const typeLabels = new Map(
     ACTIVITY_TYPES.map((type) => [type, t(`common.activityType.${type}`)]),
   );
-  const columns: ExportColumn<{ activity: Activity }>[] = [
+  const columns: ExportColumn<{ activity: ActivityHeading }>[] = [
     [t("common.date"), ({ activity }) => getDatePart(activity.start)],
     [t("common.time"), ({ activity }) => getTimePart(activity.start)],
     [t("csv.headers.type"), ({ activity }) => typeLabels.get(activity.type)],
@@ -84,12 +84,12 @@ export async function selectActivityRows(context: ExportContext) {
 export async function selectAttendanceRows(context: ExportContext) {
   const { reader, courseId, t } = context;
   const studentsById = indexById(await selectRecords(reader, "student", { courseId }));
-  const activitiesById = indexById(await selectRecords(reader, "activity", { courseId }));
-  const results = (await selectResultRows(reader, courseId)).flatMap((result) => {
-    const activity = activitiesById.get(result.activityId);
-    const student = studentsById.get(result.studentId);
-    return activity && student ? { result, activity, student } : [];
-  });
+  const results = (await selectActivityResults(reader, courseId)).flatMap((activity) =>
+    activity.results.flatMap(([studentId, attendance, isExcused, grade, comment]) => {
+      const student = studentsById.get(studentId);
+      return student ? { activity, student, attendance, isExcused, grade, comment } : [];
+    }),
+  );
   const getAttendanceLabel = memoize((attendance: Attendance | "excused") =>
     t(`common.attendance.${attendance}`),
   );
@@ -100,11 +100,11 @@ export async function selectAttendanceRows(context: ExportContext) {
     [t("csv.fields.lastName"), ({ student }) => student.lastName],
     [
       t("common.attendance.title"),
-      ({ result: { attendance, isExcused } }) =>
+      ({ attendance, isExcused }) =>
         getAttendanceLabel(attendance === "absent" && isExcused ? "excused" : attendance),
     ],
-    [t("common.grade"), ({ result }) => result.grade],
-    [t("common.comment"), ({ result }) => result.comment],
+    [t("common.grade"), ({ grade }) => grade],
+    [t("common.comment"), ({ comment }) => comment],
   ]);
 }
 
