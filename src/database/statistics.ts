@@ -1,4 +1,4 @@
-import { groupBy, sumBy } from "es-toolkit";
+import { compact, countBy, sumBy } from "es-toolkit";
 
 import type { SqlReader } from "../interfaces/SqlConnection";
 import type { ActivityType } from "../models/activity";
@@ -12,12 +12,13 @@ import {
   type StatisticsScope,
 } from "../models/statistics";
 
-interface ResultRow {
+interface MonthRow {
   month: string;
-  band: number | null;
   participationCount: number;
   attendedCount: number;
   gradeSum: number;
+  /** The band of each grade, separated by commas. */
+  bandList: string | null;
 }
 
 /** Each clause binds `scopeId`; `students` binds today's date after it. */
@@ -39,50 +40,58 @@ export async function selectResultStatistics(
   scope: StatisticsScope & { gradeScale: GradeScale },
 ): Promise<ResultStatistics> {
   const { scopeId, activities, students } = buildScopeClauses(scope);
-  const [counts] = await reader.query<{ studentCount: number; activityCount: number }>(
-    `SELECT
-       (SELECT count(*) FROM live_records WHERE ${students}) AS studentCount,
-       (SELECT count(*) FROM visible_records WHERE ${activities}) AS activityCount`,
-    [scopeId, scope.today, scopeId],
-  );
-  // Grouping by both dimensions reads the participations once. CROSS JOIN fixes the join order;
-  // otherwise SQLite scans the participations of every course.
-  const rows = await reader.query<ResultRow>(
-    `SELECT
-       substr(start, 1, 7) AS month,
-       max(?, CAST(grade * 10 / ? AS INTEGER)) AS band,
-       count(*) AS participationCount,
-       sum(attendance <> 'absent') AS attendedCount,
-       total(grade) AS gradeSum
-     FROM (SELECT id FROM visible_records WHERE ${activities}) AS held
-     CROSS JOIN results ON activity_id = held.id
-     GROUP BY month, band ORDER BY month, band`,
-    [GRADE_BANDS[0], scope.gradeScale, scopeId],
-  );
+  const [[counts], rows] = await Promise.all([
+    reader.query<{ studentCount: number; activityCount: number }>(
+      `SELECT
+         (SELECT count(*) FROM live_records WHERE ${students}) AS studentCount,
+         (SELECT count(*) FROM visible_records WHERE ${activities}) AS activityCount`,
+      [scopeId, scope.today, scopeId],
+    ),
+    selectMonthRows(reader, scope),
+  ]);
 
-  const gradeBands = GRADE_BANDS.map((band) => ({
-    category: band,
-    total: sumBy(rows, (row) => (row.band === band ? row.participationCount : 0)),
-  }));
-  const gradeCount = sumBy(gradeBands, ({ total }) => total);
+  const bands = JSON.parse(`[${compact(rows.map((row) => row.bandList)).join()}]`) as number[];
+  const countsByBand = countBy(bands, (band) => band);
   return {
     studentCount: counts?.studentCount ?? 0,
     activityCount: counts?.activityCount ?? 0,
-    ...sumAttendance(rows),
-    averageGrade: gradeCount === 0 ? null : sumBy(rows, (row) => row.gradeSum) / gradeCount,
-    gradeBands,
-    months: Object.entries(groupBy(rows, (row) => row.month)).map(([month, monthRows]) => ({
+    participationCount: sumBy(rows, (row) => row.participationCount),
+    attendedCount: sumBy(rows, (row) => row.attendedCount),
+    averageGrade: bands.length === 0 ? null : sumBy(rows, (row) => row.gradeSum) / bands.length,
+    gradeBands: GRADE_BANDS.map((band) => ({ category: band, total: countsByBand[band] ?? 0 })),
+    months: rows.map(({ month, participationCount, attendedCount }) => ({
       month,
-      ...sumAttendance(monthRows),
+      participationCount,
+      attendedCount,
     })),
   };
 }
 
-function sumAttendance(rows: ResultRow[]) {
-  return {
-    participationCount: sumBy(rows, (row) => row.participationCount),
-    attendedCount: sumBy(rows, (row) => row.attendedCount),
-  };
+/**
+ * Has the rows and the grade rule of the `results` view, which would read each activity's row.
+ * Grouping by `start` first follows the index; grouping by month or band sorts every participation.
+ */
+function selectMonthRows(reader: SqlReader, scope: StatisticsScope & { gradeScale: GradeScale }) {
+  const { scopeId, activities } = buildScopeClauses(scope);
+  return reader.query<MonthRow>(
+    `WITH result AS (
+       SELECT activity.start, attendance,
+         coalesce(participation.grade, iif(attendance = 'absent', NULL, activity.grade)) AS grade
+       FROM (SELECT id, start, grade FROM visible_records WHERE ${activities}) AS activity
+       CROSS JOIN visible_records AS participation
+         ON activity_id = activity.id AND type = 'participation'
+     ), totals AS (
+       SELECT start, count(*) AS participation_count, sum(attendance <> 'absent') AS attended_count,
+         total(grade) AS grade_sum,
+         group_concat(max(?, CAST(grade * 10 / ? AS INTEGER))) AS band_list
+       FROM result GROUP BY start
+     )
+     SELECT substr(start, 1, 7) AS month, sum(participation_count) AS participationCount,
+       sum(attended_count) AS attendedCount, total(grade_sum) AS gradeSum,
+       group_concat(band_list) AS bandList
+     FROM totals GROUP BY month ORDER BY month`,
+    [scopeId, GRADE_BANDS[0], scope.gradeScale],
+  );
 }
 
 export async function selectCategoryStatistics(

@@ -3,6 +3,7 @@ import { VictoryBar } from "victory-native";
 
 import { getMaxValue, type PlotProps } from "./chartData";
 import { useSeriesLayout } from "./useSeriesLayout";
+import { ValueLabel } from "./ValueLabel";
 
 const MAX_BAR_WIDTH = 56;
 const BAR_WIDTH_RATIO = 0.78;
@@ -15,9 +16,10 @@ export function ColumnPlot(props: PlotProps) {
       <VictoryBar
         {...layout.seriesProps}
         labels={layout.labels}
+        labelComponent={<ValueLabel {...layout.labelProps} baselineOffset={7} />}
         barWidth={Math.min(layout.columnWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH)}
         cornerRadius={{ top: 6 }}
-        style={{ data: { fill: layout.color }, labels: { ...layout.labelStyle, padding: 5 } }}
+        style={{ data: { fill: layout.color } }}
       />
     </Svg>
   );

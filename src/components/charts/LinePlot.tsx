@@ -4,6 +4,7 @@ import { VictoryLine, VictoryScatter } from "victory-native";
 import { useThemeColors } from "../../hooks/useThemeColors";
 import type { PlotProps } from "./chartData";
 import { useSeriesLayout } from "./useSeriesLayout";
+import { ValueLabel } from "./ValueLabel";
 
 // Keeps the lowest point off the baseline and small changes small.
 const DOMAIN_MARGIN = 0.2;
@@ -29,11 +30,9 @@ export function LinePlot(props: PlotProps) {
       <VictoryScatter
         {...layout.seriesProps}
         labels={layout.labels}
+        labelComponent={<ValueLabel {...layout.labelProps} baselineOffset={12} />}
         size={5}
-        style={{
-          data: { fill: layout.color, stroke: colors.surface, strokeWidth: 2 },
-          labels: { ...layout.labelStyle, padding: 10 },
-        }}
+        style={{ data: { fill: layout.color, stroke: colors.surface, strokeWidth: 2 } }}
       />
     </Svg>
   );

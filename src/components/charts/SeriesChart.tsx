@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useLayoutEffect, useRef, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import { AppText } from "../text/AppText";
@@ -22,6 +22,10 @@ export function SeriesChart({ plot, ...chartProps }: SeriesChartProps) {
   const plots = usePlots();
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
+  const containerRef = useRef<View>(null);
+
+  // `onLayout` arrives only after a frame without the plot has been painted.
+  useLayoutEffect(() => setWidth(containerRef.current?.clientWidth ?? 0), []);
 
   const isTooNarrow = width > 0 && width / data.length < MIN_COLUMN_WIDTH * fontScale;
   const usesBars = isTooNarrow || fontScale > MAX_FONT_SCALE || plots === "failed";
@@ -31,7 +35,10 @@ export function SeriesChart({ plot, ...chartProps }: SeriesChartProps) {
 
   return (
     // A hidden screen reports a width of 0.
-    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
+    <View
+      ref={containerRef}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+    >
       {usesBars ? (
         <BarChart {...chartProps} />
       ) : (

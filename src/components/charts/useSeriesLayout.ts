@@ -1,5 +1,4 @@
 import { useThemeColors } from "../../hooks/useThemeColors";
-import { FONT_FAMILIES } from "../../theme/fonts";
 import { TONES } from "../../theme/tones";
 import type { PlotProps } from "./chartData";
 
@@ -18,11 +17,7 @@ export function useSeriesLayout(
   return {
     columnWidth,
     color: colors[TONES[tone].foreground],
-    labelStyle: {
-      fill: colors.textMuted,
-      fontFamily: FONT_FAMILIES.regular,
-      fontSize: columnWidth < NARROW_COLUMN_WIDTH ? 11 : 13,
-    },
+    labelProps: { color: colors.textMuted, fontSize: columnWidth < NARROW_COLUMN_WIDTH ? 11 : 13 },
     seriesProps: {
       standalone: false,
       width,

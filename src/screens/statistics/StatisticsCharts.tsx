@@ -1,15 +1,14 @@
-import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { DeferredContent } from "../../components/layout/DeferredContent";
 import { StatTiles } from "../../components/lists/StatTiles";
-import { ErrorState } from "../../components/states/ErrorState";
 import { useCourse } from "../../hooks/useCourse";
 import { useFormatter } from "../../hooks/useFormatter";
 import { calculateAttendanceRate } from "../../models/results";
 import type { ResultStatistics, StatisticsScope } from "../../models/statistics";
-import { useGetCategoryStatisticsQuery } from "../../store/statisticsApi";
-import { defineCategoryCharts, defineResultCharts } from "./chartDefinitions";
+import { CategoryCharts } from "./CategoryCharts";
+import { defineResultCharts } from "./chartDefinitions";
 import { ChartSection } from "./ChartSection";
 
 interface StatisticsChartsProps {
@@ -22,16 +21,7 @@ export function StatisticsCharts({ scope, results }: StatisticsChartsProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { gradeScale } = useCourse();
-  const { data: categories, isError, refetch } = useGetCategoryStatisticsQuery(scope);
-
-  const resultCharts = useMemo(
-    () => defineResultCharts(t, formatter, results, gradeScale),
-    [t, formatter, results, gradeScale],
-  );
-  const categoryCharts = useMemo(
-    () => (categories && !isError ? defineCategoryCharts(t, formatter, categories) : []),
-    [t, formatter, categories, isError],
-  );
+  const resultCharts = defineResultCharts(t, formatter, results, gradeScale);
 
   return (
     <>
@@ -49,11 +39,13 @@ export function StatisticsCharts({ scope, results }: StatisticsChartsProps) {
         ]}
       />
       <View className="-mt-1 flex-row flex-wrap gap-x-4 gap-y-2">
-        {[...resultCharts, ...categoryCharts].map((chart) => (
+        {resultCharts.map((chart) => (
           <ChartSection key={chart.title} chart={chart} />
         ))}
+        <DeferredContent>
+          <CategoryCharts scope={scope} />
+        </DeferredContent>
       </View>
-      {isError && <ErrorState onRetry={refetch} />}
     </>
   );
 }
