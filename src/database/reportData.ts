@@ -3,13 +3,19 @@ import { compact, groupBy, keyBy, uniq } from "es-toolkit";
 import type { SqlReader } from "../interfaces/SqlConnection";
 import type { Assignment } from "../models/assignment";
 import { type DateRange, MAX_DATE } from "../models/dates";
-import type { PracticeTotals, ReportData, ReportRequest } from "../models/report";
+import {
+  PERFORMANCE_TYPES,
+  type PracticeTotals,
+  type ReportData,
+  type ReportRequest,
+} from "../models/report";
 import { isEnrolledOn } from "../models/student";
 import type { SubjectRecord } from "../models/subjectRecord";
 import { getReferencedId, getTargetId, type Target } from "../models/target";
 import { isTermGradeBlank } from "../models/termGradeList";
 import { selectPieceSummaries } from "./pieces";
 import {
+  type ActivityCache,
   type ByTargetId,
   type ReportScope,
   selectEntries,
@@ -56,6 +62,7 @@ export async function selectReportBatch(
   reader: SqlReader,
   targetIds: string[],
   termId: string | null,
+  activityCache: ActivityCache = new Map(),
 ): Promise<Map<string, ReportData>> {
   const targets = await selectTargets(reader, targetIds);
   const [firstTarget] = targets;
@@ -72,6 +79,7 @@ export async function selectReportBatch(
         kind,
         targets.filter((target) => target.kind === kind),
         { course, term },
+        activityCache,
       ),
     ),
   );
@@ -84,13 +92,14 @@ async function selectHistories(
   kind: Target["kind"],
   targets: Target[],
   { course, term }: Pick<ReportData, "course" | "term">,
+  activityCache: ActivityCache,
 ): Promise<ReportHistory[]> {
   if (targets.length === 0) return [];
   const range = term ?? UNBOUNDED_RANGE;
   const scope = { kind, targetIds: targets.map(getTargetId), range };
   const [totalsById, entriesById, assignmentsById, allTermGrades] = await Promise.all([
     selectResultTotals(reader, scope),
-    selectEntries(reader, scope),
+    selectEntries(reader, scope, activityCache),
     selectAssignments(reader, scope, course.id),
     selectOwnedRecords(reader, "termGrade", scope),
   ]);
@@ -176,7 +185,9 @@ const listTeacherIds = (subjectRecords: SubjectRecord[]) =>
 
 const listPieceIds = ({ assignments, entries }: ReportHistory) => [
   ...assignments.map(({ pieceId }) => pieceId),
-  ...entries.flatMap(({ activity }) => activity.pieceIds),
+  ...entries
+    .filter(({ activity }) => PERFORMANCE_TYPES.includes(activity.type))
+    .flatMap(({ activity }) => activity.pieceIds),
 ];
 
 /** Returns a function that finds those of `items` that have one of `ids`, in the order of `ids`. */

@@ -1,8 +1,9 @@
-import { groupBy, keyBy, uniq } from "es-toolkit";
+import { groupBy, uniq } from "es-toolkit";
 
 import type { SqlReader } from "../interfaces/SqlConnection";
 import type { Activity } from "../models/activity";
 import { type DateRange, joinDateTime } from "../models/dates";
+import type { Participation } from "../models/participation";
 import type { ReportEntry, ResultTotals } from "../models/report";
 import type { Target } from "../models/target";
 import { selectRecordsByIds, selectRecordsWhere } from "./selectRecords";
@@ -15,6 +16,9 @@ export interface ReportScope {
 }
 
 export type ByTargetId<Item> = Partial<Record<string, Item[]>>;
+
+/** Activities by id. The batches of one export share it, since a group's members share them. */
+export type ActivityCache = Map<string, Activity>;
 
 /** The rows of `view` in scope. CROSS JOIN makes SQLite look each target up in its index. */
 function buildScopeSource(
@@ -58,10 +62,11 @@ export async function selectResultTotals(
 export function selectEntries(
   reader: SqlReader,
   scope: ReportScope,
+  activityCache: ActivityCache,
 ): Promise<ByTargetId<ReportEntry>> {
   return scope.kind === "group"
     ? selectGroupEntries(reader, scope)
-    : selectStudentEntries(reader, scope);
+    : selectStudentEntries(reader, scope, activityCache);
 }
 
 async function selectGroupEntries(reader: SqlReader, scope: ReportScope) {
@@ -77,21 +82,28 @@ async function selectGroupEntries(reader: SqlReader, scope: ReportScope) {
   return groupBy(entries, ({ activity }) => activity.groupId ?? "");
 }
 
-async function selectStudentEntries(reader: SqlReader, scope: ReportScope) {
+async function selectStudentEntries(
+  reader: SqlReader,
+  scope: ReportScope,
+  activityCache: ActivityCache,
+) {
   const { source, parameters } = buildScopeSource("results", scope);
-  const rows = await reader.query<{ id: string }>(
-    `SELECT participation_id AS id FROM ${source} ORDER BY start`,
+  // One JSON text, because every row that leaves SQLite costs a call.
+  const [row] = await reader.query<{ participationsJson: string }>(
+    `SELECT json_group_array(
+       json((SELECT data FROM records WHERE id = participation_id)) ORDER BY start
+     ) AS participationsJson FROM ${source}`,
     parameters,
   );
-  const participationIds = rows.map(({ id }) => id);
-  const participations = await selectRecordsByIds(reader, "participation", participationIds);
-  const activityIds = uniq(participations.map(({ activityId }) => activityId));
-  const activitiesById = keyBy(
-    await selectRecordsByIds(reader, "activity", activityIds),
-    ({ id }) => id,
+  const participations = JSON.parse(row?.participationsJson ?? "[]") as Participation[];
+  const missingIds = uniq(participations.map(({ activityId }) => activityId)).filter(
+    (id) => !activityCache.has(id),
   );
+  for (const activity of await selectRecordsByIds(reader, "activity", missingIds)) {
+    activityCache.set(activity.id, activity);
+  }
   const entries = participations.flatMap((participation) => {
-    const activity = activitiesById[participation.activityId];
+    const activity = activityCache.get(participation.activityId);
     return activity ? { activity, participation } : [];
   });
   return groupBy(entries, ({ participation }) => participation.studentId);

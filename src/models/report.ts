@@ -1,6 +1,6 @@
 import { sumBy } from "es-toolkit";
 
-import type { Activity } from "./activity";
+import type { Activity, ActivityType } from "./activity";
 import type { Assignment } from "./assignment";
 import type { Contact } from "./contact";
 import type { Course, Period } from "./course";
@@ -24,6 +24,9 @@ export const REPORT_SECTIONS = [
   "practice",
 ] as const;
 export type ReportSectionName = (typeof REPORT_SECTIONS)[number];
+
+/** The activities of the "recitals" section, the only ones whose pieces a report lists. */
+export const PERFORMANCE_TYPES: ActivityType[] = ["recital", "concert"];
 
 export interface ReportRequest {
   /** A student's or a group's id. */

@@ -91,6 +91,7 @@ function createFormatter(language: Language, regionCode: string | null) {
     minimumFractionDigits: 1,
     maximumFractionDigits: 2,
   });
+  const printGrade = memoize((grade: number) => gradeFormat.format(grade));
   const percentFormat = new Intl.NumberFormat(locale, { style: "percent" });
 
   /** Accepts a date or a date-time. Keeps the language's own case, as inside a sentence. */
@@ -150,7 +151,7 @@ function createFormatter(language: Language, regionCode: string | null) {
 
   /** "8.0" or "7.25"; a dash for a blank. Round averages before formatting them. */
   function formatGrade(grade: number | null): string {
-    return grade === null ? MISSING_VALUE : gradeFormat.format(grade);
+    return grade === null ? MISSING_VALUE : printGrade(grade);
   }
 
   /** `ratio` runs from 0 to 1; a dash for null. */

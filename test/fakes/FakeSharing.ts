@@ -1,10 +1,10 @@
-import type { SharedFile, Sharing } from "../../src/interfaces/Sharing";
+import type { SharedBytes, SharedFile, Sharing } from "../../src/interfaces/Sharing";
 import { withSafeFileNames } from "../../src/platform/common/fileNames";
 import type { FakeFileStore } from "./FakeFileStore";
 
 export class FakeSharing implements Sharing {
   readonly sharedTexts: string[] = [];
-  readonly sharedFiles: (SharedFile & { bytes: Uint8Array })[] = [];
+  readonly sharedFiles: SharedBytes[] = [];
 
   constructor(private readonly files: FakeFileStore) {}
 
@@ -13,9 +13,10 @@ export class FakeSharing implements Sharing {
     return "shared" as const;
   }
 
-  async shareFiles(files: SharedFile[]) {
+  async shareFiles(files: (SharedFile | SharedBytes)[]) {
     for (const file of withSafeFileNames(files)) {
-      this.sharedFiles.push({ ...file, bytes: this.files.getBytes(file.path) });
+      const bytes = "bytes" in file ? file.bytes : this.files.getBytes(file.path);
+      this.sharedFiles.push({ ...file, bytes });
     }
   }
 }

@@ -38,6 +38,14 @@ test("one file is shared as a copy under its readable name", async () => {
   expect(options).toEqual({ mimeType: "application/pdf" });
 });
 
+test("bytes are shared as a file under their readable name", async () => {
+  const bytes = new TextEncoder().encode("a,b");
+  await sharing.shareFiles([{ bytes, fileName: "Students 2026/27.csv", mimeType: "text/csv" }]);
+  const [uri] = jest.mocked(shareAsync).mock.lastCall!;
+  expect(path.basename(uri)).toBe("Students 2026-27.csv");
+  expect(readFileSync(uri, "utf8")).toBe("a,b");
+});
+
 test("several files of one name open one share sheet, and cancelling it is no error", async () => {
   await sharing.shareFiles([REPORT, REPORT]);
   expect(Share.open).toHaveBeenCalledWith({

@@ -1,7 +1,7 @@
 import { shareAsync } from "expo-sharing";
 import Share from "react-native-share";
 
-import type { SharedFile, Sharing } from "../../interfaces/Sharing";
+import type { SharedBytes, SharedFile, Sharing } from "../../interfaces/Sharing";
 import type { SystemDialogs } from "../../interfaces/SystemDialogs";
 import { createTemporaryPath, withSafeFileNames } from "../common/fileNames";
 import { resolveFile } from "./nativeFileStore";
@@ -10,13 +10,14 @@ import { resolveFile } from "./nativeFileStore";
  * A recipient sees the name on disk, so each file is copied under its readable name. The copies
  * stay until the next launch, because an Android app may read them after the sheet has closed.
  */
-function copyForSharing(files: SharedFile[]) {
+function copyForSharing(files: (SharedFile | SharedBytes)[]) {
   const directoryPath = createTemporaryPath();
   return Promise.all(
-    withSafeFileNames(files).map(async ({ path, fileName, mimeType }) => {
-      const copy = resolveFile(`${directoryPath}/${fileName}`);
-      await resolveFile(path).copy(copy);
-      return { uri: copy.uri, mimeType };
+    withSafeFileNames(files).map(async (file) => {
+      const copy = resolveFile(`${directoryPath}/${file.fileName}`);
+      if ("bytes" in file) copy.write(file.bytes);
+      else await resolveFile(file.path).copy(copy);
+      return { uri: copy.uri, mimeType: file.mimeType };
     }),
   );
 }

@@ -24,16 +24,18 @@ export const webSharing: Sharing = {
   },
   async shareFiles(sharedFiles) {
     const files = await Promise.all(
-      withSafeFileNames(sharedFiles).map(
-        async ({ path, fileName, mimeType }) =>
-          new File([await getBlob(path)], fileName, { type: mimeType }),
-      ),
+      withSafeFileNames(sharedFiles).map(async (file) => ({
+        name: file.fileName,
+        type: file.mimeType,
+        input: "bytes" in file ? (file.bytes as Uint8Array<ArrayBuffer>) : await getBlob(file.path),
+      })),
     );
     // Browsers block a burst of downloads, so several files go into one archive.
     if (files.length > 1) {
-      downloadFile(new File([await downloadZip(files).blob()], ARCHIVE_FILE_NAME));
+      downloadFile(new File([await downloadZip(files).arrayBuffer()], ARCHIVE_FILE_NAME));
     } else if (files[0]) {
-      downloadFile(files[0]);
+      const { input, name, type } = files[0];
+      downloadFile(new File([input], name, { type }));
     }
   },
 };

@@ -4,12 +4,12 @@ import { useTranslation } from "react-i18next";
 import { showToast } from "../../components/feedback/showToast";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useServices } from "../../hooks/useServices";
-import { type CsvDocument, shareCsvFiles } from "../../services/csv/writeCsv";
+import { buildCsvFile, type CsvDocument } from "../../services/csv/writeCsv";
 
 /** Shares one document at a time and reports a failure. `pendingKey` names the one under way. */
 export function useShareCsv() {
   const { t } = useTranslation();
-  const services = useServices();
+  const { sharing } = useServices();
   const formatter = useFormatter();
   const [pendingKey, setPendingKey] = useState<string | null>(null);
   // A ref, because a second tap can precede the next render, and Android rejects two share sheets.
@@ -20,7 +20,7 @@ export function useShareCsv() {
     isSharing.current = true;
     setPendingKey(key);
     try {
-      await shareCsvFiles(services, [await buildDocument()], formatter);
+      await sharing.shareFiles([buildCsvFile(await buildDocument(), formatter)]);
     } catch {
       showToast(t("csv.exportFailed"));
     } finally {

@@ -49,9 +49,10 @@ export async function readExpectedEvents(
 /** Returns the events of those of `items` that take place. */
 export function toExpectedEvents(items: CalendarItem[]): ExpectedEvent[] {
   const getTypeLabel = memoize(getItemTypeLabel);
+  const getTime = memoize((dateOrDateTime: string) => toInstant(dateOrDateTime).getTime());
   return items
     .filter(isTakingPlace)
-    .map((item) => toExpectedEvent(item, getTypeLabel(getItemType(item))));
+    .map((item) => toExpectedEvent(item, getTypeLabel(getItemType(item)), getTime));
 }
 
 async function* readItemPages(notebook: Notebook, course: Course): AsyncGenerator<CalendarItem[]> {
@@ -69,17 +70,30 @@ async function* readItemPages(notebook: Notebook, course: Course): AsyncGenerato
   }
 }
 
-function toExpectedEvent(item: CalendarItem, typeLabel: string): ExpectedEvent {
-  const ownerId =
-    item.kind === "assessment" ? item.subjectRecordId : getReferencedId(item.activity);
-  const identity = { itemId: item.id, ownerId, title: getItemTitle(item, typeLabel) };
+function toExpectedEvent(
+  item: CalendarItem,
+  typeLabel: string,
+  getTime: (dateOrDateTime: string) => number,
+): ExpectedEvent {
+  const itemId = item.id;
+  const title = getItemTitle(item, typeLabel);
   if (item.kind === "assessment") {
-    const startTime = toInstant(item.date).getTime();
-    const endTime = toInstant(addDaysToDate(item.date, 1)).getTime();
-    return { ...identity, slotId: null, location: "", startTime, endTime, isAllDay: true };
+    const { date, subjectRecordId: ownerId } = item;
+    const [startTime, endTime] = [getTime(date), getTime(addDaysToDate(date, 1))];
+    return {
+      itemId,
+      ownerId,
+      title,
+      slotId: null,
+      location: "",
+      startTime,
+      endTime,
+      isAllDay: true,
+    };
   }
   const { slotId, room, start, durationMin } = item.activity;
-  const startTime = toInstant(start).getTime();
+  const ownerId = getReferencedId(item.activity);
+  const startTime = getTime(start);
   const endTime = startTime + durationMin * millisecondsInMinute;
-  return { ...identity, slotId, location: room, startTime, endTime, isAllDay: false };
+  return { itemId, ownerId, title, slotId, location: room, startTime, endTime, isAllDay: false };
 }

@@ -17,9 +17,8 @@ const student = buildTestStudent({ classSlots: [slot] });
 
 async function exportTexts(records: TestRecords) {
   const notebook = await createTestNotebook({ course: [SHORT_COURSE], ...records });
-  const files = new FakeFileStore();
-  const sharing = new FakeSharing(files);
-  await exportCalendarFile(notebook, { files, sharing }, SHORT_COURSE);
+  const sharing = new FakeSharing(new FakeFileStore());
+  await exportCalendarFile(notebook, { sharing }, SHORT_COURSE);
   return sharing.sharedFiles.map(({ bytes }) => new TextDecoder().decode(bytes));
 }
 

@@ -1,8 +1,6 @@
 import Papa from "papaparse";
 
-import type { Services } from "../../interfaces/Services";
-import type { SharedFile } from "../../interfaces/Sharing";
-import { createId } from "../../models/ids";
+import type { SharedBytes } from "../../interfaces/Sharing";
 import type { Formatter } from "../../translations/formatter";
 import { escapeCell } from "./cellEscaping";
 
@@ -36,17 +34,7 @@ export function formatCsv(rows: CsvCell[][], locale: CsvLocale): string {
   return `${BYTE_ORDER_MARK}${Papa.unparse(textRows, { delimiter: getDelimiter(locale) })}\r\n`;
 }
 
-/** Opens one share sheet with a file for each of `documents`. */
-export async function shareCsvFiles(
-  { files, sharing }: Pick<Services, "files" | "sharing">,
-  documents: CsvDocument[],
-  locale: CsvLocale,
-): Promise<void> {
-  const sharedFiles: SharedFile[] = [];
-  for (const { name, rows } of documents) {
-    const path = `temporary/${createId()}.csv` as const;
-    await files.write(path, new TextEncoder().encode(formatCsv(rows, locale)));
-    sharedFiles.push({ path, fileName: `${name}.csv`, mimeType: "text/csv" });
-  }
-  await sharing.shareFiles(sharedFiles);
+export function buildCsvFile({ name, rows }: CsvDocument, locale: CsvLocale): SharedBytes {
+  const bytes = new TextEncoder().encode(formatCsv(rows, locale));
+  return { bytes, fileName: `${name}.csv`, mimeType: "text/csv" };
 }

@@ -14,7 +14,7 @@ import type { Student } from "../../models/student";
 import { createNameComparator } from "../../models/studentName";
 import type { NameOrder } from "../../models/teacherSettings";
 import type { Formatter } from "../../translations/formatter";
-import { i18n } from "../../translations/i18n";
+import { getReportTranslator } from "./getReportTranslator";
 import type { ReportCell, ReportColumn } from "./reportDocument";
 
 export interface ReportOptions {
@@ -43,7 +43,7 @@ export class ReportContext {
     readonly options: ReportOptions,
   ) {
     const { language } = options.formatter;
-    this.t = i18n.getFixedT(language);
+    this.t = getReportTranslator(language);
     this.formatter = options.formatter;
     this.compareText = getTextComparator(language);
     this.isGroupReport = data.target.kind === "group";

@@ -1,6 +1,7 @@
 import { compact } from "es-toolkit";
 
 import type { Activity, ActivityType } from "../../models/activity";
+import { PERFORMANCE_TYPES } from "../../models/report";
 import { getActivityLabel } from "../../translations/describeActivityFields";
 import { joinDetails } from "../../translations/joinDetails";
 import { buildNumberColumn, buildTextColumn, type ReportContext } from "./ReportContext";
@@ -54,7 +55,7 @@ export function buildRepertoireTables(context: ReportContext): ReportTable[] {
 
 export function buildRecitalTables(context: ReportContext): ReportTable[] {
   const { t, dateColumn, piecesById } = context;
-  const rows = listAttendedActivities(context, ["recital", "concert"]).map((activity) => ({
+  const rows = listAttendedActivities(context, PERFORMANCE_TYPES).map((activity) => ({
     cells: [context.buildDateCell(activity.start), describeActivity(context, activity)],
     notes: compact(activity.pieceIds.map((pieceId) => piecesById[pieceId])).map((piece) =>
       joinDetails(piece.composer, piece.title),

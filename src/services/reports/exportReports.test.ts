@@ -34,7 +34,7 @@ async function runExport(
   };
   await exportReports(
     notebook,
-    { appInfo, files, printer, sharing },
+    { appInfo, printer, sharing },
     {
       format: "pdf",
       targetIds: [ANA.id],

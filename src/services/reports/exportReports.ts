@@ -2,12 +2,13 @@ import { chunk } from "es-toolkit";
 
 import type { Notebook } from "../../database/Notebook";
 import { selectReportBatch } from "../../database/reportData";
+import type { ActivityCache } from "../../database/reportHistory";
 import type { PaperSize } from "../../interfaces/Printer";
 import type { Services } from "../../interfaces/Services";
-import type { SharedFile } from "../../interfaces/Sharing";
+import type { SharedBytes, SharedFile } from "../../interfaces/Sharing";
 import type { ReportData } from "../../models/report";
 import { i18n } from "../../translations/i18n";
-import { shareCsvFiles } from "../csv/writeCsv";
+import { buildCsvFile } from "../csv/writeCsv";
 import { buildReport } from "./buildReport";
 import type { ReportOptions } from "./ReportContext";
 import type { ReportDocument } from "./reportDocument";
@@ -26,7 +27,7 @@ export interface ReportExport extends ReportOptions {
   onProgress?: (completedCount: number) => void;
 }
 
-type ExportServices = Pick<Services, "appInfo" | "files" | "printer" | "sharing">;
+type ExportServices = Pick<Services, "appInfo" | "printer" | "sharing">;
 
 /** Screens update between two reads. */
 const REPORTS_PER_READ = 30;
@@ -42,8 +43,11 @@ async function* readReportData(
   notebook: Notebook,
   { targetIds, termId }: ReportExport,
 ): AsyncGenerator<ReportData> {
+  const activityCache: ActivityCache = new Map();
   for (const batchIds of chunk(targetIds, REPORTS_PER_READ)) {
-    const batch = await notebook.read((reader) => selectReportBatch(reader, batchIds, termId));
+    const batch = await notebook.read((reader) =>
+      selectReportBatch(reader, batchIds, termId, activityCache),
+    );
     for (const targetId of batchIds) {
       const data = batch.get(targetId);
       if (!data) throw new Error(`No report data for targetId=${targetId}, termId=${termId}.`);
@@ -66,28 +70,29 @@ export async function exportReports(
   const { language } = formatter;
   const t = i18n.getFixedT(language);
   const paperSize = getPaperSize(appInfo.regionCode);
-  const reports: ReportDocument[] = [];
-  const pdfFiles: SharedFile[] = [];
+  const sharedFiles: (SharedFile | SharedBytes)[] = [];
+  const printedReports: ReportDocument[] = [];
 
   for await (const data of readReportData(notebook, request)) {
     const report = buildReport(data, request);
-    reports.push(report);
-    if (format === "pdf" && printer.createPdf) {
+    if (format === "csv") {
+      sharedFiles.push(buildCsvFile(renderReportCsv(report, t("reports.details")), formatter));
+    } else if (printer.createPdf) {
       const html = renderReportHtml([report], report.fileName, language);
       const path = await printer.createPdf(html, paperSize);
-      pdfFiles.push({ path, fileName: `${report.fileName}.pdf`, mimeType: "application/pdf" });
+      sharedFiles.push({ path, fileName: `${report.fileName}.pdf`, mimeType: "application/pdf" });
+    } else {
+      printedReports.push(report);
     }
     if (signal?.aborted) return;
-    onProgress?.(reports.length);
+    onProgress?.(sharedFiles.length + printedReports.length);
   }
 
-  if (format === "csv") {
-    const documents = reports.map((report) => renderReportCsv(report, t("reports.details")));
-    await shareCsvFiles(services, documents, formatter);
-  } else if (printer.createPdf) {
-    await sharing.shareFiles(pdfFiles);
+  const [firstReport] = printedReports;
+  if (firstReport) {
+    const title = printedReports.length === 1 ? firstReport.fileName : t("more.reports");
+    await printer.print(renderReportHtml(printedReports, title, language), paperSize);
   } else {
-    const title = reports.length === 1 && reports[0] ? reports[0].fileName : t("more.reports");
-    await printer.print(renderReportHtml(reports, title, language), paperSize);
+    await sharing.shareFiles(sharedFiles);
   }
 }
