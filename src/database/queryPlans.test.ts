@@ -61,6 +61,13 @@ test("the totals of a group's members are read through the group's activities", 
   expect(plan).toMatch(/^SEARCH records USING INDEX records_by_group/);
 });
 
+test("the result statistics find their activities in the index of completed ones", async () => {
+  const plan = await explainQueries((reader) =>
+    selectResultStatistics(reader, { courseId, groupId: null, today: TODAY, gradeScale: 10 }),
+  );
+  expect(plan).toMatch(/INDEX completed_activities \(type=\? AND course_id=\? AND status=\?\)/);
+});
+
 test("a piece's activities are found in the index of piece lists", async () => {
   const pieceId = WORKED_NOTEBOOK.piece[0]!.id;
   const plan = await explainQueries((reader) =>

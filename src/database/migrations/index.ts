@@ -4,6 +4,7 @@ import { createSyncTables } from "./003-sync";
 import { createInboxTables } from "./004-inbox";
 import { createVisibleRecordViews } from "./005-visible-records";
 import { addEventOwners } from "./006-event-owners";
+import { indexCompletedActivities } from "./007-completed-activities";
 
 /** Migration N moves a database to `user_version` N. A released migration never changes. */
 export const MIGRATIONS = [
@@ -13,4 +14,5 @@ export const MIGRATIONS = [
   createInboxTables,
   createVisibleRecordViews,
   addEventOwners,
+  indexCompletedActivities,
 ];
