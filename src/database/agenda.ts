@@ -6,7 +6,7 @@ import { type DateRange, getDatePart, joinDateTime } from "../models/dates";
 import { type AgendaItem, listOccurrences, listWeekdays } from "../models/occurrences";
 import { isEnrolledOn } from "../models/student";
 import { getReferencedId, getTargetId, type Target } from "../models/target";
-import { selectCourse } from "./cachedCourses";
+import { selectCourse } from "./cachedRecords";
 import { selectRecord, selectRecordsWhere } from "./selectRecords";
 import { selectTargets, selectTimetableTargets } from "./targets";
 

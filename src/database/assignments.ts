@@ -36,14 +36,14 @@ export async function selectRepertoire(
   reader: SqlReader,
   { courseId, studentId, groupId }: CourseTarget,
 ): Promise<RepertoireEntry[]> {
-  const [ownAssignments, groups] = await Promise.all([
-    selectRecords(reader, "assignment", studentId ? { studentId } : { groupId: groupId ?? "" }),
-    studentId ? selectStudentGroups(reader, courseId, studentId) : [],
-  ]);
-  const groupAssignments = await Promise.all(
-    groups.map((group) => selectRecords(reader, "assignment", { groupId: group.id })),
-  );
-  const assignments = [...ownAssignments, ...groupAssignments.flat()];
+  const groups = studentId ? await selectStudentGroups(reader, courseId, studentId) : [];
+  const filters = [
+    studentId ? { studentId } : { groupId: groupId ?? "" },
+    ...groups.map((group) => ({ groupId: group.id })),
+  ];
+  const assignments = (
+    await Promise.all(filters.map((filter) => selectRecords(reader, "assignment", filter)))
+  ).flat();
 
   const pieceIds = assignments.map(({ pieceId }) => pieceId);
   const piecesById = keyBy(await selectPieceSummaries(reader, pieceIds), ({ id }) => id);

@@ -6,7 +6,7 @@ import { getDatePart, joinDateTime, listDates } from "../models/dates";
 import { listOccurrences } from "../models/occurrences";
 import { getTargetSlots } from "../models/target";
 import { omitReplacedOccurrences } from "./agenda";
-import { selectCourse } from "./cachedCourses";
+import { selectCourse } from "./cachedRecords";
 import { type CalendarQuery, selectAssessmentItems } from "./calendarItems";
 import { selectTargets, selectTimetableTargets } from "./targets";
 

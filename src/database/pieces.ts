@@ -67,15 +67,17 @@ export async function selectPieceActivities(
   const activities = (await selectActivitiesWithPiece(reader, coursePiece)).filter(
     ({ status }) => status !== "cancelled",
   );
-  const missedRows = await reader.query<{ id: string }>(
-    `SELECT activity_id AS id FROM json_each(?) AS requested
+  const [items, missedRows] = await Promise.all([
+    attachTargets(reader, sortBy(activities, ["start"]).reverse()),
+    reader.query<{ id: string }>(
+      `SELECT activity_id AS id FROM json_each(?) AS requested
      CROSS JOIN visible_records AS record ON record.activity_id = requested.value
      WHERE record.type = 'participation'
      GROUP BY activity_id HAVING sum(attendance <> 'absent') = 0`,
-    [JSON.stringify(activities.map(({ id }) => id))],
-  );
+      [JSON.stringify(activities.map(({ id }) => id))],
+    ),
+  ]);
   const missedIds = new Set(missedRows.map(({ id }) => id));
-  const items = await attachTargets(reader, sortBy(activities, ["start"]).reverse());
   return items.map((item) => {
     if (item.activity.status === "planned") return { ...item, outcome: "planned" };
     return { ...item, outcome: missedIds.has(item.activity.id) ? "missed" : "played" };

@@ -2,7 +2,8 @@ import type { SqlReader } from "../interfaces/SqlConnection";
 import type { Activity } from "../models/activity";
 import type { Group } from "../models/group";
 import type { Target } from "../models/target";
-import { selectRecord, selectRecords } from "./selectRecords";
+import { selectRosterRecords } from "./cachedRecords";
+import { selectRecord } from "./selectRecords";
 import { selectTargets } from "./targets";
 
 /** What the editor needs to prefill a new activity from the timetable. */
@@ -26,7 +27,7 @@ export async function selectPlanningContext(
   const [target = null] = await selectTargets(reader, targetId ? [targetId] : []);
   return {
     target,
-    groups: await selectRecords(reader, "group", { courseId }),
+    groups: await selectRosterRecords(reader, "group", courseId),
     cancelledActivity: makeUpForId ? await selectRecord(reader, "activity", makeUpForId) : null,
   };
 }

@@ -2,7 +2,7 @@ import type { SqlReader } from "../interfaces/SqlConnection";
 import type { Group } from "../models/group";
 import type { Student } from "../models/student";
 import type { Target } from "../models/target";
-import { selectRecordsWhere } from "./selectRecords";
+import { selectRosterRecords } from "./cachedRecords";
 
 /** The columns of a `TargetRow`, for a student or group named `target`. */
 const TARGET_COLUMNS = `target.data, iif(target.type = 'group', (
@@ -41,17 +41,13 @@ export function selectTimetableTargets(
   );
 }
 
-export function selectStudentGroups(
+export async function selectStudentGroups(
   reader: SqlReader,
   courseId: string,
   studentId: string,
 ): Promise<Group[]> {
-  return selectRecordsWhere(
-    reader,
-    "group",
-    "course_id = ? AND ? IN (SELECT value FROM json_each(data, '$.studentIds'))",
-    [courseId, studentId],
-  );
+  const groups = await selectRosterRecords(reader, "group", courseId);
+  return groups.filter((group) => group.studentIds.includes(studentId));
 }
 
 /** Returns the students among `ids`, then the groups. Missing and deleted records are skipped. */

@@ -14,6 +14,7 @@ import {
   type TermGradeFields,
 } from "../models/termGrade";
 import { isTermGradeBlank, type TermGradeEntry } from "../models/termGradeList";
+import { selectRosterRecords } from "./cachedRecords";
 import type { Transaction } from "./Notebook";
 import { RESULT_SUMMARY_COLUMNS } from "./results";
 import {
@@ -54,8 +55,8 @@ export async function selectTermGradeEntries(
   { courseId, term, groupId }: TermGradeQuery,
 ): Promise<TermGradeEntry[]> {
   const [students, groups, summaries, termGrades] = await Promise.all([
-    selectRecords(reader, "student", { courseId }),
-    selectRecords(reader, "group", { courseId }),
+    selectRosterRecords(reader, "student", courseId),
+    selectRosterRecords(reader, "group", courseId),
     selectTermSummaries(reader, { courseId, term, groupId }),
     selectRecordsWhere(
       reader,

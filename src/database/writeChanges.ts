@@ -7,7 +7,7 @@ import type { Course } from "../models/course";
 import { findGradeOutsideScale } from "../models/gradeScale";
 import { rebaseChange } from "../models/sync/rebaseChange";
 import type { Conflict } from "../models/sync/replacedEdit";
-import { selectCourses } from "./cachedCourses";
+import { selectCourses } from "./cachedRecords";
 import type { Transaction } from "./Notebook";
 import { storeConflicts } from "./sync/replacedEdits";
 import { type QueueEntry, selectQueueEntries, storeQueueEntries } from "./syncQueue";

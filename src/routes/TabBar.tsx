@@ -7,7 +7,7 @@ import type { TabName } from "./tabs";
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   function selectTab(name: TabName) {
-    const target = state.routes.find((route) => route.name === name)?.key;
+    const target = navigation.getState().routes.find((route) => route.name === name)?.key;
     const event = navigation.emit({ type: "tabPress", target, canPreventDefault: true });
     if (!event.defaultPrevented) navigation.navigate(name);
   }

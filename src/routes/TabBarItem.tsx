@@ -1,25 +1,29 @@
 import { clsx } from "clsx";
+import { memo } from "react";
 import { Pressable, View } from "react-native";
 
 import { Icon, type IconName } from "../components/icons/Icon";
 import { AppText } from "../components/text/AppText";
+import type { TabName } from "./tabs";
 
 interface TabBarItemProps {
+  name: TabName;
   icon: IconName;
   label: string;
   badge?: number | string;
   isSelected: boolean;
   isInSidebar: boolean;
-  onPress: () => void;
+  onSelect: (name: TabName) => void;
 }
 
-export function TabBarItem({
+export const TabBarItem = memo(function TabBarItem({
+  name,
   icon,
   label,
   badge,
   isSelected,
   isInSidebar,
-  onPress,
+  onSelect,
 }: TabBarItemProps) {
   const color = isSelected ? "action" : "textMuted";
   return (
@@ -30,7 +34,7 @@ export function TabBarItem({
       // Six labels leave no room to scale; iOS shows the label enlarged on a long press.
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
-      onPress={onPress}
+      onPress={() => onSelect(name)}
       className={clsx(
         "items-center active:opacity-60",
         isInSidebar
@@ -61,4 +65,4 @@ export function TabBarItem({
       </AppText>
     </Pressable>
   );
-}
+});

@@ -20,12 +20,13 @@ export function TabItems({ selectedName, isInSidebar, onSelect }: TabItemsProps)
   return TABS.map(({ name, icon, labelKey }) => (
     <TabBarItem
       key={name}
+      name={name}
       icon={icon}
       label={t(labelKey)}
       badge={name === "More" ? unreadBadge : undefined}
       isSelected={name === selectedName}
       isInSidebar={isInSidebar}
-      onPress={() => onSelect(name)}
+      onSelect={onSelect}
     />
   ));
 }

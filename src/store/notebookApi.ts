@@ -57,8 +57,8 @@ async function toEndpointResult<Result>(
   operation: Promise<Result>,
 ): Promise<{ data: Result } | { error: SerializedError }> {
   try {
-    // RTK Query rejects a result whose data is undefined.
-    return { data: (await operation) ?? (null as Result) };
+    // RTK Query rejects undefined data, and walks every record of data that is not frozen yet.
+    return { data: Object.freeze((await operation) ?? null) as Result };
   } catch (error) {
     return { error: miniSerializeError(error) };
   }

@@ -1,5 +1,6 @@
+import { selectRosterRecords } from "../database/cachedRecords";
 import { RESULT_TOPICS, selectResultSummaries } from "../database/results";
-import { selectRecord, selectRecords } from "../database/selectRecords";
+import { selectRecord } from "../database/selectRecords";
 import { defineQuery, notebookApi } from "./notebookApi";
 
 /** The reads of students and groups that several features share. */
@@ -7,7 +8,7 @@ const rosterApi = notebookApi.injectEndpoints({
   endpoints: (build) => ({
     getStudents: build.query(
       defineQuery(
-        (reader, courseId: string) => selectRecords(reader, "student", { courseId }),
+        (reader, courseId: string) => selectRosterRecords(reader, "student", courseId),
         ["student"],
       ),
     ),
@@ -16,7 +17,7 @@ const rosterApi = notebookApi.injectEndpoints({
     ),
     getGroups: build.query(
       defineQuery(
-        (reader, courseId: string) => selectRecords(reader, "group", { courseId }),
+        (reader, courseId: string) => selectRosterRecords(reader, "group", courseId),
         ["group"],
       ),
     ),

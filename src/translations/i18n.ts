@@ -1,5 +1,6 @@
 import "intl-pluralrules";
 
+import { memoize } from "es-toolkit";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 
@@ -29,6 +30,14 @@ void i18n.use(initReactI18next).init({
   lng: "en",
   fallbackLng: "en",
   initAsync: false,
+  // There is one namespace, so no lookup needs to search its key for another.
+  nsSeparator: false,
   // React renders strings as text. Code that builds HTML escapes the whole translated string.
   interpolation: { escapeValue: false },
 });
+
+// The built-in format constructs and keeps an Intl.NumberFormat for each distinct set of values.
+const getNumberFormat = memoize((language: string) => new Intl.NumberFormat(language));
+i18n.services.formatter?.add("number", (value: number, language = i18n.language) =>
+  getNumberFormat(language).format(value),
+);

@@ -63,3 +63,7 @@ test("the first supported device language is chosen", () => {
 test("a device without a supported language gets English", () => {
   expect(resolveLanguage(["ja-JP"])).toBe("en");
 });
+
+test("a count is grouped as its language writes numbers", () => {
+  expect(i18n.t("common.studentCount", { count: 1200, lng: "de" })).toMatch(/^1\.200 /);
+});

@@ -31,7 +31,8 @@ export function ContactsScreen() {
     items: query.contacts.filter(
       (contact) =>
         contact.role === role &&
-        matchesSearch(normalizeSearchText(`${contact.name} ${contact.email}`)),
+        (searchText === "" ||
+          matchesSearch(normalizeSearchText(`${contact.name} ${contact.email}`))),
     ),
   }));
 
@@ -43,7 +44,7 @@ export function ContactsScreen() {
   return (
     <DetailScreen
       title={t("more.contacts")}
-      isScrollable={!hasContacts}
+      isScrollable={!hasContacts && !query.isLoading}
       actions={hasContacts && <AddButton variant="plain" onPress={addContact} />}
       toolbar={
         hasContacts && (

@@ -1,9 +1,7 @@
 import { CardList } from "../../components/lists/CardList";
 import { AppText } from "../../components/text/AppText";
-import { useFormatter } from "../../hooks/useFormatter";
 import type { ResultSummary } from "../../models/results";
 import type { Student } from "../../models/student";
-import { joinDetails } from "../../translations/joinDetails";
 import { MemberRow } from "./MemberRow";
 
 interface MemberListProps {
@@ -14,13 +12,13 @@ interface MemberListProps {
 }
 
 export function MemberList({ title, students, summaries }: MemberListProps) {
-  const { formatNumber } = useFormatter();
+  if (students.length === 0) return null;
 
   return (
     <>
       {title && (
         <AppText role="heading" variant="label" color="textMuted" className="-mb-1 px-1 pt-1">
-          {joinDetails(title, formatNumber(students.length))}
+          {title}
         </AppText>
       )}
       <CardList>

@@ -13,6 +13,7 @@ import { useRowLimit } from "../../hooks/useRowLimit";
 import type { Group } from "../../models/group";
 import { sectionByText } from "../../models/listSections";
 import { useGetResultSummariesQuery } from "../../store/rosterApi";
+import { joinDetails } from "../../translations/joinDetails";
 import { buildCardSections } from "../students/buildCardSections";
 import { useSortedStudents } from "../students/useSortedStudents";
 import { MemberList } from "./MemberList";
@@ -34,10 +35,7 @@ export function MembersSection({ group }: { group: Group }) {
     groupId: group.id,
   });
 
-  const [members, withdrawnMembers] = partition(
-    students.slice(0, rowLimit),
-    ({ withdrawnAt }) => !withdrawnAt,
-  );
+  const [members, withdrawnMembers] = partition(students, ({ withdrawnAt }) => !withdrawnAt);
   const memberSections =
     sort === "name"
       ? [{ key: "members", title: undefined, items: members }]
@@ -50,6 +48,7 @@ export function MembersSection({ group }: { group: Group }) {
     ...memberSections,
     { key: "withdrawn", title: t("students.withdrawnFilter"), items: withdrawnMembers },
   ].filter((section) => section.items.length > 0);
+  const visibleStudents = new Set(sections.flatMap(({ items }) => items).slice(0, rowLimit));
   const chooseAction = { label: t("students.choose"), onPress: () => setIsSheetOpen(true) };
 
   return (
@@ -64,7 +63,12 @@ export function MembersSection({ group }: { group: Group }) {
         />
       )}
       {sections.map(({ key, title, items }) => (
-        <MemberList key={key} title={title} students={items} summaries={summaries} />
+        <MemberList
+          key={key}
+          title={title && joinDetails(title, formatter.formatNumber(items.length))}
+          students={items.filter((student) => visibleStudents.has(student))}
+          summaries={summaries}
+        />
       ))}
       {!course.archived && (
         <Button

@@ -45,8 +45,6 @@ export function HomeAgenda({ today, todayEntries }: HomeAgendaProps) {
   const homeQuery = { courseId, today };
   const uncompletedQuery = useFocusedQuery(homeApi.endpoints.getUncompletedItems, homeQuery);
   const assessmentsQuery = useFocusedQuery(homeApi.endpoints.getUpcomingAssessments, homeQuery);
-  const uncompletedItems = uncompletedQuery.data ?? [];
-  const assessments = assessmentsQuery.data;
   const unreadSection = useUnreadSection();
   const { retainedItems, retainItem } = useRetainedItems();
   const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
@@ -63,6 +61,8 @@ export function HomeAgenda({ today, todayEntries }: HomeAgendaProps) {
     return [...visibleRows, { kind: "showAll", key: "showAll", totalCount: rows.length, onPress }];
   }
 
+  const uncompletedItems = uncompletedQuery.data ?? [];
+  const assessments = assessmentsQuery.data;
   const retainedIds = new Set(retainedItems.map((item) => item.activity.id));
   const currentEntry = findCurrentItem(todayEntries, now, retainedIds);
   const counts = countCompletedItems(todayEntries);

@@ -81,7 +81,7 @@ export function InboxScreen() {
     <PullToSync>
       <DetailScreen
         title={t("more.inbox")}
-        isScrollable={!hasItems}
+        isScrollable={!hasItems && !query.isLoading}
         actions={hasItems && !archived && <MarkAllReadButton isDisabled={unreadCount === 0} />}
         toolbar={
           hasItems && (

@@ -1,3 +1,4 @@
+import { compact } from "es-toolkit";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -22,7 +23,8 @@ interface ReportTargetRowProps {
 export function ReportTargetRow({ kind, targetId, onChange }: ReportTargetRowProps) {
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const students = useSortedStudents();
+  // The closed row needs only the selected student, and sorting all would delay the screen.
+  const students = useSortedStudents(isPickerOpen ? undefined : compact([targetId]));
   const groupOptions = useGroupOptions();
 
   function listOptions(): Option<string | undefined>[] {

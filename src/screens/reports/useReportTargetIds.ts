@@ -22,7 +22,8 @@ export interface ReportSelection {
 export function useReportTargetIds({ kind, targetId, termId }: ReportSelection): string[] {
   const course = useCourse();
   const { groups } = useRoster().roster;
-  const students = useSortedStudents(groups.find(({ id }) => id === targetId)?.studentIds);
+  const group = groups.find(({ id }) => id === targetId);
+  const students = useSortedStudents(kind === "everyStudent" ? group?.studentIds : []);
   const { startDate } = course.terms.find(({ id }) => id === termId) ?? course;
 
   return useMemo(() => {
