@@ -1,7 +1,8 @@
 import type { SqlReader } from "../interfaces/SqlConnection";
-import { getCompletionWindow } from "../models/activityEntry";
+import { type ActivityEntry, getCompletionWindow } from "../models/activityEntry";
 import { addDaysToDate, joinDateTime } from "../models/dates";
 import type { AgendaItem } from "../models/occurrences";
+import { selectActivityEntries } from "./activityEntries";
 import { attachTargets, selectAgenda } from "./agenda";
 import { selectSubjectAssessments, type SubjectAssessment } from "./assessments";
 import { selectRecordsWhere } from "./selectRecords";
@@ -19,6 +20,13 @@ export interface UpcomingAssessments {
   /** From tomorrow: today's exams are in the day's schedule. */
   exams: AgendaItem[];
   subjectAssessments: SubjectAssessment[];
+}
+
+export function selectTodayEntries(
+  reader: SqlReader,
+  { courseId, today }: HomeQuery,
+): Promise<ActivityEntry[]> {
+  return selectActivityEntries(reader, { courseId, startDate: today, endDate: today });
 }
 
 /** Returns the recent activities that were neither completed nor cancelled, by start. */

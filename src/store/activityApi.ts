@@ -3,11 +3,7 @@ import {
   selectActivityDetail,
   selectLastClass,
 } from "../database/activityDetail";
-import {
-  ACTIVITY_ENTRY_TOPICS,
-  selectActivityEntries,
-  selectTargetActivities,
-} from "../database/activityEntries";
+import { ACTIVITY_ENTRY_TOPICS, selectTargetActivities } from "../database/activityEntries";
 import {
   cancelActivity,
   completeActivity,
@@ -28,7 +24,6 @@ import { defineMutation, defineQuery, notebookApi } from "./notebookApi";
 export const activityApi = notebookApi.injectEndpoints({
   endpoints: (build) => ({
     getActivityDetail: build.query(defineQuery(selectActivityDetail, ACTIVITY_DETAIL_TOPICS)),
-    getActivityEntries: build.query(defineQuery(selectActivityEntries, ACTIVITY_ENTRY_TOPICS)),
     getTargetActivities: build.query(defineQuery(selectTargetActivities, ACTIVITY_ENTRY_TOPICS)),
     getLastClass: build.query(defineQuery(selectLastClass, ["activity"])),
     getPlanningContext: build.query(

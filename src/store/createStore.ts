@@ -2,8 +2,8 @@ import { configureStore } from "@reduxjs/toolkit";
 
 import type { Notebook } from "../database/Notebook";
 import { getToday } from "../models/dates";
-import { activityApi } from "./activityApi";
 import { courseApi } from "./courseApi";
+import { homeApi } from "./homeApi";
 import { notebookApi, type StoreDependencies } from "./notebookApi";
 import { settingsApi } from "./settingsApi";
 
@@ -28,12 +28,9 @@ export async function createStore(notebook: Notebook) {
     store.dispatch(courseApi.endpoints.getActiveCourse.initiate()).unwrap(),
   ]);
   if (course) {
-    const today = getToday();
-    const query = { courseId: course.id, startDate: today, endDate: today };
+    const query = { courseId: course.id, today: getToday() };
     // Home shows a failure of this query itself.
-    await store.dispatch(
-      activityApi.endpoints.getActivityEntries.initiate(query, { subscribe: false }),
-    );
+    await store.dispatch(homeApi.endpoints.getTodayEntries.initiate(query, { subscribe: false }));
   }
   return store;
 }
