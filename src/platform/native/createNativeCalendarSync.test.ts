@@ -1,7 +1,7 @@
 import type { FakeExpoCalendar } from "../../../test/fakes/FakeExpoCalendar";
 import type { EventDraft } from "../../interfaces/CalendarSync";
 import { toInstant } from "../../models/dates";
-import { getYearRange } from "../../services/calendar/reconcileCalendar";
+import { getYearRange } from "../../services/calendar/observeEvents";
 import { createSystemDialogs } from "../common/createSystemDialogs";
 import { createNativeCalendarSync } from "./createNativeCalendarSync";
 

@@ -19,7 +19,7 @@ import { toInstant } from "../../models/dates";
 import { createId } from "../../models/ids";
 import { getOccurrenceId } from "../../models/occurrences";
 import { createRecord, deleteRecord, updateRecord } from "../../models/recordChange";
-import { getYearRange } from "./reconcileCalendar";
+import { getYearRange } from "./observeEvents";
 import { SystemCalendarService } from "./SystemCalendarService";
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(TEST_NOW) }));

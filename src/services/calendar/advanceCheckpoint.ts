@@ -7,6 +7,7 @@ import { selectActiveCourse } from "../../database/courses";
 import { i18n } from "../../translations/i18n";
 import type { ReconciliationContext } from "./applyEventChanges";
 import {
+  hasCalendarMismatch,
   hasUpcomingMismatch,
   type PassOutcome,
   reconcileAllEvents,
@@ -32,9 +33,7 @@ export async function advanceCheckpoint(
   { checkpoint, scope, syncNotebook }: PassRequest,
 ): Promise<PassOutcome> {
   const isCheckpointUsable =
-    scope !== "all" &&
-    checkpoint?.environment === describeEnvironment(context) &&
-    (scope === "changes" || Math.abs(Date.now() - checkpoint.comparedAt) < millisecondsInWeek);
+    scope !== "all" && checkpoint?.environment === describeEnvironment(context);
   const outcome = isCheckpointUsable
     ? await runPartialPass(context, checkpoint, scope)
     : await runFullPass(context, { isNotebookCurrent: false });
@@ -78,11 +77,18 @@ async function runPartialPass(
     isCourseAffected ? undefined : records,
   );
 
+  const isComparisonDue =
+    scope === "upcoming" && Math.abs(Date.now() - previous.comparedAt) >= millisecondsInWeek;
+  if (isComparisonDue && (await hasCalendarMismatch(context, course))) {
+    return runFullPass(context, { isNotebookCurrent: false });
+  }
+
   const hasDeferredChanges =
     previous.hasDeferredChanges ||
     outcome.hasDeferredChanges ||
-    (scope === "upcoming" && (await hasUpcomingMismatch(context)));
-  const checkpoint = { ...previous, rowId, hasDeferredChanges };
+    (scope === "upcoming" && !isComparisonDue && (await hasUpcomingMismatch(context)));
+  const comparedAt = isComparisonDue ? Date.now() : previous.comparedAt;
+  const checkpoint = { ...previous, rowId, comparedAt, hasDeferredChanges };
   if (!isEqual(checkpoint, previous)) await storeCheckpoint(context, checkpoint);
   return checkpoint;
 }

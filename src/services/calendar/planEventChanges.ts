@@ -80,16 +80,21 @@ export function planEventChanges(input: ReconciliationInput): EventChanges {
 
 /**
  * Omits the changes that would undo another device's work if this notebook were behind: restoring
- * a linked event that is gone, and removing an unexpected event that this device did not write.
+ * a linked event that is gone, removing an unexpected event that this device did not write, and
+ * updating an event whose link lost its fingerprint in migration 006.
  */
 export function omitReversals(changes: EventChanges, state: LocalState): EventChanges {
   const linkedIds = new Set(state.links.map((link) => link.itemId));
   const writtenIds = new Set(
     state.links.filter((link) => link.calendarEventId !== null).map((link) => link.itemId),
   );
+  const migratedIds = new Set(
+    state.links.filter((link) => link.ownerId === null).map((link) => link.itemId),
+  );
   const expectedIds = new Set(state.expectedEvents.map((expected) => expected.itemId));
   return {
     ...changes,
+    updates: changes.updates.filter(({ expected }) => !migratedIds.has(expected.itemId)),
     creates: changes.creates.filter(({ itemId }) => !writtenIds.has(itemId)),
     removes: changes.removes.filter(
       ({ marker }) => linkedIds.has(marker.itemId) || expectedIds.has(marker.itemId),

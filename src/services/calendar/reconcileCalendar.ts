@@ -1,5 +1,5 @@
 import { millisecondsInWeek } from "date-fns/constants";
-import { compact, difference, range, union, uniqBy } from "es-toolkit";
+import { compact, difference, union } from "es-toolkit";
 
 import {
   type EventLink,
@@ -10,12 +10,18 @@ import {
 } from "../../database/calendarEvents";
 import { type ChangedRecord, selectAffectedItems } from "../../database/calendarItems";
 import type { Notebook } from "../../database/Notebook";
-import type { TimeRange } from "../../interfaces/CalendarSync";
 import type { Course } from "../../models/course";
-import { toInstant } from "../../models/dates";
 import { applyEventChanges, type ReconciliationContext } from "./applyEventChanges";
-import { type MarkedEvent, toMarkedEvent } from "./eventMarker";
+import type { MarkedEvent } from "./eventMarker";
 import { type ExpectedEvent, readExpectedEvents, toExpectedEvents } from "./expectedEvents";
+import {
+  addUnlistedEvents,
+  fetchLinkedEvents,
+  listItemIds,
+  listMarkedEvents,
+  listNearbyRanges,
+  listYearRanges,
+} from "./observeEvents";
 import {
   type EventChanges,
   type LocalState,
@@ -70,8 +76,34 @@ export async function reconcileChangedEvents(
 export async function hasUpcomingMismatch(context: ReconciliationContext): Promise<boolean> {
   const week = { startTime: Date.now(), endTime: Date.now() + millisecondsInWeek };
   const links = await context.notebook.read((reader) => selectLinksEndingIn(reader, week));
+  return hasLinkMismatch(context, links, await listMarkedEvents(context, [week]));
+}
+
+/** Whether any event was deleted, duplicated or left over. Computes no expected event. */
+export async function hasCalendarMismatch(
+  context: ReconciliationContext,
+  course: Course,
+): Promise<boolean> {
+  const { notebook } = context;
+  const startTime = Math.min(...listYearRanges([], course).map((year) => year.startTime));
+  const links = await notebook.read((reader) =>
+    selectLinksEndingIn(reader, { startTime, endTime: Number.MAX_SAFE_INTEGER }),
+  );
+  const events = await listMarkedEvents(context, listYearRanges(links, course));
+  if (await hasLinkMismatch(context, links, events)) return true;
+
   const linkedIds = new Set(listItemIds(links));
-  const listedEvents = await listMarkedEvents(context, [week]);
+  const unlinkedEvents = events.filter(({ marker }) => !linkedIds.has(marker.itemId));
+  const emptyState = await readLocalState(notebook, [], Date.now(), []);
+  return (await planFromEvents(notebook, emptyState, unlinkedEvents)).removes.length > 0;
+}
+
+async function hasLinkMismatch(
+  context: ReconciliationContext,
+  links: EventLink[],
+  listedEvents: MarkedEvent[],
+): Promise<boolean> {
+  const linkedIds = new Set(listItemIds(links));
   const events = await addUnlistedEvents(context, listedEvents, links);
   const observedIds = events.map(({ marker }) => marker.itemId).filter((id) => linkedIds.has(id));
   return observedIds.length > linkedIds.size || new Set(observedIds).size < linkedIds.size;
@@ -96,6 +128,7 @@ async function applyWithoutReversals(
   return {
     hasDeferredChanges:
       safeChanges.creates.length < changes.creates.length ||
+      safeChanges.updates.length < changes.updates.length ||
       safeChanges.removes.length < changes.removes.length,
   };
 }
@@ -129,25 +162,33 @@ async function planFromLinks(
   return planEventChanges({ ...changedState, observedEvents, knownIds: new Set() });
 }
 
-/** With `itemIds`, `state` covers only those items, and the events of all others are ignored. */
+/** With `itemIds`, `state` covers only those items, and only their events near them are sought. */
 async function planFromListing(
   context: ReconciliationContext,
   state: LocalState,
   course: Course | null,
   itemIds?: ReadonlySet<string>,
 ): Promise<EventChanges> {
-  const { notebook } = context;
   const expectedIds = new Set(listItemIds(state.expectedEvents));
   const relevantLinks = state.links.filter(
     ({ itemId, endTime }) =>
       expectedIds.has(itemId) || endTime > state.cutoffTime || state.retractedIds.has(itemId),
   );
-  const years = listYears([...state.expectedEvents, ...relevantLinks], course);
-  const listedEvents = (await listMarkedEvents(context, years.map(getYearRange))).filter(
+  const soughtEvents = [...state.expectedEvents, ...relevantLinks];
+  const ranges = itemIds ? listNearbyRanges(soughtEvents) : listYearRanges(soughtEvents, course);
+  const listedEvents = (await listMarkedEvents(context, ranges)).filter(
     ({ marker }) => itemIds?.has(marker.itemId) ?? true,
   );
   const observedEvents = await addUnlistedEvents(context, listedEvents, relevantLinks);
+  return planFromEvents(context.notebook, state, observedEvents);
+}
 
+async function planFromEvents(
+  notebook: Notebook,
+  state: LocalState,
+  observedEvents: MarkedEvent[],
+): Promise<EventChanges> {
+  const expectedIds = new Set(listItemIds(state.expectedEvents));
   const markers = observedEvents
     .map((event) => event.marker)
     .filter((marker) => !expectedIds.has(marker.itemId));
@@ -158,58 +199,4 @@ async function planFromListing(
     retractedIds: await selectRetractedIds(reader, [...unexpectedIds, ...state.retractedIds]),
   }));
   return planEventChanges({ ...state, observedEvents, knownIds, retractedIds });
-}
-
-function listItemIds(entries: { itemId: string }[]): string[] {
-  return entries.map((entry) => entry.itemId);
-}
-
-/** Returns the years of `course`, of `events` and the current one. */
-function listYears(events: { endTime: number }[], course: Course | null): number[] {
-  const eventYears = events.map((event) => new Date(event.endTime).getFullYear());
-  const courseYears = course
-    ? range(toInstant(course.startDate).getFullYear(), toInstant(course.endDate).getFullYear() + 1)
-    : [];
-  return union([new Date().getFullYear(), ...courseYears], eventYears);
-}
-
-export function getYearRange(year: number): TimeRange {
-  return { startTime: new Date(year, 0).getTime(), endTime: new Date(year + 1, 0).getTime() };
-}
-
-async function listMarkedEvents(
-  { calendarSync, calendar, signal }: ReconciliationContext,
-  ranges: TimeRange[],
-): Promise<MarkedEvent[]> {
-  if (signal.aborted) return [];
-  const listings = await Promise.all(
-    ranges.map((timeRange) => calendarSync.listEvents(calendar.id, timeRange)),
-  );
-  return compact(uniqBy(listings.flat(), (event) => event.id).map(toMarkedEvent));
-}
-
-/** An event's absence from a listing does not prove that it was deleted. */
-async function addUnlistedEvents(
-  context: ReconciliationContext,
-  listedEvents: MarkedEvent[],
-  links: EventLink[],
-): Promise<MarkedEvent[]> {
-  const listedIds = new Set(listedEvents.map((event) => event.id));
-  const unlistedLinks = links.filter((link) => !listedIds.has(link.calendarEventId ?? ""));
-  return [...listedEvents, ...(await fetchLinkedEvents(context, unlistedLinks))];
-}
-
-/** Skips an event that was deleted, or whose id now belongs to an unrelated event. */
-async function fetchLinkedEvents(
-  { calendarSync, calendar, signal }: ReconciliationContext,
-  links: EventLink[],
-): Promise<MarkedEvent[]> {
-  const events: MarkedEvent[] = [];
-  for (const { itemId, calendarEventId } of links) {
-    if (calendarEventId === null || signal.aborted) continue;
-    const event = await calendarSync.getEvent(calendar.id, calendarEventId);
-    const markedEvent = event && toMarkedEvent(event);
-    if (markedEvent?.marker.itemId === itemId) events.push(markedEvent);
-  }
-  return events;
 }
