@@ -8,11 +8,20 @@ export const idSchema = z
 
 export const timestampSchema = z.int().min(0).meta({ description: "Epoch milliseconds" });
 
-/** A round trip takes half the time of `z.base64()`, and a push validates megabytes of base64. */
+/** Several times faster than `z.base64()`, and a push validates megabytes of base64. */
+function isBase64(text: string): boolean {
+  try {
+    // atob accepts missing padding, and skips whitespace, which shortens its result.
+    return text.length % 4 === 0 && atob(text).length === Buffer.byteLength(text, "base64");
+  } catch {
+    return false;
+  }
+}
+
 export const ciphertextSchema = z
   .string()
   .min(1)
-  .refine((text) => Buffer.from(text, "base64").toString("base64") === text, "Expected base64")
+  .refine(isBase64, "Expected base64")
   .meta({ contentEncoding: "base64" });
 
 export const cursorSchema = z.string().max(100).meta({ description: "Opaque" });
