@@ -5,6 +5,7 @@ import type {
   RecordModel,
   ShareCodeModel,
 } from "../../server/src/models/types";
+import type { SyncRecord } from "../../server/src/schemas/sync";
 import { getAccount, type State } from "./state";
 
 function selectPage<Row extends { sequence: number }>(
@@ -15,12 +16,27 @@ function selectPage<Row extends { sequence: number }>(
   return [...rows.values()].filter((row) => row.sequence > afterSequence).slice(0, limit);
 }
 
+function encodeBinaryRecord({ id, updatedAt, ciphertext }: SyncRecord): Buffer {
+  const bytes = Buffer.from(ciphertext, "base64");
+  const integers = Buffer.alloc(12);
+  integers.writeUInt32BE(bytes.length, integers.writeBigUInt64BE(BigInt(updatedAt)));
+  return Buffer.concat([Buffer.from(id.replaceAll("-", ""), "hex"), integers, bytes]);
+}
+
 export function createRecordModel(state: State): RecordModel {
   return {
     async listRecords(accountId, afterSequence, limit) {
       const rows = selectPage(getAccount(state, accountId).records, afterSequence, limit);
       return {
         entries: JSON.stringify(rows.map((row) => row.record)),
+        lastSequence: rows.at(-1)?.sequence ?? null,
+      };
+    },
+
+    async listBinaryRecords(accountId, afterSequence, limit) {
+      const rows = selectPage(getAccount(state, accountId).records, afterSequence, limit);
+      return {
+        entries: Buffer.concat(rows.map((row) => encodeBinaryRecord(row.record))),
         lastSequence: rows.at(-1)?.sequence ?? null,
       };
     },

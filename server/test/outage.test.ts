@@ -7,8 +7,10 @@ import {
   type Device,
   downloadMedia,
   expectError,
+  pullBinaryRecords,
   pullRecords,
   pushRecords,
+  sendBinaryPull,
   sendPush,
   signInWithKey,
   uploadMedia,
@@ -79,6 +81,30 @@ test("a push whose connection is terminated gets 503 and can be sent again", asy
   expectError(await blockedPush, "database_unavailable");
   await sendPush(device, cursor, records).expect(200);
 });
+
+test.each(["is terminated", "is cut"])(
+  "a binary pull whose connection %s gets 503 and can be sent again",
+  async (fault) => {
+    const proxy = await startDatabaseProxy(server.databaseUrl);
+    const instance = await startSecondInstance(server, { databaseUrl: proxy.databaseUrl });
+    const [device, records] = [await signInWithKey(instance), createRecords(1)];
+    await pushRecords(device, records);
+    const blocker = await server.pool.connect();
+    await blocker.query("BEGIN; LOCK records");
+    const blockedPull = Promise.resolve(sendBinaryPull(device));
+    await expect
+      .poll(() => server.pool.query(`SELECT FROM ${BLOCKED_BACKENDS}`), POLL_OPTIONS)
+      .toMatchObject({ rowCount: 1 });
+
+    if (fault === "is cut") proxy.setOnline(false);
+    else await server.pool.query(`SELECT pg_terminate_backend(pid) FROM ${BLOCKED_BACKENDS}`);
+    expectError(await blockedPull, "database_unavailable");
+
+    blocker.release(true);
+    proxy.setOnline(true);
+    expect((await pullBinaryRecords(device)).records).toEqual(records);
+  },
+);
 
 test("an upload during which PostgreSQL stops gets 503 and can be sent again", async () => {
   const proxy = await startDatabaseProxy(server.databaseUrl);

@@ -7,6 +7,7 @@ import {
   expectError,
   postItem,
   pullInbox,
+  pullBinaryRecords,
   pullRecords,
   pullToEnd,
   pushRecords,
@@ -89,6 +90,7 @@ test("a page of large records stops at the byte limit", async () => {
   const recordsPerPage = MAX_PULL_BYTES / MAX_RECORD_BYTES;
   await pushRecords(device, createRecords(recordsPerPage + 1, MAX_RECORD_BYTES));
   expect((await pullRecords(device)).records).toHaveLength(recordsPerPage);
+  expect((await pullBinaryRecords(device)).records).toHaveLength(recordsPerPage);
   expect((await pullToEnd(device)).records).toHaveLength(recordsPerPage + 1);
 });
 

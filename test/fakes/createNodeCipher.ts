@@ -1,9 +1,10 @@
 import { createCipheriv, createDecipheriv, randomBytes } from "node:crypto";
 
 import { type Cipher, NONCE_BYTE_COUNT, TAG_BYTE_COUNT } from "../../src/interfaces/Cipher";
+import { addTextDecryption } from "../../src/platform/common/decryptTexts";
 
 export async function createNodeCipher(key: Uint8Array): Promise<Cipher> {
-  return {
+  return addTextDecryption({
     async encrypt(plaintext, additionalData) {
       const nonce = randomBytes(NONCE_BYTE_COUNT);
       const cipher = createCipheriv("aes-256-gcm", key, nonce).setAAD(additionalData);
@@ -20,5 +21,5 @@ export async function createNodeCipher(key: Uint8Array): Promise<Cipher> {
       const body = decipher.update(ciphertext.subarray(NONCE_BYTE_COUNT, -TAG_BYTE_COUNT));
       return new Uint8Array(Buffer.concat([body, decipher.final()]));
     },
-  };
+  });
 }

@@ -7,6 +7,7 @@ import {
 } from "@asteasolutions/zod-to-openapi";
 import type { z } from "zod";
 import { ERROR_STATUSES, errorSchema, type ErrorCode } from "../../src/schemas/errors";
+import { BINARY_MEDIA_TYPE } from "../../src/schemas/sync";
 import { binarySchema, OPERATIONS, type Operation } from "./operations";
 
 const ACCESS_ERRORS: Record<Operation["access"], ErrorCode[]> = {
@@ -29,7 +30,7 @@ const RETRY_AFTER_HEADER: ResponseConfig["headers"] = {
 
 function describeContent(schema: z.ZodType) {
   return {
-    [schema === binarySchema ? "application/octet-stream" : "application/json"]: { schema },
+    [schema === binarySchema ? BINARY_MEDIA_TYPE : "application/json"]: { schema },
   };
 }
 
@@ -54,7 +55,8 @@ function describeErrors(operation: Operation): RouteConfig["responses"] {
 }
 
 function describeRoute(operationId: string, operation: Operation): RouteConfig {
-  const { method, path, summary, access, params, query, body, status, response } = operation;
+  const { method, path, summary, access, params, query, body, status } = operation;
+  const { response, binaryResponse } = operation;
   return {
     operationId,
     method,
@@ -65,7 +67,10 @@ function describeRoute(operationId: string, operation: Operation): RouteConfig {
     responses: {
       [status]: {
         description: STATUS_CODES[status] ?? "",
-        content: response && describeContent(response),
+        content: response && {
+          ...describeContent(response),
+          ...(binaryResponse && { [BINARY_MEDIA_TYPE]: { schema: binaryResponse } }),
+        },
       },
       ...describeErrors(operation),
     },

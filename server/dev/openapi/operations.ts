@@ -19,6 +19,8 @@ export interface Operation {
   body?: z.ZodType;
   status: number;
   response?: z.ZodType;
+  /** An alternative to `response` that the Accept header selects. */
+  binaryResponse?: z.ZodType;
   /** In addition to the errors that `access` and the request schemas imply. */
   errors?: ErrorCode[];
 }
@@ -102,6 +104,7 @@ export const OPERATIONS: Record<string, Operation> = {
     query: sync.pullQuerySchema,
     status: 200,
     response: sync.pullResponseSchema,
+    binaryResponse: sync.binaryPullResponseSchema,
     errors: ["epoch_changed"],
   },
   pushRecords: {

@@ -9,6 +9,7 @@ export const MAX_PUSH_RECORDS = 1000;
 export const MAX_PUSH_BODY_BYTES = 8 * MIB;
 export const MAX_JSON_BODY_BYTES = 64 * KIB;
 export const MAX_PULL_RECORDS = 1000;
+export const MAX_BINARY_PULL_RECORDS = 2000;
 export const MAX_PULL_BYTES = 4 * MIB;
 export const MAX_INBOX_PAGE_ITEMS = 200;
 export const MAX_TEXT_LENGTH = 4000;

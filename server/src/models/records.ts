@@ -1,26 +1,46 @@
+import { escapeLiteral } from "pg";
 import { MAX_PULL_BYTES, ROW_OVERHEAD_BYTES } from "../config/limits";
+import { copyRow } from "../database/copyRow";
 import { getFirstRow } from "../database/rows";
 import { runWithAccountLock, type AccountLock, type Database } from "./accountLock";
 import { assertCursorAtHead, assertSameHistory } from "./cursor";
 import type { Page, Push, PushReceipt, RecordModel } from "./types";
 
-// Building the JSON here spares the process from decoding and re-encoding every row, which was
+/** Each argument is an SQL expression. */
+function buildPageSource(accountId: string, afterSequence: string, limit: string): string {
+  // The subquery hides the limit from the planner, which then prefers the index's order. Otherwise
+  // it sorts every later record for each page of an account whose size it underestimates.
+  return `(
+    SELECT id, updated_at, sequence, ciphertext,
+           sum(octet_length(ciphertext))
+             OVER (ORDER BY sequence ROWS UNBOUNDED PRECEDING) AS page_bytes
+    FROM records WHERE account_id = ${accountId} AND sequence > ${afterSequence}
+    ORDER BY sequence LIMIT (SELECT ${limit}::integer)
+  ) page
+  WHERE page_bytes <= ${MAX_PULL_BYTES}`;
+}
+
+// Building the body here spares the process from decoding and re-encoding every row, which was
 // most of its work in a pull. UUIDs, integers and base64 need no escaping.
-// The subquery hides the limit from the planner, which then prefers the index's order. Otherwise
-// it sorts every later record for each page of an account whose size it underestimates.
 export const SELECT_PAGE = `
   SELECT max(sequence) AS "lastSequence",
          concat('[', string_agg(concat(
            '{"id":"', id, '","updatedAt":', updated_at,
            ',"ciphertext":"', replace(encode(ciphertext, 'base64'), chr(10), ''), '"}'
          ), ','), ']') AS entries
-  FROM (
-    SELECT id, updated_at, sequence, ciphertext,
-           sum(octet_length(ciphertext))
-             OVER (ORDER BY sequence ROWS UNBOUNDED PRECEDING) AS page_bytes
-    FROM records WHERE account_id = $1 AND sequence > $2 ORDER BY sequence LIMIT (SELECT $3::integer)
-  ) page
-  WHERE page_bytes <= $4`;
+  FROM ${buildPageSource("$1", "$2", "$3")}`;
+
+export function buildBinaryPageQuery(accountId: string, afterSequence: number, limit: number) {
+  return `
+    SELECT max(sequence), string_agg(
+      uuid_send(id) || int8send(updated_at) || int4send(octet_length(ciphertext)) || ciphertext, ''
+    )
+    FROM ${buildPageSource(
+      escapeLiteral(accountId),
+      escapeLiteral(String(afterSequence)),
+      escapeLiteral(String(limit)),
+    )}`;
+}
 
 // The account's lock excludes other writers, so "incoming" can decide what is stale and what
 // is new. New records skip ON CONFLICT, which would look each one up a second time.
@@ -92,8 +112,17 @@ async function writePush(lock: AccountLock, accountId: string, { pushId, records
 export function createRecordModel(database: Database): RecordModel {
   return {
     async listRecords(accountId, afterSequence, limit) {
-      const values = [accountId, afterSequence, limit, MAX_PULL_BYTES];
+      const values = [accountId, afterSequence, limit];
       return getFirstRow(await database.pool.query<Page<string>>(SELECT_PAGE, values));
+    },
+
+    async listBinaryRecords(accountId, afterSequence, limit) {
+      const query = buildBinaryPageQuery(accountId, afterSequence, limit);
+      const [lastSequence, entries] = await copyRow(database.pool, query);
+      return {
+        entries: entries ?? Buffer.alloc(0),
+        lastSequence: lastSequence ? Number(lastSequence.readBigInt64BE()) : null,
+      };
     },
 
     applyPush(accountId, push) {

@@ -91,6 +91,8 @@ export interface SessionModel {
 export interface RecordModel {
   /** `entries` is the JSON text of a SyncRecord array. */
   listRecords(accountId: string, afterSequence: number, limit: number): Promise<Page<string>>;
+  /** `entries` holds the records in the layout of `binaryPullResponseSchema`. */
+  listBinaryRecords(accountId: string, afterSequence: number, limit: number): Promise<Page<Buffer>>;
   applyPush(accountId: string, push: Push): Promise<PushReceipt>;
 }
 

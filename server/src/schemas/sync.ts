@@ -1,5 +1,10 @@
 import { z } from "zod";
-import { MAX_PULL_RECORDS, MAX_PUSH_RECORDS, MAX_RECORD_BYTES } from "../config/limits";
+import {
+  MAX_BINARY_PULL_RECORDS,
+  MAX_PULL_RECORDS,
+  MAX_PUSH_RECORDS,
+  MAX_RECORD_BYTES,
+} from "../config/limits";
 import { ciphertextSchema, cursorSchema, idSchema, timestampSchema } from "./common";
 
 const recordSchema = z
@@ -14,7 +19,15 @@ export type SyncRecord = z.infer<typeof recordSchema>;
 
 export const pullQuerySchema = z.object({
   since: cursorSchema.optional(),
-  limit: z.coerce.number().int().min(1).max(MAX_PULL_RECORDS).default(MAX_PULL_RECORDS),
+  limit: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(MAX_PULL_RECORDS)
+    .optional()
+    .meta({
+      description: `Records a page. By default ${MAX_PULL_RECORDS} in JSON and ${MAX_BINARY_PULL_RECORDS} in binary`,
+    }),
 });
 
 export const pullResponseSchema = z
@@ -27,6 +40,17 @@ export const pullResponseSchema = z
   .meta({ id: "PullResponse" });
 
 export type PullResponse = z.infer<typeof pullResponseSchema>;
+
+export const BINARY_MEDIA_TYPE = "application/octet-stream";
+
+export const binaryPullResponseSchema = z.string().meta({
+  format: "binary",
+  description:
+    `Sent if Accept prefers ${BINARY_MEDIA_TYPE}; errors stay JSON. Integers are big-endian. ` +
+    "The body is the total byte length of the records (uint32), the records, and the UTF-8 JSON " +
+    "of a PullResponse without records. A record is its id (16 bytes), its updatedAt (uint64), " +
+    "the byte length of its ciphertext (uint32) and the ciphertext.",
+});
 
 export const pushRequestSchema = z
   .object({

@@ -6,9 +6,11 @@ import {
   createRecord,
   createRecords,
   expectError,
+  pullBinaryRecords,
   pullRecords,
   pullToEnd,
   pushRecords,
+  sendBinaryPull,
   sendPush,
   signInWithKey,
   type Device,
@@ -48,6 +50,47 @@ describeContract((api) => {
     const second = await pullRecords(device, first.cursor, 2);
     expect([first.hasMore, second.hasMore]).toEqual([true, false]);
     expect([...first.records, ...second.records]).toEqual(records);
+  });
+
+  test("a binary pull returns what a JSON pull returns", async () => {
+    await pushRecords(device, [
+      createRecord({ updatedAt: 0, ciphertext: "AA==" }),
+      createRecord({ id: "00000000-0000-f000-0000-00000000000a" }),
+      createRecord({ updatedAt: Number.MAX_SAFE_INTEGER }),
+      ...createRecords(1, MAX_RECORD_BYTES),
+    ]);
+    expect(await pullBinaryRecords(device)).toEqual(await pullRecords(device));
+  });
+
+  test("a binary pull continues from its cursor to an empty page", async () => {
+    const records = createRecords(3);
+    await pushRecords(device, records);
+    const first = await pullBinaryRecords(device, undefined, 2);
+    const second = await pullBinaryRecords(device, first.cursor, 2);
+    const third = await pullBinaryRecords(device, second.cursor, 2);
+    expect([first, second, third]).toMatchObject([
+      { records: records.slice(0, 2), hasMore: true },
+      { records: records.slice(2), hasMore: false },
+      { records: [], hasMore: false, cursor: second.cursor },
+    ]);
+  });
+
+  test("a page holds 1,000 records in JSON and 2,000 in binary", async () => {
+    for (const count of [1000, 1000, 1]) await pushRecords(device, createRecords(count));
+    expect((await pullRecords(device)).records).toHaveLength(1000);
+    expect((await pullBinaryRecords(device)).records).toHaveLength(2000);
+  });
+
+  test.each(["*/*", "application/json, text/plain, */*", "text/csv"])(
+    "a pull that accepts %s gets JSON",
+    async (accept) => {
+      const response = await device.http.get("/sync").set("Accept", accept).expect(200);
+      expect(response.type).toBe("application/json");
+    },
+  );
+
+  test("the error of a binary pull is JSON", async () => {
+    expectError(await sendBinaryPull(device, "1;DROP"), "invalid_request");
   });
 
   test.each([4, 5])("a write at time %i over a version of time 5 is stale", async (updatedAt) => {
@@ -92,6 +135,7 @@ describeContract((api) => {
     expect((await pullRecords(other)).records).toEqual([]);
 
     await pushRecords(other, [createRecord({ id: record.id, updatedAt: 2 })]);
+    expect((await pullBinaryRecords(device)).records).toEqual([record]);
     expect((await pullRecords(device)).records).toEqual([record]);
   });
 
@@ -124,6 +168,8 @@ describeContract((api) => {
     ["a comma in a ciphertext", [createRecord({ ciphertext: "AAAA,AAA" })], "invalid_request"],
     ["an unpadded ciphertext", [createRecord({ ciphertext: "AAAAAA" })], "invalid_request"],
     ["padding inside a ciphertext", [createRecord({ ciphertext: "AA==AAAA" })], "invalid_request"],
+    ["whitespace in a ciphertext", [createRecord({ ciphertext: "AAAA\nAAA" })], "invalid_request"],
+    ["a base64url ciphertext", [createRecord({ ciphertext: "AA-_" })], "invalid_request"],
     ["an empty ciphertext", [createRecord({ ciphertext: "" })], "invalid_request"],
     ["an oversized record", createRecords(1, MAX_RECORD_BYTES + 1), "record_too_large"],
     ["too many records", createRecords(1000), "payload_too_large"],

@@ -1,11 +1,17 @@
 import { randomBytes, randomUUID } from "node:crypto";
 import supertest, { type Response } from "supertest";
 import { expect } from "vitest";
+import { parseBinaryPage } from "../../../src/services/api/parseBinaryPage";
 import { hashShareCode } from "../../src/crypto/shareCode";
 import { verifyResponseSchema } from "../../src/schemas/auth";
 import { ERROR_STATUSES, errorSchema, type ErrorCode } from "../../src/schemas/errors";
 import { inboxResponseSchema } from "../../src/schemas/inbox";
-import { pullResponseSchema, pushResponseSchema, type SyncRecord } from "../../src/schemas/sync";
+import {
+  BINARY_MEDIA_TYPE,
+  pullResponseSchema,
+  pushResponseSchema,
+  type SyncRecord,
+} from "../../src/schemas/sync";
 import type { TestApi } from "./testServer";
 
 type Api = Omit<TestApi, "close">;
@@ -70,6 +76,21 @@ export async function signInWithKey(
 export async function pullRecords({ http }: Device, since?: string, limit?: number) {
   const response = await http.get("/sync").query({ since, limit }).expect(200);
   return pullResponseSchema.parse(response.body);
+}
+
+export function sendBinaryPull({ http }: Device, since?: string, limit?: number) {
+  return http.get("/sync").query({ since, limit }).accept(BINARY_MEDIA_TYPE);
+}
+
+/** Reads the body with the app's parser, and returns it in the shape of a JSON page. */
+export async function pullBinaryRecords(device: Device, since?: string, limit?: number) {
+  const response = await sendBinaryPull(device, since, limit).expect(200);
+  const page = parseBinaryPage(response.body as Buffer);
+  const records = page.records.map((record) => ({
+    ...record,
+    ciphertext: Buffer.from(record.ciphertext).toString("base64"),
+  }));
+  return { ...page, records };
 }
 
 export function sendPush(

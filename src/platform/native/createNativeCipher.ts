@@ -1,10 +1,11 @@
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from "expo-crypto";
 
 import { type Cipher, NONCE_BYTE_COUNT, TAG_BYTE_COUNT } from "../../interfaces/Cipher";
+import { addTextDecryption } from "../common/decryptTexts";
 
 export async function createNativeCipher(keyBytes: Uint8Array): Promise<Cipher> {
   const key = await AESEncryptionKey.import(keyBytes);
-  return {
+  return addTextDecryption({
     async encrypt(plaintext, additionalData) {
       const sealedData = await aesEncryptAsync(plaintext, key, {
         nonce: { length: NONCE_BYTE_COUNT },
@@ -20,5 +21,5 @@ export async function createNativeCipher(keyBytes: Uint8Array): Promise<Cipher> 
       });
       return aesDecryptAsync(sealedData, key, { additionalData });
     },
-  };
+  });
 }

@@ -1,8 +1,8 @@
 import { createStore, del, get, set, update } from "idb-keyval";
 
-import type { Cipher } from "../../interfaces/Cipher";
+import type { ByteCipher } from "../../interfaces/Cipher";
 import type { SecretStore } from "../../interfaces/SecretStore";
-import { wrapCryptoKey } from "./createWebCipher";
+import { wrapCryptoKey } from "./wrapCryptoKey";
 
 // A secret's key cannot contain a colon, so this one never collides.
 const WRAPPING_KEY_ID = ":wrappingKey";
@@ -11,7 +11,7 @@ export function createWebSecretStore(): SecretStore {
   const store = createStore("ledgerline-secrets", "secrets");
   const encoder = new TextEncoder();
 
-  async function loadCipher(): Promise<Cipher> {
+  async function loadCipher(): Promise<ByteCipher> {
     const storedKey = await get<CryptoKey>(WRAPPING_KEY_ID, store);
     if (storedKey) return wrapCryptoKey(storedKey);
 

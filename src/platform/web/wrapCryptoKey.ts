@@ -1,11 +1,11 @@
 import { concatBytes } from "@noble/hashes/utils.js";
 
-import { type Cipher, NONCE_BYTE_COUNT } from "../../interfaces/Cipher";
+import { type ByteCipher, NONCE_BYTE_COUNT } from "../../interfaces/Cipher";
 
 /** The app's bytes are never backed by a SharedArrayBuffer, which WebCrypto's types exclude. */
-type Bytes = Uint8Array<ArrayBuffer>;
+export type Bytes = Uint8Array<ArrayBuffer>;
 
-export function wrapCryptoKey(key: CryptoKey): Cipher {
+export function wrapCryptoKey(key: CryptoKey): ByteCipher {
   return {
     async encrypt(plaintext: Bytes, additionalData: Bytes) {
       const iv = crypto.getRandomValues(new Uint8Array(NONCE_BYTE_COUNT));
@@ -22,11 +22,4 @@ export function wrapCryptoKey(key: CryptoKey): Cipher {
       return new Uint8Array(await crypto.subtle.decrypt(algorithm, key, body));
     },
   };
-}
-
-export async function createWebCipher(keyBytes: Uint8Array): Promise<Cipher> {
-  const usages: KeyUsage[] = ["encrypt", "decrypt"];
-  return wrapCryptoKey(
-    await crypto.subtle.importKey("raw", keyBytes as Bytes, "AES-GCM", false, usages),
-  );
 }

@@ -1,11 +1,15 @@
-import axios, { type AxiosRequestConfig, isAxiosError } from "axios";
+import axios, { type AxiosRequestConfig, type AxiosResponse, isAxiosError } from "axios";
+import { attempt } from "es-toolkit";
 
+import { toBinaryRecord } from "../../models/sync/encryptedRecord";
 import { ApiError, parseRetryAfter } from "./ApiError";
 import type { components } from "./generated/schema";
+import { parseBinaryPage, type PulledPage } from "./parseBinaryPage";
 
 export type ApiSchemas = components["schemas"];
 
 const REQUEST_TIMEOUT_MS = 15_000;
+const BINARY_MEDIA_TYPE = "application/octet-stream";
 
 interface ApiClientOptions {
   apiUrl: string;
@@ -14,21 +18,31 @@ interface ApiClientOptions {
   signal?: AbortSignal;
 }
 
+function hasMediaType(headers: AxiosResponse["headers"], mediaType: string): boolean {
+  return String(headers["content-type"]).includes(mediaType);
+}
+
+/** With the response type "arraybuffer", axios leaves JSON unparsed, that of errors too. */
+function decodeBody(body: ArrayBuffer, headers: AxiosResponse["headers"]): unknown {
+  const bytes = new Uint8Array(body);
+  const isJson = hasMediaType(headers, "application/json");
+  if (!isJson) return bytes;
+  // A proxy's malformed error body must not hide its status.
+  const [, value] = attempt((): unknown => JSON.parse(new TextDecoder().decode(bytes)));
+  return value;
+}
+
 /** Every call makes one attempt and rejects with `ApiError`. The sync scheduler retries. */
 export function createApiClient({ apiUrl, token, signal }: ApiClientOptions) {
   const headers: Record<string, string> = token ? { Authorization: `Bearer ${token}` } : {};
   const client = axios.create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS, headers, signal });
 
-  async function send<Response = void>(
-    method: "GET" | "POST" | "PUT" | "DELETE",
-    url: string,
-    config: Pick<AxiosRequestConfig<unknown>, "data" | "params"> = {},
-  ): Promise<Response> {
+  async function request<Body>(config: AxiosRequestConfig<unknown>) {
     try {
-      const response = await client.request<Response>({ method, url, ...config });
+      const response = await client.request<Body>(config);
       // A captive portal answers every request with its own page and status 200.
-      if (String(response.headers["content-type"]).includes("text/html")) throw new ApiError(null);
-      return response.data;
+      if (hasMediaType(response.headers, "text/html")) throw new ApiError(null);
+      return response;
     } catch (error) {
       if (!isAxiosError(error)) throw error;
       // The axios error is dropped because it holds the token and the request body.
@@ -36,6 +50,27 @@ export function createApiClient({ apiUrl, token, signal }: ApiClientOptions) {
       const retryAfterMs = parseRetryAfter(response?.headers["retry-after"]);
       throw new ApiError(response?.status ?? null, response?.data, retryAfterMs);
     }
+  }
+
+  async function send<Body = void>(
+    method: "GET" | "POST" | "PUT" | "DELETE",
+    url: string,
+    config: Pick<AxiosRequestConfig<unknown>, "data" | "params"> = {},
+  ): Promise<Body> {
+    return (await request<Body>({ method, url, ...config })).data;
+  }
+
+  async function pullRecords(since: string | null): Promise<PulledPage> {
+    const { data } = await request<Uint8Array | ApiSchemas["PullResponse"]>({
+      url: "/sync",
+      params: { since },
+      headers: { Accept: `${BINARY_MEDIA_TYPE}, application/json;q=0.5` },
+      responseType: "arraybuffer",
+      transformResponse: decodeBody,
+    });
+    // A server of version 1.0.0 always responds with JSON.
+    if ("records" in data) return { ...data, records: data.records.map(toBinaryRecord) };
+    return parseBinaryPage(data);
   }
 
   return {
@@ -49,8 +84,7 @@ export function createApiClient({ apiUrl, token, signal }: ApiClientOptions) {
     listSessions: () => send<ApiSchemas["SessionList"]>("GET", "/sessions"),
     deleteSession: (sessionId: string) => send("DELETE", `/sessions/${sessionId}`),
 
-    pullRecords: (since: string | null) =>
-      send<ApiSchemas["PullResponse"]>("GET", "/sync", { params: { since } }),
+    pullRecords,
     pushRecords: (data: ApiSchemas["PushRequest"]) =>
       send<ApiSchemas["PushResponse"]>("POST", "/sync", { data }),
 

@@ -19,10 +19,13 @@ export function assertFormatVersion(formatVersion: number | undefined): void {
 
 const textEncoder = new TextEncoder();
 
+type AdditionalValues = [kind: "record" | "chunk", ...values: (string | number | boolean)[]];
+
 /** `kind` keeps a record's ciphertext from being accepted as a file chunk, and the reverse. */
-export function buildAdditionalData(
-  kind: "record" | "chunk",
-  ...values: (string | number | boolean)[]
-): Uint8Array {
-  return textEncoder.encode(JSON.stringify([FORMAT_VERSION, kind, ...values]));
+export function formatAdditionalData(...values: AdditionalValues): string {
+  return JSON.stringify([FORMAT_VERSION, ...values]);
+}
+
+export function buildAdditionalData(...values: AdditionalValues): Uint8Array {
+  return textEncoder.encode(formatAdditionalData(...values));
 }

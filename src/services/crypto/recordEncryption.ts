@@ -1,25 +1,27 @@
 import { concatBytes } from "@noble/hashes/utils.js";
 import { base64 } from "@scure/base";
+import { isPlainObject } from "es-toolkit";
 import { z } from "zod";
 
 import type { Cipher } from "../../interfaces/Cipher";
-import type { EncryptedRecord } from "../../models/sync/encryptedRecord";
+import type { BinaryRecord, EncryptedRecord } from "../../models/sync/encryptedRecord";
+import type { RecordData } from "../../models/recordChange";
 import type { RecordVersion } from "../../models/recordVersion";
 import {
   assertFormatVersion,
   buildAdditionalData,
   DecryptionError,
   FORMAT_VERSION,
+  formatAdditionalData,
 } from "./ciphertextFormat";
 
 const plaintextSchema = z.object({
   type: z.string(),
   isDeleted: z.boolean(),
-  data: z.looseObject({}),
+  data: z.custom<RecordData>(isPlainObject),
 });
 
 const textEncoder = new TextEncoder();
-const textDecoder = new TextDecoder();
 
 export async function encryptRecord(
   cipher: Cipher,
@@ -31,17 +33,34 @@ export async function encryptRecord(
   return { id, updatedAt, ciphertext };
 }
 
-/** Rejects with `DecryptionError` if the key, `id`, `updatedAt` or `ciphertext` does not match. */
-export async function decryptRecord(
+/**
+ * Resolves to a version or an error for each record. The error is a `DecryptionError` if the key,
+ * `id`, `updatedAt` or `ciphertext` does not match.
+ */
+export async function decryptRecords(
   cipher: Cipher,
-  { id, updatedAt, ciphertext }: EncryptedRecord,
-): Promise<RecordVersion> {
-  const bytes = base64.decode(ciphertext);
-  assertFormatVersion(bytes[0]);
-  const plaintext = await cipher
-    .decrypt(bytes.slice(1), buildAdditionalData("record", id, updatedAt))
-    .catch((cause: unknown) => {
-      throw new DecryptionError(`Record failed authentication (id=${id})`, { cause });
-    });
-  return { id, updatedAt, ...plaintextSchema.parse(JSON.parse(textDecoder.decode(plaintext))) };
+  records: BinaryRecord[],
+): Promise<(RecordVersion | Error)[]> {
+  const plaintexts = await cipher.decryptTexts(
+    records.map(({ id, updatedAt, ciphertext }) => ({
+      ciphertext: ciphertext.subarray(1),
+      additionalData: formatAdditionalData("record", id, updatedAt),
+    })),
+  );
+  return records.map((record, index) => {
+    try {
+      return parsePlaintext(record, plaintexts[index] ?? null);
+    } catch (error) {
+      return error as Error;
+    }
+  });
+}
+
+function parsePlaintext(
+  { id, updatedAt, ciphertext }: BinaryRecord,
+  plaintext: string | null,
+): RecordVersion {
+  assertFormatVersion(ciphertext[0]);
+  if (plaintext === null) throw new DecryptionError(`Record failed authentication (id=${id})`);
+  return { id, updatedAt, ...plaintextSchema.parse(JSON.parse(plaintext)) };
 }

@@ -1,4 +1,4 @@
-import { chunk, sumBy } from "es-toolkit";
+import { chunk, sumBy, zip } from "es-toolkit";
 
 import { selectActiveCourse } from "../../database/courses";
 import type { Transaction } from "../../database/Notebook";
@@ -13,17 +13,21 @@ import {
 import { countSyncedRecords } from "../../database/syncQueue";
 import type { Cipher } from "../../interfaces/Cipher";
 import type { RecordVersion } from "../../models/recordVersion";
-import type { EncryptedRecord } from "../../models/sync/encryptedRecord";
+import {
+  type BinaryRecord,
+  toBinaryRecord,
+  toEncryptedRecord,
+} from "../../models/sync/encryptedRecord";
 import { isValidVersion } from "../../models/sync/mergeVersions";
-import type { ApiSchemas } from "../api/createApiClient";
+import type { PullPosition } from "../api/parseBinaryPage";
 import { DecryptionError } from "../crypto/ciphertextFormat";
-import { decryptRecord } from "../crypto/recordEncryption";
+import { decryptRecords } from "../crypto/recordEncryption";
 import type { SyncContext } from "./SyncStep";
 
 /** Records that are decrypted at once. Screens update between two such groups. */
-const DECRYPTION_GROUP_SIZE = 200;
-const BATCH_GROWTH_RECORD_COUNT = 3_000;
-const MAX_BATCH_PAGE_COUNT = 10;
+const DECRYPTION_GROUP_SIZE = 250;
+const BATCH_GROWTH_RECORD_COUNT = 6_000;
+const MAX_BATCH_PAGE_COUNT = 5;
 
 export interface DownloadProgress {
   recordCount: number;
@@ -36,7 +40,7 @@ interface DecryptedRecords {
 }
 
 /** Consecutive pages, which are stored in one transaction, and the position after the last. */
-interface PulledBatch extends Omit<ApiSchemas["PullResponse"], "records"> {
+interface PulledBatch extends PullPosition {
   pages: DecryptedRecords[];
 }
 
@@ -87,7 +91,7 @@ async function fetchBatch(
 ): Promise<PulledBatch> {
   const { records, ...position } = await context.api.pullRecords(since);
   const [page, remainder] = await Promise.all([
-    decryptRecords(context.cipher, records),
+    readRecords(context.cipher, records),
     position.hasMore && pageCount > 1
       ? fetchBatch(context, position.cursor, pageCount - 1)
       : { ...position, pages: [] },
@@ -105,34 +109,23 @@ async function storeBatch(transaction: Transaction, batch: PulledBatch): Promise
 export async function retryUnreadableRecords({ notebook, cipher }: SyncContext): Promise<void> {
   const records = await notebook.read(selectUnreadableRecords);
   if (records.length === 0) return;
-  const decrypted = await decryptRecords(cipher, records);
+  const decrypted = await readRecords(cipher, records.map(toBinaryRecord));
   await notebook.write((transaction) => storeRecords(transaction, decrypted));
 }
 
-async function decryptRecords(
-  cipher: Cipher,
-  records: EncryptedRecord[],
-): Promise<DecryptedRecords> {
-  const results: (RecordVersion | UnreadableRecord)[] = [];
+async function readRecords(cipher: Cipher, records: BinaryRecord[]): Promise<DecryptedRecords> {
+  const page: DecryptedRecords = { versions: [], unreadableRecords: [] };
   for (const group of chunk(records, DECRYPTION_GROUP_SIZE)) {
-    results.push(...(await Promise.all(group.map((record) => readRecord(cipher, record)))));
+    for (const [record, result] of zip(group, await decryptRecords(cipher, group))) {
+      if ("data" in result && isValidVersion(result)) {
+        page.versions.push(result);
+      } else {
+        const isCorrupt = result instanceof DecryptionError;
+        page.unreadableRecords.push({ ...toEncryptedRecord(record), isCorrupt });
+      }
+    }
   }
-  return {
-    versions: results.filter((result) => "data" in result),
-    unreadableRecords: results.filter((result) => "ciphertext" in result),
-  };
-}
-
-async function readRecord(
-  cipher: Cipher,
-  record: EncryptedRecord,
-): Promise<RecordVersion | UnreadableRecord> {
-  try {
-    const version = await decryptRecord(cipher, record);
-    return isValidVersion(version) ? version : { ...record, isCorrupt: false };
-  } catch (error) {
-    return { ...record, isCorrupt: error instanceof DecryptionError };
-  }
+  return page;
 }
 
 async function storeRecords(

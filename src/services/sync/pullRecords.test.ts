@@ -1,0 +1,51 @@
+import { range } from "es-toolkit";
+
+import { createDevicePair } from "../../../test/support/createTestDevice";
+import { buildTestStudent, COURSE } from "../../../test/support/recordBuilders";
+import { interceptOnce, setUpStandInApi } from "../../../test/support/standInApi";
+import { selectSyncNotices } from "../../database/sync/syncNotices";
+import { updateRecord } from "../../models/recordChange";
+
+const getApi = setUpStandInApi();
+const student = buildTestStudent();
+
+const createPair = () => createDevicePair(getApi(), { student: [student] });
+
+test("a new device downloads a notebook of several pages", async () => {
+  const students = range(10_100).map(() => buildTestStudent());
+
+  const { phone, tablet } = await createDevicePair(getApi(), { student: students });
+
+  expect((await tablet.notebook.read(selectSyncNotices)).openCourses).toEqual([
+    { course: COURSE, studentCount: 10_100 },
+  ]);
+  expect([await phone.getPendingCount(), await tablet.getPendingCount()]).toEqual([0, 0]);
+});
+
+test("a device pulls from a server that only responds with JSON", async () => {
+  const { phone, tablet } = await createPair();
+  await phone.write(updateRecord("student", student.id, { level: "3" }));
+  await phone.sync();
+  interceptOnce(getApi(), "GET /sync", (request, _response, next) => {
+    request.headers.accept = "application/json";
+    next();
+  });
+
+  await tablet.sync();
+
+  expect(await tablet.getRecord("student", student.id)).toMatchObject({ level: "3" });
+});
+
+test.each([
+  ["a captive portal's page", 200, "html", "unreachable"],
+  ["a proxy's malformed error", 502, "json", "server"],
+])("%s in response to a pull is a failure", async (_name, status, mediaType, failure) => {
+  const { phone } = await createPair();
+  interceptOnce(getApi(), "GET /sync", (_request, response) =>
+    response.status(status).type(mediaType).send("<html></html>"),
+  );
+
+  await phone.trySync();
+
+  expect(phone.engine.state.getValue().failure).toBe(failure);
+});
