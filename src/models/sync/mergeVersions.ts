@@ -1,6 +1,7 @@
-import { isEqual } from "es-toolkit";
+import { isEqual, memoize } from "es-toolkit";
+import { z } from "zod";
 
-import { ENTITY_SCHEMAS, isEntityType } from "../entities";
+import { ENTITY_SCHEMAS, type EntityType, isEntityType } from "../entities";
 import type { RecordVersion } from "../recordVersion";
 import { listDifferingValues, mergeData } from "./mergeData";
 import type { Conflict, LostValue } from "./replacedEdit";
@@ -13,10 +14,13 @@ export interface VersionMerge {
   conflicts: Conflict[];
 }
 
+// Halves the validation time of a download.
+const getCompiledSchema = memoize((type: EntityType) => z.compile(ENTITY_SCHEMAS[type]));
+
 /** Tombstones and the entity types of a newer app version have no schema to fail. */
 export function isValidVersion({ id, type, data, isDeleted }: RecordVersion): boolean {
   if (isDeleted || !isEntityType(type)) return true;
-  return data.id === id && ENTITY_SCHEMAS[type].safeParse(data).success;
+  return data.id === id && getCompiledSchema(type).safeParse(data).success;
 }
 
 export function hasSameContent(left: RecordVersion, right: RecordVersion): boolean {

@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useRef } from "react";
+import { use, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { showToast } from "../../components/feedback/showToast";
 import { useScoreTransfers, useSyncServices } from "../../hooks/useSync";
+import { CourseContext } from "../../provider/appContexts";
 import { useGetSyncNoticesQuery } from "../../store/syncApi";
 
 /** Reports what sync finds while any screen is open. Renders nothing. */
@@ -11,7 +12,9 @@ export function SyncAlerts() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { account } = useSyncServices();
-  const replacedEditCount = useGetSyncNoticesQuery().data?.replacedEditCount;
+  // Without a course there is no edit to replace, and each refetch would delay the first download.
+  const hasCourse = use(CourseContext) !== null;
+  const { data: notices } = useGetSyncNoticesQuery(undefined, { skip: !hasCourse });
   const transfers = Object.values(useScoreTransfers());
   const tooLargeCount = transfers.filter(({ status }) => status === "tooLarge").length;
   const overQuotaCount = transfers.filter(({ status }) => status === "quotaExceeded").length;
@@ -23,7 +26,7 @@ export function SyncAlerts() {
       }),
     [account, navigation],
   );
-  useOnIncrease(replacedEditCount, (count) =>
+  useOnIncrease(notices?.replacedEditCount, (count) =>
     showToast(t("sync.replaced.notice", { count }), {
       label: t("sync.review"),
       onPress: () => navigation.navigate("ReplacedEdits"),

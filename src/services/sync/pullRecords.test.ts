@@ -4,7 +4,7 @@ import { createDevicePair } from "../../../test/support/createTestDevice";
 import { buildTestStudent, COURSE } from "../../../test/support/recordBuilders";
 import { interceptOnce, setUpStandInApi } from "../../../test/support/standInApi";
 import { selectSyncNotices } from "../../database/sync/syncNotices";
-import { updateRecord } from "../../models/recordChange";
+import { createRecord, updateRecord } from "../../models/recordChange";
 
 const getApi = setUpStandInApi();
 const student = buildTestStudent();
@@ -20,6 +20,25 @@ test("a new device downloads a notebook of several pages", async () => {
     { course: COURSE, studentCount: 10_100 },
   ]);
   expect([await phone.getPendingCount(), await tablet.getPendingCount()]).toEqual([0, 0]);
+});
+
+test("a download that fails after its first page keeps that page and resumes", async () => {
+  const students = range(4_100).map(() => buildTestStudent());
+  const { phone, tablet } = await createPair();
+  await phone.write(...students.map((each) => createRecord("student", each)));
+  await phone.sync();
+  const countStudents = async () =>
+    (await tablet.notebook.read(selectSyncNotices)).openCourses[0]?.studentCount;
+  let pullCount = 0;
+  getApi().setInterceptor((request, response, next) =>
+    request.path === "/sync" && ++pullCount === 2 ? response.sendStatus(500) : next(),
+  );
+
+  await tablet.trySync();
+  const interruptedCount = await countStudents();
+  await tablet.sync();
+
+  expect([interruptedCount, await countStudents()]).toEqual([2_001, 4_101]);
 });
 
 test("a device pulls from a server that only responds with JSON", async () => {
