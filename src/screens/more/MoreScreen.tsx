@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import { usePreloadPlots } from "../../components/charts/usePlots";
 import { Columns } from "../../components/layout/Columns";
 import { TabScreen } from "../../components/layout/TabScreen";
 import { CardList } from "../../components/lists/CardList";
@@ -17,6 +18,7 @@ export function MoreScreen() {
   const course = useCourse();
   const syncSummary = useSyncSummary();
   const { extraScreens = [] } = useServices();
+  usePreloadPlots();
 
   return (
     <TabScreen title={t("common.tabs.more")} eyebrow={syncSummary ?? course.name}>
