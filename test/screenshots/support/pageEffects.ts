@@ -7,7 +7,7 @@ const SETTLE_TIMEOUT_MS = 4000;
 const SHEET_SELECTOR = "[role=dialog]";
 const WCAG_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
 
-/** Waits for fonts, and until the DOM stops changing or `SETTLE_TIMEOUT_MS` has passed. */
+/** Waits for fonts and queries, and until the DOM stops changing, for `SETTLE_TIMEOUT_MS` at most. */
 export async function waitUntilSettled(page: Page): Promise<void> {
   await page.evaluate(
     async ({ quietPeriodMs, timeoutMs }) => {
@@ -18,6 +18,10 @@ export async function waitUntilSettled(page: Page): Promise<void> {
       observer.observe(document, { subtree: true, childList: true, attributes: true });
       do {
         await new Promise(requestAnimationFrame);
+        const spinners = document.querySelectorAll("[role=progressbar]:not([aria-valuenow])");
+        if ([...spinners].some((spinner) => spinner.checkVisibility())) {
+          lastChangeTime = performance.now();
+        }
       } while (performance.now() < Math.min(lastChangeTime + quietPeriodMs, startTime + timeoutMs));
       observer.disconnect();
     },
