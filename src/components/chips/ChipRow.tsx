@@ -11,6 +11,8 @@ interface ChipRowProps {
   "aria-label"?: string;
 }
 
+const MIN_EDGE_GAP = 8;
+
 /** Scrolls sideways and extends through the screen's 16-point padding to the edge. */
 export function ChipRow({ children, ...groupProps }: ChipRowProps) {
   const scrollViewRef = useRef<ScrollView>(null);
@@ -25,7 +27,8 @@ export function ChipRow({ children, ...groupProps }: ChipRowProps) {
     if (width === 0 || !contentRef.current) return;
     selectedChip?.measureLayout(contentRef.current, (chipX, _chipY, chipWidth) => {
       const scrollX = scrollXRef.current;
-      if (chipX >= scrollX && chipX + chipWidth <= scrollX + width) return;
+      const edgeGap = Math.min(chipX - scrollX, scrollX + width - chipX - chipWidth);
+      if (edgeGap >= MIN_EDGE_GAP) return;
       // Centring keeps the neighbours in view; a chip wider than the row shows its start.
       const x = Math.max(0, chipX - Math.max(0, width - chipWidth) / 2);
       scrollViewRef.current?.scrollTo({ x, animated: !isMotionReduced });

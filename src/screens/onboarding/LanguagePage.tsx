@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { partition } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../components/buttons/Button";
@@ -8,9 +9,10 @@ import { CardList } from "../../components/lists/CardList";
 import { ChoiceRow } from "../../components/lists/ChoiceRow";
 import { MenuRow } from "../../components/lists/MenuRow";
 import { useLanguage } from "../../hooks/useLanguage";
+import { useServices } from "../../hooks/useServices";
 import { useIsSignedIn } from "../../hooks/useSync";
 import { useUpdateDeviceSettingsMutation } from "../../store/settingsApi";
-import { LANGUAGE_OPTIONS } from "../../translations/languages";
+import { LANGUAGE_OPTIONS, resolveLanguage } from "../../translations/languages";
 import { OnboardingPage, type PagePosition } from "./OnboardingPage";
 
 export function LanguagePage({
@@ -22,6 +24,9 @@ export function LanguagePage({
   const isSignedIn = useIsSignedIn();
   const language = useLanguage();
   const [updateDeviceSettings] = useUpdateDeviceSettingsMutation();
+  const deviceLanguage = resolveLanguage(useServices().appInfo.languageTags);
+  // A small phone shows only three rows, so the preselected language comes first.
+  const options = partition(LANGUAGE_OPTIONS, ({ value }) => value === deviceLanguage).flat();
   return (
     <OnboardingPage
       {...position}
@@ -42,7 +47,7 @@ export function LanguagePage({
       }
     >
       <CardList>
-        {LANGUAGE_OPTIONS.map(({ value, label }) => (
+        {options.map(({ value, label }) => (
           <ChoiceRow
             key={value}
             title={label}
