@@ -226,6 +226,16 @@ describe("a refused restore changes nothing", () => {
     await expectUnchanged(device);
   });
 
+  test("a damaged chunk that follows stored records", async () => {
+    const pieces = range(6_000).map((index) => buildPiece({ title: `Étude ${index}` }));
+    const bytes = await backUpDevice(await openDevice({ piece: pieces }));
+    const device = await openDevice();
+    await expect(restoreDevice(device, flipBits(bytes, bytes.length - 40))).rejects.toMatchObject({
+      problem: "damaged",
+    });
+    await expectUnchanged(device);
+  });
+
   test("a full disk while a score is stored", async () => {
     const bytes = await backUpDevice(await openDevice(RECORDS));
     const device = await openDevice();

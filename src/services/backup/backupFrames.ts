@@ -1,7 +1,9 @@
+import { isPlainObject } from "es-toolkit";
 import { z } from "zod";
 
 import type { FilePath, FileStore, StoredFile } from "../../interfaces/FileStore";
 import { idSchema } from "../../models/fields";
+import type { RecordData } from "../../models/recordChange";
 import type { RecordVersion } from "../../models/recordVersion";
 import { isValidVersion } from "../../models/sync/mergeVersions";
 import { CHUNK_BYTE_COUNT } from "../crypto/encryptedFile";
@@ -29,7 +31,8 @@ const versionsSchema = z.array(
     .object({
       id: idSchema,
       type: z.string(),
-      data: z.looseObject({}),
+      // `z.looseObject` would copy every record.
+      data: z.custom<RecordData>(isPlainObject),
       isDeleted: z.boolean(),
       updatedAt: z.int(),
     })
