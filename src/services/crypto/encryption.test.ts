@@ -8,7 +8,8 @@ import { createId } from "../../models/ids";
 import { type EncryptedRecord, toBinaryRecord } from "../../models/sync/encryptedRecord";
 import { isValidVersion } from "../../models/sync/mergeVersions";
 import { DecryptionError, UnsupportedFormatError } from "./ciphertextFormat";
-import { CHUNK_BYTE_COUNT, decryptFile, encryptFile } from "./fileEncryption";
+import { CHUNK_BYTE_COUNT } from "./encryptedFile";
+import { decryptFile, encryptFile } from "./fileEncryption";
 import { decryptRecords, encryptRecord } from "./recordEncryption";
 import { deriveEncryptionKey, deriveKeyVerifier, parseRecoveryKey } from "./recoveryKey";
 
@@ -108,6 +109,14 @@ describe("files", () => {
     );
 
     await expect(decryption).rejects.toThrow(DecryptionError);
+  });
+
+  test("a file that ends inside the nonce of a chunk is rejected", async () => {
+    const encrypted = await transformBytes(encryptFile, randomBytes(2 * CHUNK_BYTE_COUNT));
+
+    const truncated = encrypted.subarray(0, 1 + ENCRYPTED_CHUNK_LENGTH + NONCE_BYTE_COUNT / 2);
+
+    await expect(transformBytes(decryptFile, truncated)).rejects.toThrow(DecryptionError);
   });
 
   test("a file served under another id is rejected", async () => {

@@ -3,8 +3,6 @@ import { CHUNK_BYTE_COUNT, type EncryptedFile } from "./encryptedFile";
 import { EncryptedFileReader } from "./EncryptedFileReader";
 import { EncryptedFileWriter } from "./EncryptedFileWriter";
 
-export { CHUNK_BYTE_COUNT };
-
 export interface FileEncryptionOptions extends Omit<EncryptedFile, "path"> {
   source: FilePath;
   /** Replaced, and deleted if the operation fails. */

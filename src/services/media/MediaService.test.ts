@@ -10,7 +10,7 @@ import { dropRequest, interceptOnce, setUpStandInApi } from "../../../test/suppo
 import { createId } from "../../models/ids";
 import { buildPiece } from "../../models/piece";
 import { createRecord, updateRecord } from "../../models/recordChange";
-import { CHUNK_BYTE_COUNT } from "../crypto/fileEncryption";
+import { CHUNK_BYTE_COUNT } from "../crypto/encryptedFile";
 import { UNUSED_SCORE_RETENTION_MS } from "./MediaService";
 import { getScorePath } from "./scoreFiles";
 

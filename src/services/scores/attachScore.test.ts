@@ -5,7 +5,7 @@ import { buildFakePdf } from "../../../test/support/pdfSamples";
 import { setUpStandInApi } from "../../../test/support/standInApi";
 import { buildPiece } from "../../models/piece";
 import { updateRecord } from "../../models/recordChange";
-import { CHUNK_BYTE_COUNT } from "../crypto/fileEncryption";
+import { CHUNK_BYTE_COUNT } from "../crypto/encryptedFile";
 import { getScorePath } from "../media/scoreFiles";
 import { pickScore, storeScore } from "./attachScore";
 import { MAX_SCORE_BYTE_COUNT } from "./validateScoreFile";
