@@ -1,5 +1,5 @@
 import { millisecondsInWeek } from "date-fns/constants";
-import { compact, range, union, uniqBy } from "es-toolkit";
+import { compact, maxBy, minBy, range, union, uniqBy } from "es-toolkit";
 
 import type { EventLink } from "../../database/calendarEvents";
 import type { TimeRange } from "../../interfaces/CalendarSync";
@@ -23,10 +23,11 @@ export function listYearRanges(events: { endTime: number }[], course: Course | n
 
 /** Returns the time from a week before the first of `events` to a week after the last, by year. */
 export function listNearbyRanges(events: { endTime: number }[]): TimeRange[] {
-  const endTimes = events.map((event) => event.endTime).sort((left, right) => left - right);
-  if (endTimes.length === 0) return [];
-  const startTime = endTimes[0]! - millisecondsInWeek;
-  const endTime = endTimes.at(-1)! + millisecondsInWeek;
+  const firstEvent = minBy(events, (event) => event.endTime);
+  const lastEvent = maxBy(events, (event) => event.endTime);
+  if (!firstEvent || !lastEvent) return [];
+  const startTime = firstEvent.endTime - millisecondsInWeek;
+  const endTime = lastEvent.endTime + millisecondsInWeek;
   return range(new Date(startTime).getFullYear(), new Date(endTime).getFullYear() + 1)
     .map(getYearRange)
     .map((year) => ({

@@ -18,7 +18,13 @@ export interface DecryptedRecords {
   unreadableRecords: UnreadableRecord[];
 }
 
-export type DecryptedPage = DecryptedRecords & PullPosition;
+type DecryptedPage = DecryptedRecords & PullPosition;
+
+/** Consecutive pages, and the position after the last. */
+interface PageBatch {
+  pages: DecryptedRecords[];
+  position: PullPosition;
+}
 
 /** Fetches and decrypts the pages after `since`, up to `prefetchCount` ahead of the caller. */
 export class PageReader {
@@ -30,10 +36,13 @@ export class PageReader {
     while (this.pendingPages.length < prefetchCount) this.requestPage();
   }
 
-  /** Resolves to fewer than `pageCount` pages at the end of the account's records. */
-  async readPages(pageCount: number): Promise<DecryptedPage[]> {
+  /** The last batch can have fewer than `pageCount` pages. */
+  async readBatch(pageCount: number): Promise<PageBatch> {
     for (let index = 0; index < pageCount; index++) this.requestPage();
-    return compact(await Promise.all(this.pendingPages.splice(0, pageCount)));
+    const pages = compact(await Promise.all(this.pendingPages.splice(0, pageCount)));
+    const position = pages.at(-1);
+    if (!position) throw new Error("readBatch was called after a page with hasMore=false");
+    return { pages, position };
   }
 
   private requestPage(): void {

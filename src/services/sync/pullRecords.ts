@@ -30,15 +30,15 @@ export async function pullRecords(
   const { notebook } = context;
   const startCursor = await notebook.read(selectCursor);
   const reader = new PageReader(context, startCursor, MAX_BATCH_PAGE_COUNT);
-  let pages = await reader.readPages(1);
-  const firstPage = pages[0]!;
-  if (firstPage.cursor === startCursor) return startCursor;
-  const isNewDevice = firstPage.hasMore && (await notebook.read(selectActiveCourse)) === null;
-  const isResumed = firstPage.hasMore && startCursor !== null;
+  let batch = await reader.readBatch(1);
+  if (batch.position.cursor === startCursor) return startCursor;
+  const isNewDevice = batch.position.hasMore && (await notebook.read(selectActiveCourse)) === null;
+  const isResumed = batch.position.hasMore && startCursor !== null;
   let recordCount = isResumed ? await notebook.read(countSyncedRecords) : 0;
 
   while (true) {
-    const { cursor, hasMore, totalCount } = pages.at(-1)!;
+    const { pages, position } = batch;
+    const { cursor, hasMore, totalCount } = position;
     await notebook.write(async (transaction) => {
       for (const page of pages) await storeRecords(transaction, page);
       await storeCursor(transaction, cursor);
@@ -49,7 +49,7 @@ export async function pullRecords(
     onProgress({ recordCount, totalCount: Math.max(recordCount, totalCount) });
     if (!hasMore) return cursor;
     // On a device in use, one page a transaction bounds how long a save waits.
-    pages = await reader.readPages(isNewDevice ? calculateBatchPageCount(recordCount) : 1);
+    batch = await reader.readBatch(isNewDevice ? calculateBatchPageCount(recordCount) : 1);
   }
 }
 
