@@ -42,7 +42,7 @@ export function Chip({
     >
       <View
         className={clsx(
-          "min-h-[34px] flex-row items-center justify-center gap-0.5 rounded-full px-3 py-1",
+          "min-h-[34px] flex-row items-center justify-center gap-0.5 rounded-full px-3.5 py-1",
           isSelected ? "bg-text" : unselectedClassName,
         )}
       >
