@@ -99,20 +99,13 @@ async function attachResults(
 ): Promise<ActivityEntry[]> {
   const activities = items.filter((item) => item.isStored).map((item) => item.activity);
   const listIds = (subset: Activity[]) => JSON.stringify(subset.map(({ id }) => id));
-  const participations = studentId
-    ? await selectRecords(reader, "participation", { studentId })
-    : await selectParticipations(reader, listIds(activities.filter(({ groupId }) => !groupId)));
   const groupActivities = studentId ? [] : activities.filter(({ groupId }) => groupId);
-  const countRows = await reader.query<AttendanceCounts & { activityId: string }>(
-    `SELECT
-       activity_id AS activityId,
-       sum(attendance = 'present') AS present,
-       sum(attendance = 'late') AS late,
-       sum(attendance = 'absent') AS absent
-     FROM json_each(?) AS requested CROSS JOIN visible_records ON activity_id = requested.value
-     WHERE visible_records.type = 'participation' GROUP BY activity_id`,
-    [listIds(groupActivities)],
-  );
+  const [participations, countRows] = await Promise.all([
+    studentId
+      ? selectRecords(reader, "participation", { studentId })
+      : selectParticipations(reader, listIds(activities.filter(({ groupId }) => !groupId))),
+    selectAttendanceCounts(reader, listIds(groupActivities)),
+  ]);
 
   const participationsById = new Map(participations.map((record) => [record.activityId, record]));
   const countsById = new Map(countRows.map(({ activityId, ...counts }) => [activityId, counts]));
@@ -121,6 +114,19 @@ async function attachResults(
     participation: participationsById.get(item.activity.id),
     attendanceCounts: countsById.get(item.activity.id),
   }));
+}
+
+function selectAttendanceCounts(reader: SqlReader, activityIdsJson: string) {
+  return reader.query<AttendanceCounts & { activityId: string }>(
+    `SELECT
+       activity_id AS activityId,
+       sum(attendance = 'present') AS present,
+       sum(attendance = 'late') AS late,
+       sum(attendance = 'absent') AS absent
+     FROM json_each(?) AS requested CROSS JOIN visible_records ON activity_id = requested.value
+     WHERE visible_records.type = 'participation' GROUP BY activity_id`,
+    [activityIdsJson],
+  );
 }
 
 async function selectParticipations(

@@ -56,6 +56,19 @@ test("the search text survives another tab and a phone-sized window", async ({ a
   await expect(getSearchBox(app)).toHaveValue("Mar");
 });
 
+test("Contacts opens without the search text of its last visit", async ({ app }) => {
+  const contact = { ...DEMO.contact[0]!, studentIds: [] };
+  const searchBox = app.page.getByPlaceholder(app.t("contacts.searchPlaceholder"));
+  await app.open({ records: { contact: [contact] }, path: "contacts" });
+  await searchBox.fill("Mar");
+
+  await app.press("Back");
+  await app.openTab("more");
+  await app.press("Contacts");
+
+  await expect(searchBox).toHaveValue("");
+});
+
 test("resizing keeps the search text of Contacts", async ({ app }) => {
   const contact = { ...DEMO.contact[0]!, studentIds: [] };
   const searchBox = app.page.getByPlaceholder(app.t("contacts.searchPlaceholder"));

@@ -20,11 +20,11 @@ function sendRequest(request: DecryptionRequest): Promise<(string | null)[]> {
   return new Promise((resolve, reject) => {
     worker ??= new Worker(new URL("./decryptionWorker", window.location.href));
     worker.onmessage = ({ data }: MessageEvent<(string | null)[]>) => resolve(data);
-    worker.onerror = () => {
+    worker.onerror = worker.onmessageerror = () => {
       // The next request loads the script again.
       worker?.terminate();
       worker = null;
-      reject(new Error("The decryption worker failed to load"));
+      reject(new Error("The decryption worker failed"));
     };
     worker.postMessage(request);
   });

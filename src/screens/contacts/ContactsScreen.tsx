@@ -9,6 +9,7 @@ import { EmptyState } from "../../components/states/EmptyState";
 import { NoResultsState } from "../../components/states/NoResultsState";
 import { QueryContent } from "../../components/states/QueryContent";
 import { useRetainedState } from "../../hooks/useRetainedState";
+import { useRouteKey } from "../../hooks/useRouteKey";
 import { type Contact, CONTACT_ROLES } from "../../models/contact";
 import { createSearchMatcher, normalizeSearchText } from "../../models/search";
 import { useRoster } from "../students/useRoster";
@@ -20,7 +21,8 @@ export function ContactsScreen() {
   const navigation = useNavigation();
   const query = useSortedContacts();
   const courseStudentIds = new Set(useRoster().roster.students.map((student) => student.id));
-  const [searchText, setSearchText] = useRetainedState("contactSearchText", "");
+  const routeKey = useRouteKey("Contacts");
+  const [searchText, setSearchText] = useRetainedState(`contactSearchText/${routeKey}`, "");
   const addContact = () => navigation.navigate("ContactForm");
   const hasContacts = query.contacts.length > 0;
 

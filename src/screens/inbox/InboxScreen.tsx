@@ -13,6 +13,8 @@ import type { InboxEntry, InboxFilter } from "../../database/inbox/sharedItems";
 import { useCourse } from "../../hooks/useCourse";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useToday } from "../../hooks/useNow";
+import { useRetainedState } from "../../hooks/useRetainedState";
+import { useRouteKey } from "../../hooks/useRouteKey";
 import { useIsSignedIn } from "../../hooks/useSync";
 import { getDatePart } from "../../models/dates";
 import { useGetInboxEntriesQuery, useHasItemsOutsideCourseQuery } from "../../store/inboxApi";
@@ -36,7 +38,8 @@ export function InboxScreen() {
   const { id: courseId, archived } = useCourse();
   const isSignedIn = useIsSignedIn();
   const unreadCount = useUnreadCount();
-  const [filter, setFilter] = useState(NO_FILTER);
+  const routeKey = useRouteKey("Inbox");
+  const [filter, setFilter] = useRetainedState(`inboxFilter/${routeKey}`, NO_FILTER);
   const [limit, setLimit] = useState(PAGE_SIZE);
   const query = useGetInboxEntriesQuery({ courseId, ...filter, limit });
   const newestQuery = useGetInboxEntriesQuery({ courseId, ...NO_FILTER, limit: PAGE_SIZE });

@@ -2,13 +2,15 @@ import axios, { type AxiosRequestConfig, type AxiosResponse, isAxiosError } from
 import { attempt } from "es-toolkit";
 
 import { toBinaryRecord } from "../../models/sync/encryptedRecord";
-import { ApiError, parseRetryAfter } from "./ApiError";
+import { ApiError, hasErrorStatus, parseRetryAfter } from "./ApiError";
 import type { components } from "./generated/schema";
 import { parseBinaryPage, type PulledPage } from "./parseBinaryPage";
 
 export type ApiSchemas = components["schemas"];
 
 const REQUEST_TIMEOUT_MS = 15_000;
+// A full page does not arrive within the timeout on a slow connection.
+const REDUCED_PULL_LIMIT = 250;
 const BINARY_MEDIA_TYPE = "application/octet-stream";
 
 interface ApiClientOptions {
@@ -36,6 +38,7 @@ function decodeBody(body: ArrayBuffer, headers: AxiosResponse["headers"]): unkno
 export function createApiClient({ apiUrl, token, signal }: ApiClientOptions) {
   const headers: Record<string, string> = token ? { Authorization: `Bearer ${token}` } : {};
   const client = axios.create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS, headers, signal });
+  let pullLimit: number | undefined;
 
   async function request<Body>(config: AxiosRequestConfig<unknown>) {
     try {
@@ -60,10 +63,10 @@ export function createApiClient({ apiUrl, token, signal }: ApiClientOptions) {
     return (await request<Body>({ method, url, ...config })).data;
   }
 
-  async function pullRecords(since: string | null): Promise<PulledPage> {
+  async function requestPage(since: string | null): Promise<PulledPage> {
     const { data } = await request<Uint8Array | ApiSchemas["PullResponse"]>({
       url: "/sync",
-      params: { since },
+      params: { since, limit: pullLimit },
       headers: { Accept: `${BINARY_MEDIA_TYPE}, application/json;q=0.5` },
       responseType: "arraybuffer",
       transformResponse: decodeBody,
@@ -71,6 +74,18 @@ export function createApiClient({ apiUrl, token, signal }: ApiClientOptions) {
     // A server of version 1.0.0 always responds with JSON.
     if ("records" in data) return { ...data, records: data.records.map(toBinaryRecord) };
     return parseBinaryPage(data);
+  }
+
+  /** After a request without a response, pages stay small until the last one has arrived. */
+  async function pullRecords(since: string | null): Promise<PulledPage> {
+    try {
+      const page = await requestPage(since);
+      if (!page.hasMore) pullLimit = undefined;
+      return page;
+    } catch (error) {
+      if (hasErrorStatus(error, null)) pullLimit = REDUCED_PULL_LIMIT;
+      throw error;
+    }
   }
 
   return {

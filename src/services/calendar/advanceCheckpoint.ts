@@ -16,6 +16,8 @@ import {
 
 // Above this, the whole course is as quick to read.
 const MAX_CHANGED_RECORD_COUNT = 200;
+const JANUARY = 0;
+const JULY = 6;
 
 /** How much of the calendar a pass compares, besides the events of changed records. */
 export type PassScope = "changes" | "upcoming" | "all";
@@ -106,5 +108,8 @@ async function storeCheckpoint(
 
 function describeEnvironment({ calendar }: ReconciliationContext): string {
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
-  return [calendar.id, calendar.isVisible, i18n.language, timeZone].join();
+  // A system update can change a zone's rules.
+  const year = new Date().getFullYear();
+  const offsets = [JANUARY, JULY].map((month) => new Date(year, month).getTimezoneOffset());
+  return [calendar.id, calendar.isVisible, i18n.language, timeZone, ...offsets].join();
 }

@@ -38,6 +38,12 @@ async function transformBytes(
   return Buffer.from(files.getBytes(paths.destination));
 }
 
+test("a record with invalid base64 fails to decrypt", async () => {
+  const encrypted = { id: createId(), updatedAt: 1, ciphertext: "not base64" };
+
+  expect(await decryptRecord(encrypted)).toBeInstanceOf(DecryptionError);
+});
+
 // Accounts hold data in this format for good. Add a fixture for a new format; never change this one.
 describe("format version 1", () => {
   test("the key derives the registered verifier", () => {

@@ -3,7 +3,7 @@ import { chunk, compact, zip } from "es-toolkit";
 import type { UnreadableRecord } from "../../database/sync/unreadableRecords";
 import type { Cipher } from "../../interfaces/Cipher";
 import type { RecordVersion } from "../../models/recordVersion";
-import { type BinaryRecord, toEncryptedRecord } from "../../models/sync/encryptedRecord";
+import { type BinaryRecord, toBase64Record } from "../../models/sync/encryptedRecord";
 import { isValidVersion } from "../../models/sync/mergeVersions";
 import type { PulledPage, PullPosition } from "../api/parseBinaryPage";
 import { DecryptionError } from "../crypto/ciphertextFormat";
@@ -30,9 +30,10 @@ interface PageBatch {
 export class PageReader {
   private readonly pages: AsyncGenerator<DecryptedPage, undefined>;
   private readonly pendingPages: Promise<DecryptedPage | undefined>[] = [];
+  private readonly abortController = new AbortController();
 
   constructor(session: SyncSession, since: string | null, prefetchCount: number) {
-    this.pages = generatePages(session, since);
+    this.pages = generatePages(session, since, this.abortController.signal);
     while (this.pendingPages.length < prefetchCount) this.requestPage();
   }
 
@@ -40,9 +41,14 @@ export class PageReader {
   async readBatch(pageCount: number): Promise<PageBatch> {
     for (let index = 0; index < pageCount; index++) this.requestPage();
     const pages = compact(await Promise.all(this.pendingPages.splice(0, pageCount)));
-    const position = pages.at(-1);
-    if (!position) throw new Error("readBatch was called after a page with hasMore=false");
-    return { pages, position };
+    const lastPage = pages.at(-1);
+    if (!lastPage) throw new Error("readBatch was called after a page with hasMore=false");
+    return { pages, position: lastPage };
+  }
+
+  /** Starts no further request. */
+  close(): void {
+    this.abortController.abort();
   }
 
   private requestPage(): void {
@@ -54,10 +60,12 @@ export class PageReader {
 async function* generatePages(
   { api, cipher }: SyncSession,
   since: string | null,
+  signal: AbortSignal,
 ): AsyncGenerator<DecryptedPage, undefined> {
   let response: Promise<PulledPage> | null = api.pullRecords(since);
   while (response) {
     const { records, ...position }: PulledPage = await response;
+    if (signal.aborted) return;
     response = position.hasMore ? markHandled(api.pullRecords(position.cursor)) : null;
     yield { ...position, ...(await readRecords(cipher, records)) };
   }
@@ -80,7 +88,7 @@ export async function readRecords(
         page.versions.push(result);
       } else {
         const isCorrupt = result instanceof DecryptionError;
-        page.unreadableRecords.push({ ...toEncryptedRecord(record), isCorrupt });
+        page.unreadableRecords.push({ ...toBase64Record(record), isCorrupt });
       }
     }
   }

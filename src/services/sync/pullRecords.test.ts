@@ -41,6 +41,22 @@ test("a download that fails after its first page keeps that page and resumes", a
   expect([interruptedCount, await countStudents()]).toEqual([2_001, 4_101]);
 });
 
+test("a pull without a response is retried with smaller pages", async () => {
+  const { tablet } = await createPair();
+  const limits: unknown[] = [];
+  getApi().setInterceptor((request, _response, next) => {
+    if (request.path !== "/sync") return next();
+    limits.push(request.query.limit);
+    return limits.length === 1 ? request.socket.destroy() : next();
+  });
+
+  await tablet.trySync();
+  await tablet.sync();
+  await tablet.sync();
+
+  expect(limits).toEqual([undefined, "250", undefined]);
+});
+
 test("a device pulls from a server that only responds with JSON", async () => {
   const { phone, tablet } = await createPair();
   await phone.write(updateRecord("student", student.id, { level: "3" }));

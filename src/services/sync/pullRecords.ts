@@ -1,7 +1,7 @@
 import { sumBy } from "es-toolkit";
 
 import { selectActiveCourse } from "../../database/courses";
-import type { Transaction } from "../../database/Notebook";
+import type { Notebook, Transaction } from "../../database/Notebook";
 import { storePulledVersions } from "../../database/sync/storePulledVersions";
 import { selectCursor, storeCursor } from "../../database/sync/syncState";
 import { queueUnconfirmedRecords } from "../../database/sync/unconfirmedRecords";
@@ -27,9 +27,21 @@ export async function pullRecords(
   context: SyncContext,
   onProgress: (progress: DownloadProgress) => void,
 ): Promise<string> {
-  const { notebook } = context;
-  const startCursor = await notebook.read(selectCursor);
+  const startCursor = await context.notebook.read(selectCursor);
   const reader = new PageReader(context, startCursor, MAX_BATCH_PAGE_COUNT);
+  try {
+    return await storePages(context.notebook, reader, startCursor, onProgress);
+  } finally {
+    reader.close();
+  }
+}
+
+async function storePages(
+  notebook: Notebook,
+  reader: PageReader,
+  startCursor: string | null,
+  onProgress: (progress: DownloadProgress) => void,
+): Promise<string> {
   let batch = await reader.readBatch(1);
   if (batch.position.cursor === startCursor) return startCursor;
   const isNewDevice = batch.position.hasMore && (await notebook.read(selectActiveCourse)) === null;
