@@ -21,9 +21,9 @@ test("the screens of a teaching day", async ({ app, capture }) => {
   await app.fill(t("students.searchPlaceholder"), "Lucía");
   await app.press("Lucía Ferrer");
   await capture("student");
-  await app.press(t("common.back"));
 
-  await app.openTab("more");
+  // Beside its list, a student's page has no Back button.
+  await app.goTo("more");
   await capture("more");
   await app.press(t("more.inbox"));
   await capture("inbox");
