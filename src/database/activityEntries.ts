@@ -15,6 +15,7 @@ import {
   isClassAfterWithdrawal,
   selectAgenda,
 } from "./agenda";
+import { selectJsonRows } from "./selectJson";
 import { selectRecords, selectRecordsByIds, selectRecordsWhere } from "./selectRecords";
 import { selectStudentGroups } from "./targets";
 
@@ -129,16 +130,16 @@ function selectAttendanceCounts(reader: SqlReader, activityIdsJson: string) {
   );
 }
 
-async function selectParticipations(
+function selectParticipations(
   reader: SqlReader,
   activityIdsJson: string,
 ): Promise<Participation[]> {
   // CROSS JOIN fixes the join order, so each activity is one index lookup.
-  const rows = await reader.query<{ data: string }>(
+  return selectJsonRows<Participation>(
+    reader,
     `SELECT record.data FROM json_each(?) AS requested
      CROSS JOIN live_records AS record ON record.activity_id = requested.value
      WHERE record.type = 'participation'`,
     [activityIdsJson],
   );
-  return rows.map((row) => JSON.parse(row.data) as Participation);
 }

@@ -1,6 +1,7 @@
 import type { SqlReader } from "../interfaces/SqlConnection";
 import type { Activity } from "../models/activity";
 import type { Attendance } from "../models/participation";
+import { selectJsonArray } from "./selectJson";
 
 export const EXPORT_TOPICS = [
   "student",
@@ -59,12 +60,12 @@ export async function countExportRecords(
 }
 
 /** Returns the activities by start, each with the participations that count. */
-export async function selectActivityResults(
+export function selectActivityResults(
   reader: SqlReader,
   courseId: string,
 ): Promise<ActivityResults[]> {
-  // One JSON text, because every cell that leaves SQLite costs a call.
-  const [row] = await reader.query<{ activitiesJson: string }>(
+  return selectJsonArray<ActivityResults>(
+    reader,
     `SELECT json_group_array(json_object(
        'start', held.start,
        'type', held.data ->> 'type',
@@ -78,9 +79,8 @@ export async function selectActivityResults(
          FROM results CROSS JOIN records ON records.id = results.participation_id
          WHERE results.activity_id = held.id
        ))
-     ) ORDER BY held.start) AS activitiesJson
+     ) ORDER BY held.start) AS data
      FROM live_records AS held WHERE held.type = 'activity' AND held.course_id = ?`,
     [courseId],
   );
-  return JSON.parse(row?.activitiesJson ?? "[]") as ActivityResults[];
 }

@@ -71,9 +71,9 @@ export async function selectPieceActivities(
     attachTargets(reader, sortBy(activities, ["start"]).reverse()),
     reader.query<{ id: string }>(
       `SELECT activity_id AS id FROM json_each(?) AS requested
-     CROSS JOIN visible_records AS record ON record.activity_id = requested.value
-     WHERE record.type = 'participation'
-     GROUP BY activity_id HAVING sum(attendance <> 'absent') = 0`,
+       CROSS JOIN visible_records AS record ON record.activity_id = requested.value
+       WHERE record.type = 'participation'
+       GROUP BY activity_id HAVING sum(attendance <> 'absent') = 0`,
       [JSON.stringify(activities.map(({ id }) => id))],
     ),
   ]);

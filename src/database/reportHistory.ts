@@ -6,6 +6,7 @@ import { type DateRange, joinDateTime } from "../models/dates";
 import type { Participation } from "../models/participation";
 import type { ReportEntry, ResultTotals } from "../models/report";
 import type { Target } from "../models/target";
+import { selectJsonArray } from "./selectJson";
 import { selectRecordsByIds, selectRecordsWhere } from "./selectRecords";
 
 /** Students or groups, and the period of their reports. */
@@ -88,14 +89,13 @@ async function selectStudentEntries(
   activityCache: ActivityCache,
 ) {
   const { source, parameters } = buildScopeSource("results", scope);
-  // One JSON text, because every row that leaves SQLite costs a call.
-  const [row] = await reader.query<{ participationsJson: string }>(
+  const participations = await selectJsonArray<Participation>(
+    reader,
     `SELECT json_group_array(
        json((SELECT data FROM records WHERE id = participation_id)) ORDER BY start
-     ) AS participationsJson FROM ${source}`,
+     ) AS data FROM ${source}`,
     parameters,
   );
-  const participations = JSON.parse(row?.participationsJson ?? "[]") as Participation[];
   const missingIds = uniq(participations.map(({ activityId }) => activityId)).filter(
     (id) => !activityCache.has(id),
   );

@@ -1,6 +1,7 @@
 import type { SqlReader, SqlValue } from "../interfaces/SqlConnection";
 import type { Entity, EntityType } from "../models/entities";
 import { RecordNotFoundError } from "../models/recordErrors";
+import { selectJsonRows } from "./selectJson";
 
 const FILTER_COLUMNS = {
   courseId: "course_id",
@@ -13,18 +14,17 @@ const FILTER_COLUMNS = {
 export type RecordFilter = Partial<Record<keyof typeof FILTER_COLUMNS, string>>;
 
 /** `clause` is SQL over the columns of `live_records`; values go in `parameters`. */
-export async function selectRecordsWhere<Type extends EntityType>(
+export function selectRecordsWhere<Type extends EntityType>(
   reader: SqlReader,
   type: Type,
   clause: string,
   parameters: SqlValue[] = [],
 ): Promise<Entity<Type>[]> {
-  const rows = await reader.query<{ data: string }>(
+  return selectJsonRows<Entity<Type>>(
+    reader,
     `SELECT data FROM live_records WHERE type = ? AND ${clause}`,
     [type, ...parameters],
   );
-  // Records are validated when they are written.
-  return rows.map((row) => JSON.parse(row.data) as Entity<Type>);
 }
 
 /** Returns the records of `type` that match every id in `filter`, in no particular order. */
@@ -51,13 +51,13 @@ export async function selectRecordsByIds<Type extends EntityType>(
 ): Promise<Entity<Type>[]> {
   if (ids.length === 0) return [];
   // CROSS JOIN fixes the join order, so each id is one primary key lookup.
-  const rows = await reader.query<{ data: string }>(
+  return selectJsonRows<Entity<Type>>(
+    reader,
     `SELECT record.data FROM json_each(?) AS requested
      CROSS JOIN live_records AS record ON record.id = requested.value
      WHERE record.type = ? ORDER BY requested.key`,
     [JSON.stringify(ids), type],
   );
-  return rows.map((row) => JSON.parse(row.data) as Entity<Type>);
 }
 
 export async function selectRecord<Type extends EntityType>(

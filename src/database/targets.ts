@@ -3,6 +3,7 @@ import type { Group } from "../models/group";
 import type { Student } from "../models/student";
 import type { Target } from "../models/target";
 import { selectRosterRecords } from "./cachedRecords";
+import { selectJsonRows } from "./selectJson";
 
 /** The columns of a `TargetRow`, for a student or group named `target`. */
 const TARGET_COLUMNS = `target.data, iif(target.type = 'group', (
@@ -63,15 +64,15 @@ export async function selectTargets(reader: SqlReader, ids: string[]): Promise<T
 }
 
 /** Includes withdrawn students. */
-export async function selectGroupStudents(reader: SqlReader, groupId: string): Promise<Student[]> {
-  const rows = await reader.query<{ data: string }>(
+export function selectGroupStudents(reader: SqlReader, groupId: string): Promise<Student[]> {
+  return selectJsonRows<Student>(
+    reader,
     `SELECT student.data FROM live_records AS target
      CROSS JOIN json_each(target.data, '$.studentIds') AS member
      CROSS JOIN live_records AS student ON student.id = member.value
      WHERE target.id = ? AND student.type = 'student' ORDER BY member.key`,
     [groupId],
   );
-  return rows.map((row) => JSON.parse(row.data) as Student);
 }
 
 function parseTargetRow({ data, memberCount }: TargetRow): Target {

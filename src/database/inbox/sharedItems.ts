@@ -5,6 +5,7 @@ import { updateRecord } from "../../models/recordChange";
 import type { ReplyStatus, SharedItem, SharedItemKind } from "../../models/sharedItem";
 import type { Student } from "../../models/student";
 import type { Transaction } from "../Notebook";
+import { selectJsonRows } from "../selectJson";
 import { selectRecord, selectRecords, selectRecordsByIds } from "../selectRecords";
 import { writeChanges } from "../writeChanges";
 import { selectReplyStatuses } from "./replies";
@@ -38,16 +39,14 @@ export async function selectInboxEntries(
   reader: SqlReader,
   { courseId, kind, isUnreadOnly, limit }: InboxPageRequest,
 ): Promise<InboxEntry[]> {
-  const rows = await reader.query<{ data: string }>(
+  const items = await selectJsonRows<SharedItem>(
+    reader,
     `SELECT data FROM ${isUnreadOnly ? UNREAD_ITEMS : ALL_ITEMS}
        AND data ->> 'kind' = coalesce(?, data ->> 'kind')
      ORDER BY data ->> 'receivedAt' DESC, id LIMIT ?`,
     [courseId, kind, limit],
   );
-  return selectEntries(
-    reader,
-    rows.map(({ data }) => JSON.parse(data) as SharedItem),
-  );
+  return selectEntries(reader, items);
 }
 
 export async function selectInboxEntry(reader: SqlReader, id: string): Promise<InboxEntry | null> {

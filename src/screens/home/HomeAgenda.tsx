@@ -61,6 +61,7 @@ export function HomeAgenda({ today, todayEntries }: HomeAgendaProps) {
     return [...visibleRows, { kind: "showAll", key: "showAll", totalCount: rows.length, onPress }];
   }
 
+  // Below the last hook, because React Compiler cannot memoize a value across a hook call.
   const uncompletedItems = uncompletedQuery.data ?? [];
   const assessments = assessmentsQuery.data;
   const retainedIds = new Set(retainedItems.map((item) => item.activity.id));

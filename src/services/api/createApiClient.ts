@@ -40,12 +40,12 @@ export function createApiClient({ apiUrl, token, signal }: ApiClientOptions) {
   const client = axios.create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS, headers, signal });
   let pullLimit: number | undefined;
 
-  async function request<Body>(config: AxiosRequestConfig<unknown>) {
+  async function request<Body>(config: AxiosRequestConfig<unknown>): Promise<Body> {
     try {
       const response = await client.request<Body>(config);
       // A captive portal answers every request with its own page and status 200.
       if (hasMediaType(response.headers, "text/html")) throw new ApiError(null);
-      return response;
+      return response.data;
     } catch (error) {
       if (!isAxiosError(error)) throw error;
       // The axios error is dropped because it holds the token and the request body.
@@ -55,16 +55,16 @@ export function createApiClient({ apiUrl, token, signal }: ApiClientOptions) {
     }
   }
 
-  async function send<Body = void>(
+  function send<Body = void>(
     method: "GET" | "POST" | "PUT" | "DELETE",
     url: string,
     config: Pick<AxiosRequestConfig<unknown>, "data" | "params"> = {},
   ): Promise<Body> {
-    return (await request<Body>({ method, url, ...config })).data;
+    return request<Body>({ method, url, ...config });
   }
 
   async function requestPage(since: string | null): Promise<PulledPage> {
-    const { data } = await request<Uint8Array | ApiSchemas["PullResponse"]>({
+    const data = await request<Uint8Array | ApiSchemas["PullResponse"]>({
       url: "/sync",
       params: { since, limit: pullLimit },
       headers: { Accept: `${BINARY_MEDIA_TYPE}, application/json;q=0.5` },

@@ -6,7 +6,6 @@ import { idSchema } from "../../models/fields";
 import type { RecordData } from "../../models/recordChange";
 import type { RecordVersion } from "../../models/recordVersion";
 import { isValidVersion } from "../../models/sync/mergeVersions";
-import { CHUNK_BYTE_COUNT } from "../crypto/encryptedFile";
 import type { EncryptedFileReader } from "../crypto/EncryptedFileReader";
 import type { EncryptedFileWriter } from "../crypto/EncryptedFileWriter";
 import { BackupError } from "./BackupError";
@@ -47,15 +46,12 @@ export async function appendRecordsFrame(writer: EncryptedFileWriter, versionsJs
 
 export async function appendScoreFrame(
   writer: EncryptedFileWriter,
-  files: FileStore,
   mediaId: string,
-  { path, byteCount }: StoredFile,
+  score: StoredFile,
 ): Promise<void> {
-  await writer.append(buildFrameHeader(FrameKind.score, UUID_BYTE_COUNT + byteCount));
+  await writer.append(buildFrameHeader(FrameKind.score, UUID_BYTE_COUNT + score.byteCount));
   await writer.append(new TextEncoder().encode(mediaId));
-  for (let offset = 0; offset < byteCount; offset += CHUNK_BYTE_COUNT) {
-    await writer.append(await files.read(path, offset, CHUNK_BYTE_COUNT));
-  }
+  await writer.appendFile(score);
 }
 
 export async function* readFrames(reader: EncryptedFileReader): AsyncGenerator<Frame, void> {

@@ -85,7 +85,7 @@ async function appendScores(
     const scorePath = getScorePath(mediaId);
     const byteCount = await files.getByteCount(scorePath);
     if (byteCount !== null) {
-      await appendScoreFrame(writer, files, mediaId, { path: scorePath, byteCount });
+      await appendScoreFrame(writer, mediaId, { path: scorePath, byteCount });
       scoreCount++;
     }
     onProgress?.(RECORDS_SHARE + ((1 - RECORDS_SHARE) * (index + 1)) / mediaIds.length);

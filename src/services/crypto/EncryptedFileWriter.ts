@@ -1,3 +1,4 @@
+import type { StoredFile } from "../../interfaces/FileStore";
 import { buildAdditionalData, FORMAT_VERSION } from "./ciphertextFormat";
 import { CHUNK_BYTE_COUNT, type EncryptedFile } from "./encryptedFile";
 
@@ -23,6 +24,12 @@ export class EncryptedFileWriter {
       this.chunk.set(part, this.bufferedByteCount);
       this.bufferedByteCount += part.length;
       offset += part.length;
+    }
+  }
+
+  async appendFile({ path, byteCount }: StoredFile): Promise<void> {
+    for (let offset = 0; offset < byteCount; offset += CHUNK_BYTE_COUNT) {
+      await this.append(await this.file.files.read(path, offset, CHUNK_BYTE_COUNT));
     }
   }
 

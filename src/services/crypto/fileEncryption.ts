@@ -1,5 +1,5 @@
 import type { FilePath } from "../../interfaces/FileStore";
-import { CHUNK_BYTE_COUNT, type EncryptedFile } from "./encryptedFile";
+import type { EncryptedFile } from "./encryptedFile";
 import { EncryptedFileReader } from "./EncryptedFileReader";
 import { EncryptedFileWriter } from "./EncryptedFileWriter";
 
@@ -16,9 +16,7 @@ export async function encryptFile(options: FileEncryptionOptions): Promise<void>
   if (byteCount === null) throw new Error(`File does not exist (source=${source})`);
   try {
     const writer = await EncryptedFileWriter.create({ ...options, path: destination });
-    for (let offset = 0; offset < byteCount; offset += CHUNK_BYTE_COUNT) {
-      await writer.append(await files.read(source, offset, CHUNK_BYTE_COUNT));
-    }
+    await writer.appendFile({ path: source, byteCount });
     await writer.close();
   } catch (error) {
     await files.delete(destination);
